@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+
+/**
+ * Who may call a route.
+ * - `public`: anyone. `account`: anyone signed in.
+ * - `match`: the owner of a casual match, or a member of a club match's club.
+ * - `member`, `staff`: that role or higher in the path's club.
+ * - `player`: a member who is checked in tonight, or staff.
+ */
+export type Access = 'public' | 'account' | 'match' | 'member' | 'player' | 'staff';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: `/api/${string}`;
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response: z.ZodType;
+}
+
+export function endpoint<const E extends Endpoint>(definition: E): E {
+  return definition;
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type RequestOf<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.input<E[Part]> };
+
+/** What a handler gets, after validation. */
+export type ParsedRequestOf<E extends Endpoint> = {
+  [Part in RequestPart & keyof E]: z.output<E[Part]>;
+};
+
+export type ResponseOf<E extends Endpoint> = z.output<E['response']>;
+
+export function pathOf(route: Endpoint, params: Record<string, string> = {}): string {
+  return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import type { MatchEvent } from '../match/events';
+import type { LiveScore } from '../match/score';
+import type { MatchStatus } from '../match/status';
+import type { ErrorBody } from './errors';
+import { idSchema } from './fields';
+import type { Tonight } from './tonight';
+
+export const LIVE_PATH = '/api/live';
+
+export const deviceIdSchema = z.string().regex(/^[\w.:-]{1,100}$/, 'Send an X-Device-Id header');
+
+/** The socket's `auth`. A signed-in socket hears its own account, and the clubs that it watches. */
+export const liveAuthSchema = z.object({ token: z.string().max(2000) });
+
+export const watchSchema = z.object({ clubId: idSchema });
+
+export interface MatchScored {
+  matchId: string;
+  clubId: string | null;
+  version: number;
+  /** Only the new ones. A watcher whose log does not end just before them refetches. */
+  events: MatchEvent[];
+  score: LiveScore;
+  status: MatchStatus;
+}
+
+export type ClubTopic = 'details' | 'members' | 'announcements' | 'records';
+
+export interface ServerMessages {
+  /** To the match's club, or to the owner of a casual match. */
+  'match:scored': (message: MatchScored) => void;
+  /** Anything but new events: created, taken over, freed, corrected, voided or cancelled. */
+  'match:changed': (message: { matchId: string; clubId: string | null; version: number }) => void;
+  'club:tonight': (tonight: Tonight) => void;
+  'club:changed': (message: { clubId: string; topic: ClubTopic }) => void;
+  'club:announced': (message: { clubId: string; authorId: string; text: string }) => void;
+  /** The account's name, clubs or roles changed. */
+  'account:changed': () => void;
+}
+
+export interface ClientMessages {
+  'club:watch': (
+    message: z.input<typeof watchSchema>,
+    reply: (answer: { ok: true } | ErrorBody) => void,
+  ) => void;
+}

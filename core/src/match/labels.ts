@@ -1,0 +1,54 @@
+import { bestOf, targetOf } from './formats';
+import { sideOf, type Seat, type Side } from './seats';
+import type { CarromVariant, Mode, Setup, Sport } from './setup';
+
+export const SPORT_LABELS: Record<Sport, string> = { tt: 'Table tennis', carrom: 'Carrom' };
+
+export const STATION_NOUNS: Record<Sport, string> = { tt: 'Table', carrom: 'Board' };
+
+export const MODE_LABELS: Record<Mode, string> = {
+  player: 'Player',
+  quick: 'Quick',
+  simple: 'Simple',
+  advance: 'Advance',
+};
+
+export const VARIANT_LABELS: Record<CarromVariant, string> = {
+  standard: 'Standard',
+  flower: 'Flower',
+  tower: 'Tower',
+};
+
+/** Such as "To 11 · Best of 3" or "29 points · Flower". */
+export function formatLabel(setup: Setup): string {
+  const length = bestOf(setup);
+  const target = targetOf(setup.format);
+  if (setup.sport === 'tt')
+    return length === 1 ? `To ${target}` : `To ${target} · Best of ${length}`;
+  const format = length === null ? `${target} points` : `Best of ${length}`;
+  const { carromVariant = 'standard' } = setup;
+  return carromVariant === 'standard' ? format : `${format} · ${VARIANT_LABELS[carromVariant]}`;
+}
+
+interface NamedSeat {
+  seat: Seat;
+  name: string;
+}
+
+export function nameAt(players: readonly NamedSeat[], seat: Seat): string {
+  return players.find((player) => player.seat === seat)?.name ?? seat;
+}
+
+/** Such as "Asha & Ben". */
+export function sideName(players: readonly NamedSeat[], side: Side): string {
+  return players
+    .filter((player) => sideOf(player.seat) === side)
+    .sort((first, second) => first.seat.localeCompare(second.seat))
+    .map((player) => player.name)
+    .join(' & ');
+}
+
+/** Such as "Asha & Ben vs Chen & Dev". */
+export function matchTitle(players: readonly NamedSeat[]): string {
+  return `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
+}
