@@ -1,0 +1,10 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: [
+      // zustand's middleware uses import.meta, which would leave the web build blank.
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
+      'nativewind/babel',
+    ],
+  };
+};

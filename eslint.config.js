@@ -1,0 +1,87 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'test/**'];
+
+/** Which folders each folder may import, besides itself. */
+const MAY_IMPORT = {
+  core: [],
+  server: ['core'],
+  constants: [],
+  services: ['core'],
+  stores: ['services', 'core'],
+  hooks: ['stores', 'services', 'core'],
+  components: ['hooks', 'stores', 'core', 'constants'],
+  app: ['components', 'hooks', 'stores', 'services', 'core', 'constants'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: folder,
+  from: Object.keys(MAY_IMPORT).filter((other) => other !== folder && !allowed.includes(other)),
+  message: `${folder}/ may import: ${allowed.join(', ') || 'no other folder'}.`,
+}));
+
+const banImports = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
+module.exports = defineConfig([
+  globalIgnores([
+    'dist',
+    '.expo',
+    'data',
+    'demo-data',
+    'test-results',
+    'playwright-report',
+    'ios',
+    'android',
+  ]),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    // TypeScript checks these, and they would parse every dependency to do it again.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['*.config.js', 'plugins/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      ...banImports('^(?!\\.|zod$|date-fns)', 'core/ is pure: it imports only zod and date-fns.'),
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Date',
+          property: 'now',
+          message: 'core/ has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['services/**/*.ts'],
+    ignores: TESTS,
+    rules: banImports('^react$', 'services/ has no React: write a hook.'),
+  },
+  {
+    // Playwright names a fixture's callback `use`, which is no React hook.
+    files: ['e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);
