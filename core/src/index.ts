@@ -11,3 +11,8 @@ export * from './match/setup';
 export * from './match/state';
 export * from './match/status';
 export { checkFinalScore } from './match/tableTennis';
+export * from './night/availability';
+export * from './night/closing';
+export * from './night/lineUp';
+export * from './night/names';
+export * from './night/updates';
