@@ -38,3 +38,8 @@ export function matchWinner(setup: Setup, games: readonly Game[]): Side | null {
 export function isPointByPoint(setup: Setup): boolean {
   return setup.mode === 'player' || setup.mode === 'advance';
 }
+
+/** The same match with results typed in, as a correction gives them: Quick or Simple mode. */
+export function entrySetup(setup: Setup): Setup {
+  return { ...setup, mode: setup.sport === 'tt' ? 'quick' : 'simple' };
+}
