@@ -1,0 +1,5 @@
+export { Card } from './Card';
+export { Row, RowGap } from './Row';
+export { Screen } from './Screen';
+export { Section } from './Section';
+export { useStaleMark } from './StaleMark';

@@ -1,0 +1,62 @@
+import type { ErrorCode } from '@club-scoreboard/core';
+import type { QueryObserverBaseResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useStaleMark } from '@/components/layout';
+import { Button } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { messageOf } from '@/hooks/useTask';
+
+import { EmptyState } from './EmptyState';
+
+interface QueryStateProps<Data> {
+  query: Pick<QueryObserverBaseResult<Data, unknown>, 'data' | 'error' | 'fetchStatus'> & {
+    refetch: () => unknown;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+const NO_ACCESS: readonly unknown[] = ['forbidden', 'not_found'] satisfies ErrorCode[];
+
+function deniesAccess(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && NO_ACCESS.includes(error.code);
+}
+
+export function Spinner(): ReactElement {
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.primary.DEFAULT}
+      style={{ padding: 40 }}
+    />
+  );
+}
+
+/** Draws a read's data, marked as old if it could not be refreshed, or says why there is none. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  const { data, error, fetchStatus } = query;
+  const failed = Boolean(error) || fetchStatus === 'paused';
+  const denied = deniesAccess(error);
+  useStaleMark(data !== undefined && failed && !denied);
+
+  if (denied)
+    return <EmptyState icon="lock-outline" title="Not available" message={messageOf(error)} />;
+  if (data !== undefined) return children(data);
+  if (!failed) return <Spinner />;
+  return (
+    <EmptyState
+      icon="cloud-off"
+      title="Could not load this"
+      message={error ? messageOf(error) : 'You are offline. It loads when the connection is back.'}
+    >
+      <Button
+        variant="outline"
+        label="Try again"
+        busy={fetchStatus === 'fetching'}
+        onPress={() => query.refetch()}
+      />
+    </EmptyState>
+  );
+}

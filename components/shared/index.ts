@@ -1,0 +1,12 @@
+export { Avatar } from './Avatar';
+export { Banner } from './Banner';
+export { Chip, ChoiceChips, Segmented, type Option } from './Choices';
+export { ConfirmDialog, DiscardDialog } from './ConfirmDialog';
+export { EmptyState } from './EmptyState';
+export { FormDialog } from './FormDialog';
+export { FormField } from './FormField';
+export { Labelled } from './Labelled';
+export { Pill, type PillTone } from './Pill';
+export { QueryState, Spinner } from './QueryState';
+export { Stepper } from './Stepper';
+export { ToastHost } from './ToastHost';

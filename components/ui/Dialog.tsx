@@ -1,0 +1,91 @@
+import { createModal } from '@gluestack-ui/core/modal/creator';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shadows } from '@/constants/theme';
+
+import { Heading } from './Text';
+
+const Modal = createModal({
+  Root: View,
+  Backdrop: Pressable,
+  Content: View,
+  Header: View,
+  Body: ScrollView,
+  Footer: View,
+  CloseButton: Pressable,
+});
+
+const DOUBLE_TAP_MS = 400;
+const MARGIN = 16;
+
+interface DialogProps {
+  open: boolean;
+  title: string;
+  /** Called on Escape, Android's Back and a tap outside. */
+  onClose: () => void;
+  /** Buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  role?: 'dialog' | 'alertdialog';
+  children?: ReactNode;
+}
+
+export function Dialog({ open, ...props }: DialogProps): ReactElement | null {
+  return open ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({
+  title,
+  onClose,
+  footer,
+  role = 'dialog',
+  children,
+}: Omit<DialogProps, 'open'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [openedAt] = useState(Date.now);
+  // The second tap of a double tap on the opening button lands on the backdrop.
+  const closeFromBackdrop = (): void => {
+    if (Date.now() - openedAt > DOUBLE_TAP_MS) onClose();
+  };
+
+  return (
+    <Modal isOpen onClose={onClose} style={StyleSheet.absoluteFill}>
+      <Modal.Backdrop
+        aria-hidden
+        tabIndex={-1}
+        onPress={closeFromBackdrop}
+        className="absolute inset-0 bg-black/50"
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[
+            styles.fill,
+            styles.centre,
+            { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN },
+          ]}
+        >
+          <Modal.Content
+            {...{ role }}
+            aria-label={title}
+            className="w-full max-w-md shrink rounded-2xl bg-surface py-5 web:outline-none"
+            style={{ boxShadow: shadows.dialog }}
+          >
+            <Heading className="px-5 text-xl">{title}</Heading>
+            <ScrollView className="shrink grow-0" keyboardShouldPersistTaps="handled">
+              <View className="gap-3 px-5 pb-1 pt-3">{children}</View>
+            </ScrollView>
+            {footer && (
+              <View className="flex-row flex-wrap justify-end gap-2 px-5 pt-4">{footer}</View>
+            )}
+          </Modal.Content>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: MARGIN },
+});
