@@ -6,6 +6,7 @@ export { EmptyState } from './EmptyState';
 export { FormDialog } from './FormDialog';
 export { FormField } from './FormField';
 export { Labelled } from './Labelled';
+export { Menu, type MenuItem } from './Menu';
 export { Pill, type PillTone } from './Pill';
 export { QueryState, Spinner } from './QueryState';
 export { Stepper } from './Stepper';

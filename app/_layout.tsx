@@ -1,0 +1,54 @@
+import '../global.css';
+
+import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { enableScreens } from 'react-native-screens';
+
+import { useAppFonts } from '@/components/layout/useAppFonts';
+import { EmptyState, ToastHost } from '@/components/shared';
+import { Button } from '@/components/ui';
+import { colors } from '@/constants/theme';
+
+void SplashScreen.preventAutoHideAsync();
+// Phones do this by default. On the web it takes the other tabs out of the keyboard's reach.
+enableScreens();
+
+export default function RootLayout(): ReactElement | null {
+  const ready = useAppFonts();
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <StatusBar style="dark" />
+      <OverlayProvider>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        />
+      </OverlayProvider>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <EmptyState
+        icon="error-outline"
+        title="Something went wrong"
+        message="Your scores are still on this device."
+      >
+        <Button label="Try again" onPress={retry} />
+      </EmptyState>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { iconFont } from '@/components/ui';
+import { fonts } from '@/constants/theme';
+
+const PATIENCE_MS = 500;
+
+/** Whether to draw: the fonts are in, or they are slow and the first screen goes on without them. */
+export function useAppFonts(): boolean {
+  const [loaded, error] = useFonts({ [fonts.score]: SpaceMono_700Bold, ...iconFont });
+  const [waited, setWaited] = useState(false);
+
+  useEffect(() => {
+    if (loaded) return;
+    const timer = setTimeout(setWaited, PATIENCE_MS, true);
+    return () => clearTimeout(timer);
+  }, [loaded]);
+
+  return loaded || waited || error !== null;
+}

@@ -1,0 +1,5 @@
+import { buildServer, buildWeb } from './lib/build.mjs';
+import { install } from './lib/install.mjs';
+
+await install();
+await Promise.all([buildWeb(), buildServer()]);

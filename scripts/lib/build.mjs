@@ -1,0 +1,63 @@
+import { writeFileSync } from 'node:fs';
+
+import { EXPO, inRoot, runNode } from './run.mjs';
+import { buildIfStale } from './stale.mjs';
+
+const SHARED_SOURCES = ['core/src', 'package-lock.json', 'scripts/lib/build.mjs'];
+const APP_SOURCES = [
+  ...['app', 'assets', 'components', 'constants', 'hooks', 'public', 'services', 'stores'],
+  ...['app.json', 'babel.config.js', 'global.css', 'metro.config.js', 'tailwind.config.js'],
+];
+
+/** @returns {Promise<void>} */
+export function buildServer() {
+  return buildIfStale(
+    'server',
+    ['server/src', 'package.json', ...SHARED_SOURCES],
+    async (folder) => {
+      const { build } = await import('esbuild');
+      await build({
+        entryPoints: [inRoot('server/src/cli.ts')],
+        outdir: folder,
+        bundle: true,
+        platform: 'node',
+        target: 'node20',
+        format: 'esm',
+        external: ['better-sqlite3', 'pg-native'],
+        // The CommonJS packages in the bundle call `require`, which an ES module lacks.
+        banner: {
+          js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+        },
+      });
+      writeFileSync(`${folder}/package.json`, '{ "type": "module" }\n');
+    },
+  );
+}
+
+/** @returns {Promise<void>} */
+export function buildWeb() {
+  return buildIfStale('web', [...APP_SOURCES, ...SHARED_SOURCES], async (folder) => {
+    await runNode([EXPO, 'export', '--platform', 'web', '--output-dir', folder], {
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    });
+    const { generateSW } = await import('workbox-build');
+    await generateSW({
+      globDirectory: folder,
+      globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}', 'icons/*'],
+      // Expo puts the fonts under assets/node_modules, which Workbox skips by default.
+      globIgnores: [],
+      maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+      swDest: `${folder}/sw.js`,
+      inlineWorkboxRuntime: true,
+      sourcemap: false,
+      navigateFallback: '/index.html',
+      navigateFallbackDenylist: [/^\/api\//],
+      // A new version takes over the cache at once and shows at the next launch. An open page
+      // already holds all its code, so nothing has to reload it.
+      skipWaiting: true,
+      clientsClaim: true,
+    });
+  });
+}
