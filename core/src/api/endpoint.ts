@@ -18,6 +18,8 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;
+  /** Set on a route that answers with a file in place of JSON. */
+  download?: 'text/csv';
 }
 
 export function endpoint<const E extends Endpoint>(definition: E): E {

@@ -5,6 +5,13 @@ type Flag = 0 | 1;
 type Time = number;
 type Json = string;
 
+/** One row. Its shape is the same in every format, so that any version can read it. */
+export interface MetaRow {
+  format: number;
+  mode: 'real' | 'demo';
+  secret: string;
+}
+
 export interface UserRow {
   id: string;
   email: string | null;
@@ -14,6 +21,29 @@ export interface UserRow {
   createdAt: Time;
   /** A deleted account keeps its row, without name or address, so that its matches stay whole. */
   deletedAt: Time | null;
+}
+
+/** A token works only while its row is here. */
+export interface SignInRow {
+  id: string;
+  userId: string;
+  expiresAt: Time;
+}
+
+/** A link and a code that were sent together, to an e-mail address or a phone number. */
+export interface SignInCodeRow {
+  linkHash: string;
+  codeHash: string;
+  address: string;
+  tries: number;
+  expiresAt: Time;
+}
+
+/** How much of a limit has been used in its current period. */
+export interface AllowanceRow {
+  id: string;
+  used: number;
+  expiresAt: Time;
 }
 
 export interface ClubRow {
@@ -33,7 +63,8 @@ export interface MembershipRow {
   clubId: string;
   userId: string;
   role: Role;
-  status: 'pending' | 'active' | 'removed';
+  /** `removed` is by staff, and needs approval to return; `left` is by choice. */
+  status: 'pending' | 'active' | 'left' | 'removed';
   joinedAt: Time;
 }
 
@@ -153,7 +184,11 @@ export interface MatchEventRow {
 }
 
 export interface Tables {
+  meta: MetaRow;
   users: UserRow;
+  signIns: SignInRow;
+  signInCodes: SignInCodeRow;
+  allowances: AllowanceRow;
   clubs: ClubRow;
   memberships: MembershipRow;
   stations: StationRow;

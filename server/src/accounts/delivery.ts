@@ -1,0 +1,89 @@
+import { createTransport } from 'nodemailer';
+
+import type { Context } from '../context';
+import { Refusal } from '../Refusal';
+import type { Address } from './users';
+
+export const CODE_MINUTES = 15;
+const TIMEOUT_MS = 10_000;
+const APP_SCHEME = 'clubscoreboard';
+
+interface Secrets {
+  code: string;
+  linkToken: string;
+}
+
+function webLink(context: Context, { linkToken }: Secrets): string {
+  return `${context.publicUrl()}/sign-in?linkToken=${linkToken}`;
+}
+
+async function sendMail(
+  context: Context,
+  url: string,
+  to: string,
+  secrets: Secrets,
+): Promise<void> {
+  const { hostname } = new URL(context.publicUrl());
+  await createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  }).sendMail({
+    from: { name: 'Club Scoreboard', address: context.settings.mailFrom ?? `no-reply@${hostname}` },
+    to: { name: '', address: to },
+    subject: 'Sign in to Club Scoreboard',
+    text: [
+      `Open this link to sign in:\n${webLink(context, secrets)}`,
+      `In the phone app, use this one:\n${APP_SCHEME}://sign-in?linkToken=${secrets.linkToken}`,
+      `Or enter the code ${secrets.code} where you asked for it.`,
+      `It works once, for ${CODE_MINUTES} minutes. If you did not ask, ignore this mail.`,
+    ].join('\n\n'),
+  });
+}
+
+async function sendText(context: Context, url: string, to: string, code: string): Promise<void> {
+  const token = context.settings.smsWebhookToken;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify({ to, text: `${code} is your Club Scoreboard code.` }),
+    redirect: 'error',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  await response.body?.cancel();
+  if (!response.ok) throw new Error(`It answered ${response.status}`);
+}
+
+export async function deliver(
+  context: Context,
+  to: Address,
+  secrets: Secrets,
+): Promise<'mail' | 'text' | 'terminal'> {
+  const { smtpUrl, smsWebhookUrl } = context.settings;
+  const failed = (setting: string, noun: string) => (error: Error) => {
+    // A server that refuses a message may quote it.
+    const reason = error.message.replaceAll(secrets.code, '…').replaceAll(secrets.linkToken, '…');
+    context.log.error(`Sending through ${setting} failed: ${reason}`);
+    throw new Refusal('delivery_failed', `The ${noun} could not be sent. Try again.`);
+  };
+  if ('email' in to && smtpUrl) {
+    await sendMail(context, smtpUrl, to.email, secrets).catch(failed('SMTP_URL', 'mail'));
+    return 'mail';
+  }
+  if ('phone' in to && smsWebhookUrl) {
+    await sendText(context, smsWebhookUrl, to.phone, secrets.code).catch(
+      failed('SMS_WEBHOOK_URL', 'text'),
+    );
+    return 'text';
+  }
+  context.print(
+    'email' in to
+      ? `Sign-in code for ${to.email}: ${secrets.code}, or open ${webLink(context, secrets)}`
+      : `Sign-in code for ${to.phone}: ${secrets.code}`,
+  );
+  return 'terminal';
+}

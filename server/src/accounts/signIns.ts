@@ -1,0 +1,67 @@
+import type { SignedIn, User } from '@club-scoreboard/core';
+import { randomUUID } from 'node:crypto';
+
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import { Refusal } from '../Refusal';
+import { readUser } from './users';
+
+export const TOKEN_LIFE_MS = 30 * 24 * 60 * 60_000;
+
+export interface SignIn {
+  userId: string;
+  signInId: string;
+}
+
+export interface Caller extends SignIn {
+  /** As sent. `deviceOf` checks it. */
+  deviceId?: string;
+}
+
+const findSignIn = prepared((db, { id, now }: { id: string; now: number }) =>
+  db.selectFrom('signIns').select('id').where('id', '=', id).where('expiresAt', '>', now),
+);
+
+function signedOut(): Refusal {
+  return new Refusal('unauthorized', 'Sign in to go on');
+}
+
+/** Asks the database every time, so a revocation holds at once in every process. */
+export async function requireSignIn(context: Context, { signInId }: SignIn): Promise<void> {
+  const [found] = await findSignIn(context.db, { id: signInId, now: context.now() });
+  if (!found) throw signedOut();
+}
+
+export async function authenticate(context: Context, token: string): Promise<SignIn> {
+  const claims = context.signer.readToken(token);
+  if (!claims || claims.expiresAt <= context.now()) throw signedOut();
+  await requireSignIn(context, claims);
+  return { userId: claims.userId, signInId: claims.signInId };
+}
+
+export async function openSignIn(context: Context, user: User): Promise<SignedIn> {
+  const id = randomUUID();
+  const claims = { userId: user.id, signInId: id, expiresAt: context.now() + TOKEN_LIFE_MS };
+  await context.db
+    .insertInto('signIns')
+    .values({ id, userId: user.id, expiresAt: claims.expiresAt })
+    .execute();
+  return { token: context.signer.makeToken(claims, context.now()), user };
+}
+
+/** The old token works until its own expiry, in case this answer is lost. */
+export async function renewSignIn(context: Context, signIn: SignIn): Promise<SignedIn> {
+  const expiresAt = context.now() + TOKEN_LIFE_MS;
+  await context.db
+    .updateTable('signIns')
+    .set({ expiresAt })
+    .where('id', '=', signIn.signInId)
+    .execute();
+  const token = context.signer.makeToken({ ...signIn, expiresAt }, context.now());
+  return { token, user: await readUser(context, signIn.userId) };
+}
+
+export async function revokeSignIn(context: Context, { signInId }: SignIn): Promise<void> {
+  await context.db.deleteFrom('signIns').where('id', '=', signInId).execute();
+  context.live.dropSignIn(signInId);
+}

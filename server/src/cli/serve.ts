@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { renderUnicodeCompact } from 'uqr';
+
+import { OperatorError } from '../OperatorError';
+import { type RunningServer, startServer } from '../server';
+import { type Mode, readSettings } from '../settings';
+
+/** The build puts the web app beside the server's bundle. */
+function findWebApp(chosen: string | undefined): string | undefined {
+  const folder = chosen ?? fileURLToPath(new URL('../web', import.meta.url));
+  if (existsSync(join(folder, 'index.html'))) return folder;
+  if (chosen) throw new OperatorError('WEB_DIR must be a folder with an index.html.');
+  return undefined;
+}
+
+function greet({ context, addresses }: RunningServer): void {
+  const { mode, publicUrl, webDir } = context.settings;
+  const name = mode === 'demo' ? 'Club Scoreboard (demo)' : 'Club Scoreboard';
+  console.log(`${name} is running at ${addresses.local}${webDir ? '' : ' (API only)'}`);
+  const shared = publicUrl ? [publicUrl] : addresses.network;
+  if (shared.length === 0) {
+    console.log('Only this machine can reach it. Set HOST=0.0.0.0 to open it to your network.');
+    return;
+  }
+  console.log(`On other devices, open ${shared.join(' or ')}`);
+  console.log(renderUnicodeCompact(context.publicUrl(), { border: 2 }));
+}
+
+export async function runServer(mode: Mode): Promise<void> {
+  const settings = readSettings(process.env, mode);
+  const server = await startServer({ ...settings, webDir: findWebApp(settings.webDir) });
+  // Ctrl-C under npm arrives twice: from the terminal, and passed on by npm.
+  const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  greet(server);
+  await stopped;
+  await server.close();
+}

@@ -1,0 +1,14 @@
+import pg from 'pg';
+
+const NUMERIC_TYPES = [pg.types.builtins.INT8, pg.types.builtins.NUMERIC];
+
+export function createPool(url: string, onError: (error: Error) => void): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // Times, counts and sums all fit a double, and SQLite gives them as numbers.
+  for (const type of NUMERIC_TYPES) types.setTypeParser(type, Number);
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  // A database restart ends the process unless the pool and each client have a handler.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}

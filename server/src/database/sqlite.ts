@@ -1,0 +1,59 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+export const IN_MEMORY = ':memory:';
+
+const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
+
+/** Takes the write lock at the start: an upgrade halfway fails at once if another process writes. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(BEGIN_IMMEDIATE);
+  }
+}
+
+/** The file holds the signing secret and people's addresses, so only its owner may read it. */
+export function createPrivateFile(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  closeSync(openSync(file, 'a', 0o600));
+}
+
+function connect(file: string): SqliteDatabase & { inTransaction: boolean } {
+  if (file !== IN_MEMORY) createPrivateFile(file);
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  // A reopened WAL database falls back to NORMAL, which can lose a commit in a power cut.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => void sqlite.close(),
+    get inTransaction(): boolean {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const config = { database: connect(file) };
+  return new (class extends SqliteDialect {
+    override createDriver(): Driver {
+      return new ImmediateDriver(config);
+    }
+  })(config);
+}

@@ -1,0 +1,15 @@
+import { accounts } from './accounts/routes';
+import type { Feature } from './http/serve';
+
+export const features: Feature[] = [
+  accounts,
+  // announcements
+
+  // clubs
+
+  // matches
+
+  // nights, seating, queue
+
+  // records, stats
+];

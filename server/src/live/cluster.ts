@@ -1,0 +1,26 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+
+import type { Context } from '../context';
+import type { LiveServer } from './rooms';
+
+/** Passes live messages between the processes that share a PostgreSQL database. */
+export async function joinCluster(io: LiveServer, context: Context, pool: Pool): Promise<void> {
+  const schema = await context.db.transaction().execute(async (db) => {
+    const { rows } = await sql<{ name: string }>`
+      select current_schema() as name, pg_advisory_xact_lock(hashtext(current_schema()))
+    `.execute(db);
+    await sql`create unlogged table if not exists socket_io_attachments (
+      id bigserial unique, created_at timestamptz default now(), payload bytea
+    )`.execute(db);
+    return rows[0]?.name;
+  });
+  io.adapter(
+    createAdapter(pool, {
+      // Channels belong to the whole database, where another schema may hold another server.
+      channelPrefix: `live ${schema}`,
+      errorHandler: ({ message }: Error) => context.log.warn(`A live message was lost: ${message}`),
+    }),
+  );
+}

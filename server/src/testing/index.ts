@@ -1,0 +1,25 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+
+import { startTestServer, type TestServer, type TestServerOptions } from './server';
+
+export * from './client';
+export * from './club';
+export * from './server';
+export * from './socket';
+
+/** A server that closes when the running test ends. */
+export async function testServer(options?: TestServerOptions): Promise<TestServer> {
+  const server = await startTestServer(options);
+  onTestFinished(server.close);
+  return server;
+}
+
+/** A folder that is removed when the running test ends. */
+export function testFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'club-scoreboard-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
