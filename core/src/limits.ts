@@ -12,6 +12,8 @@ export const LIMITS = {
   eventsPerBatch: 1000,
   eventsPerMatch: 10_000,
   checkInsPerNight: 1000,
+  clubsPerAccount: 100,
+  announcementsListed: 500,
 } as const;
 
 export const SESSION_HOURS = 12;

@@ -1,8 +1,9 @@
 import { api } from '@club-scoreboard/core';
 
-import type { Context } from '../context';
+import { type Context, write } from '../context';
 import { type Feature, OK, serve } from '../http/serve';
 import { redeem, sendCode } from './codes';
+import { deleteAccount, rename } from './profile';
 import { renewSignIn, revokeSignIn } from './signIns';
 import { readUser } from './users';
 
@@ -26,9 +27,12 @@ export const accounts: Feature = {
       return OK;
     }),
     serve(api.getMe, ({ context, caller }) => readUser(context, caller.userId)),
-    serve(api.renameMe, async ({ context, caller, body }) => {
-      await context.db.updateTable('users').set(body).where('id', '=', caller.userId).execute();
-      return readUser(context, caller.userId);
+    serve(api.renameMe, ({ context, caller, body }) =>
+      write(context, (tx) => rename(tx, caller.userId, body.displayName)),
+    ),
+    serve(api.deleteMe, async ({ context, caller }) => {
+      await write(context, (tx) => deleteAccount(tx, caller.userId));
+      return OK;
     }),
   ],
   jobs: [{ everyMs: 60 * 60_000, run: forgetExpired }],

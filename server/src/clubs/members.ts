@@ -1,0 +1,153 @@
+import { LIMITS, type MyClub, type Role } from '@club-scoreboard/core';
+
+import type { Context, Transaction } from '../context';
+import type { MembershipRow } from '../database/tables';
+import { type Membership, requireMembership, requireStaff } from '../http/access';
+import { Refusal } from '../Refusal';
+import { lockClub, tellClub, tellUser } from './changes';
+import { listMyClubs, STANDINGS } from './read';
+
+function findMember(
+  { db }: Context,
+  clubId: string,
+  userId: string,
+): Promise<MembershipRow | undefined> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('clubId', '=', clubId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+export function membershipsOf({ db }: Context, userId: string): Promise<MembershipRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', 'in', STANDINGS)
+    .orderBy('clubId')
+    .execute();
+}
+
+export async function checkRoomForClub(context: Context, userId: string): Promise<void> {
+  if ((await membershipsOf(context, userId)).length < LIMITS.clubsPerAccount) return;
+  throw new Refusal(
+    'limit_reached',
+    `An account can be in ${LIMITS.clubsPerAccount} clubs at most`,
+  );
+}
+
+async function saveMember(tx: Transaction, member: MembershipRow): Promise<void> {
+  await tx.db
+    .insertInto('memberships')
+    .values(member)
+    .onConflict((conflict) => conflict.columns(['clubId', 'userId']).doUpdateSet(member))
+    .execute();
+  tellUser(tx, member.userId);
+  tellClub(tx, member.clubId, 'members');
+}
+
+export async function joinClub(tx: Transaction, userId: string, code: string): Promise<MyClub> {
+  const club = await tx.db
+    .selectFrom('clubs')
+    .select(['id', 'autoApprove'])
+    .where('inviteCode', '=', code)
+    .executeTakeFirst();
+  if (!club) throw new Refusal('code_not_found', 'Code not found');
+  await lockClub(tx, club.id);
+  const before = (await findMember(tx, club.id, userId))?.status;
+  if (before !== 'active' && before !== 'pending') {
+    await checkRoomForClub(tx, userId);
+    const status = club.autoApprove && before !== 'removed' ? 'active' : 'pending';
+    await saveMember(tx, { clubId: club.id, userId, role: 'member', status, joinedAt: tx.now() });
+  }
+  return (await listMyClubs(tx, userId)).find(({ id }) => id === club.id) as MyClub;
+}
+
+/** Locks the club, and reads both people afresh, as either may have changed since the check. */
+async function lockPair(
+  tx: Transaction,
+  { clubId, userId: actorId }: Membership,
+  userId: string,
+): Promise<{ actor: Membership; target: MembershipRow }> {
+  await lockClub(tx, clubId);
+  const actor = await requireMembership(tx.db, clubId, actorId);
+  requireStaff(actor);
+  const target = await findMember(tx, clubId, userId);
+  if (!target) throw new Refusal('not_found', 'Member not found');
+  return { actor, target };
+}
+
+function requireOwner({ role }: Membership): void {
+  if (role !== 'owner') throw new Refusal('forbidden', 'Only an owner can do that');
+}
+
+/** The roles held by the club's other active members. */
+export async function otherRoles({ db }: Context, member: Membership): Promise<Role[]> {
+  const others = await db
+    .selectFrom('memberships')
+    .select('role')
+    .distinct()
+    .where('clubId', '=', member.clubId)
+    .where('userId', '!=', member.userId)
+    .where('status', '=', 'active')
+    .execute();
+  return others.map(({ role }) => role);
+}
+
+export async function checkNotLastOwner(context: Context, member: Membership): Promise<void> {
+  if (member.role !== 'owner' || (await otherRoles(context, member)).includes('owner')) return;
+  const { name } = await context.db
+    .selectFrom('clubs')
+    .select('name')
+    .where('id', '=', member.clubId)
+    .executeTakeFirstOrThrow();
+  throw new Refusal('last_owner', `${name} needs an owner. Make someone else an owner first.`);
+}
+
+export async function approve(tx: Transaction, staff: Membership, userId: string): Promise<void> {
+  const { target } = await lockPair(tx, staff, userId);
+  if (target.status === 'active') return;
+  if (target.status !== 'pending') throw new Refusal('not_found', 'That request is no longer open');
+  await saveMember(tx, { ...target, status: 'active', joinedAt: tx.now() });
+}
+
+export async function changeRole(
+  tx: Transaction,
+  staff: Membership,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  const { actor, target } = await lockPair(tx, staff, userId);
+  if (target.status !== 'active') throw new Refusal('not_found', 'Member not found');
+  if (role === 'owner' || target.role === 'owner') requireOwner(actor);
+  if (role !== 'owner') await checkNotLastOwner(tx, target);
+  await saveMember(tx, { ...target, role });
+}
+
+/** The club must be locked. */
+export async function endMembership(
+  tx: Transaction,
+  member: MembershipRow,
+  status: 'left' | 'removed',
+): Promise<void> {
+  // First, so that they hear nothing of what follows.
+  tx.afterCommit(() => tx.live.dropMember(member.clubId, member.userId));
+  await saveMember(tx, { ...member, role: 'member', status });
+}
+
+export async function remove(tx: Transaction, staff: Membership, userId: string): Promise<void> {
+  const { actor, target } = await lockPair(tx, staff, userId);
+  if (target.role === 'owner') requireOwner(actor);
+  await checkNotLastOwner(tx, target);
+  await endMembership(tx, target, 'removed');
+}
+
+export async function leave(tx: Transaction, { clubId, userId }: Membership): Promise<void> {
+  await lockClub(tx, clubId);
+  const member = await findMember(tx, clubId, userId);
+  if (member?.status !== 'active') return;
+  await checkNotLastOwner(tx, member);
+  await endMembership(tx, member, 'left');
+}

@@ -1,0 +1,118 @@
+import {
+  closingTime,
+  type Club,
+  isStaff,
+  type Member,
+  type MyClub,
+  type Sport,
+  sportSchema,
+} from '@club-scoreboard/core';
+
+import type { Context } from '../context';
+import type { Membership } from '../http/access';
+
+type Standing = Member['status'];
+export const STANDINGS: Standing[] = ['pending', 'active'];
+
+function sportsOf(stations: { sport: Sport }[]): Sport[] {
+  return sportSchema.options.filter((sport) => stations.some((one) => one.sport === sport));
+}
+
+async function countRequests({ db }: Context, clubId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('clubId', '=', clubId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function readClub(context: Context, { clubId, role }: Membership): Promise<Club> {
+  const club = await context.db
+    .selectFrom('clubs')
+    .select(['id', 'name', 'inviteCode', 'autoApprove', 'winnerStays', 'rulesText', 'createdAt'])
+    .where('id', '=', clubId)
+    .executeTakeFirstOrThrow();
+  const stations = await context.db
+    .selectFrom('stations')
+    .select(['id', 'sport', 'label'])
+    .where('clubId', '=', clubId)
+    .where('removedAt', 'is', null)
+    .orderBy('position')
+    .execute();
+  return {
+    ...club,
+    stations,
+    sports: sportsOf(stations),
+    autoApprove: club.autoApprove === 1,
+    winnerStays: club.winnerStays === 1,
+    myRole: role,
+    inviteCode: isStaff(role) ? club.inviteCode : null,
+    pendingRequests: isStaff(role) ? await countRequests(context, clubId) : 0,
+  };
+}
+
+/** The user ids of the people at tonight's session, null for guests; or null with none open. */
+async function whoIsHere({ db, now }: Context, clubId: string): Promise<(string | null)[] | null> {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'openedAt'])
+    .where('clubId', '=', clubId)
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+  if (!session || closingTime(session.openedAt) <= now()) return null;
+  const people = await db
+    .selectFrom('checkIns')
+    .select('userId')
+    .where('sessionId', '=', session.id)
+    .where('checkedOutAt', 'is', null)
+    .execute();
+  return people.map((person) => person.userId);
+}
+
+export async function listMyClubs(context: Context, userId: string): Promise<MyClub[]> {
+  const clubs = await context.db
+    .selectFrom('memberships')
+    .innerJoin('clubs', 'clubs.id', 'memberships.clubId')
+    .select(['clubs.id', 'name', 'role', 'status'])
+    .where('userId', '=', userId)
+    .where('status', 'in', STANDINGS)
+    .orderBy('joinedAt')
+    .orderBy('clubs.id')
+    .$narrowType<{ status: Standing }>()
+    .execute();
+  return Promise.all(
+    clubs.map(async (club) => {
+      const stations = await context.db
+        .selectFrom('stations')
+        .select('sport')
+        .distinct()
+        .where('clubId', '=', club.id)
+        .where('removedAt', 'is', null)
+        .execute();
+      const here = club.status === 'active' ? await whoIsHere(context, club.id) : null;
+      return {
+        ...club,
+        sports: sportsOf(stations),
+        checkedIn: here?.includes(userId) ?? false,
+        peopleHere: here?.length ?? null,
+      };
+    }),
+  );
+}
+
+const BY_NAME = new Intl.Collator('en');
+
+export async function listMembers({ db }: Context, viewer: Membership): Promise<Member[]> {
+  const members = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'displayName as name', 'avatarUrl', 'role', 'status', 'joinedAt'])
+    .where('clubId', '=', viewer.clubId)
+    .where('status', 'in', isStaff(viewer.role) ? STANDINGS : ['active'])
+    .orderBy('joinedAt')
+    .$narrowType<{ status: Standing }>()
+    .execute();
+  return members.sort((first, second) => BY_NAME.compare(first.name, second.name));
+}

@@ -1,0 +1,78 @@
+import {
+  type api,
+  type Club,
+  type ParsedRequestOf,
+  type Sport,
+  sportSchema,
+  type Station,
+  STATION_NOUNS,
+} from '@club-scoreboard/core';
+import { randomUUID } from 'node:crypto';
+
+import type { Transaction } from '../context';
+import { toFlag } from '../database/flag';
+import type { Membership } from '../http/access';
+import { lockClub, tellClub, tellUser } from './changes';
+import { newInviteCode } from './inviteCodes';
+import { checkRoomForClub } from './members';
+import { readClub } from './read';
+import { saveStations } from './stations';
+
+type NewClub = ParsedRequestOf<typeof api.createClub>['body'];
+type ClubChanges = ParsedRequestOf<typeof api.changeClub>['body'];
+
+function firstStations({ sports, tableCount, boardCount }: NewClub): Station[] {
+  const counts: Record<Sport, number | undefined> = { tt: tableCount, carrom: boardCount };
+  return sportSchema.options
+    .filter((sport) => sports.includes(sport))
+    .flatMap((sport) =>
+      Array.from({ length: counts[sport] ?? 0 }, (_, index) => ({
+        id: randomUUID(),
+        sport,
+        label: `${STATION_NOUNS[sport]} ${index + 1}`,
+      })),
+    );
+}
+
+export async function createClub(tx: Transaction, userId: string, club: NewClub): Promise<Club> {
+  await checkRoomForClub(tx, userId);
+  const owner: Membership = { clubId: randomUUID(), userId, role: 'owner' };
+  await tx.db
+    .insertInto('clubs')
+    .values({
+      id: owner.clubId,
+      name: club.name,
+      inviteCode: newInviteCode(),
+      autoApprove: 0,
+      winnerStays: 0,
+      rulesText: '',
+      createdAt: tx.now(),
+      version: 0,
+    })
+    .execute();
+  await tx.db
+    .insertInto('memberships')
+    .values({ ...owner, status: 'active', joinedAt: tx.now() })
+    .execute();
+  await saveStations(tx, owner.clubId, firstStations(club));
+  tellUser(tx, userId);
+  return readClub(tx, owner);
+}
+
+export async function changeClub(
+  tx: Transaction,
+  staff: Membership,
+  { stations, autoApprove, winnerStays, ...texts }: ClubChanges & { inviteCode?: string },
+): Promise<Club> {
+  const { clubId } = staff;
+  await lockClub(tx, clubId);
+  const columns = { ...texts, autoApprove: toFlag(autoApprove), winnerStays: toFlag(winnerStays) };
+  if (Object.values(columns).some((value) => value !== undefined)) {
+    await tx.db.updateTable('clubs').set(columns).where('id', '=', clubId).execute();
+  }
+  if (stations) {
+    await saveStations(tx, clubId, stations);
+  }
+  tellClub(tx, clubId, 'details');
+  return readClub(tx, staff);
+}
