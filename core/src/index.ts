@@ -1,13 +1,16 @@
 export * from './api';
 export * from './limits';
 export * from './match/checkAction';
+export * from './match/commentary';
 export * from './match/events';
 export * from './match/formats';
 export * from './match/labels';
+export * from './match/leads';
 export * from './match/replay';
 export * from './match/score';
 export * from './match/seats';
 export * from './match/setup';
+export * from './match/setupChoices';
 export * from './match/state';
 export * from './match/status';
 export { checkFinalScore } from './match/tableTennis';

@@ -1,0 +1,101 @@
+import {
+  nameAt,
+  otherSide,
+  seatsFor,
+  seatsOfSide,
+  sideOf,
+  startState,
+  tossForServe,
+  withFirstServer,
+  type Seat,
+  type ServePair,
+} from '@club-scoreboard/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceChips } from '@/components/shared';
+import { Button } from '@/components/ui';
+
+import type { SetupProps } from './SetupPickers';
+import { seatOptions, SIDE_COLORS, type Players } from './sides';
+
+interface ServeChoicesProps {
+  pair: ServePair;
+  teamSize: 1 | 2;
+  players: Players;
+  when: 'first' | 'next';
+  hint?: string;
+  onServer: (seat: Seat) => void;
+  onReceiver: (seat: Seat) => void;
+  /** Stands beside the choice of server. */
+  children?: ReactNode;
+}
+
+export function ServeChoices({
+  pair,
+  teamSize,
+  players,
+  when,
+  hint,
+  onServer,
+  onReceiver,
+  children,
+}: ServeChoicesProps): ReactElement {
+  const receivers = otherSide(sideOf(pair.server));
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-start gap-2">
+        <View className="min-w-[60%] flex-1">
+          <ChoiceChips
+            label={`Serves ${when}`}
+            hint={hint}
+            color={SIDE_COLORS[sideOf(pair.server)]}
+            options={seatOptions(players, seatsFor(teamSize))}
+            value={pair.server}
+            onChange={onServer}
+          />
+        </View>
+        {children}
+      </View>
+      {teamSize === 2 && (
+        <ChoiceChips
+          label={`Receives ${when}`}
+          color={SIDE_COLORS[receivers]}
+          options={seatOptions(players, seatsOfSide(receivers, teamSize))}
+          value={pair.receiver}
+          onChange={onReceiver}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Who serves and receives first, with a toss. Only Player mode follows the serve. */
+export function ServePicker({
+  value,
+  onChange,
+  players,
+}: SetupProps & { players: Players }): ReactElement | null {
+  const [tossed, setTossed] = useState<Seat | undefined>();
+  if (value.mode !== 'player') return null;
+
+  const pair = startState(value);
+  const toss = (): void => {
+    const drawn = tossForServe(value, Math.random);
+    setTossed(drawn.firstServer);
+    onChange(drawn);
+  };
+  return (
+    <ServeChoices
+      when="first"
+      pair={pair}
+      teamSize={value.teamSize}
+      players={players}
+      hint={tossed === pair.server ? `${nameAt(players, tossed)} won the toss` : undefined}
+      onServer={(seat) => onChange(withFirstServer(value, seat))}
+      onReceiver={(firstReceiver) => onChange({ ...value, firstReceiver })}
+    >
+      <Button variant="outline" icon="casino" label="Toss" className="mt-[26px]" onPress={toss} />
+    </ServeChoices>
+  );
+}

@@ -1,0 +1,18 @@
+import { nameAt, sideName, SIDES, type Seat, type Side } from '@club-scoreboard/core';
+
+import { colors } from '@/constants/theme';
+
+export type Players = readonly { seat: Seat; name: string }[];
+
+export const SIDE_COLORS: Record<Side, string> = { A: colors.side.a, B: colors.side.b };
+
+export function seatOptions(
+  players: Players,
+  seats: readonly Seat[],
+): { value: Seat; label: string }[] {
+  return seats.map((seat) => ({ value: seat, label: nameAt(players, seat) }));
+}
+
+export function sideOptions(players: Players): { value: Side; label: string }[] {
+  return SIDES.map((side) => ({ value: side, label: sideName(players, side) }));
+}
