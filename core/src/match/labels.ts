@@ -52,3 +52,8 @@ export function sideName(players: readonly NamedSeat[], side: Side): string {
 export function matchTitle(players: readonly NamedSeat[]): string {
   return `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
 }
+
+/** A deleted account has no name, nor has a new one until it chooses one. */
+export function shownName(displayName: string): string {
+  return displayName || 'Unnamed player';
+}

@@ -151,7 +151,6 @@ export interface MatchRow {
   scorerId: string | null;
   scorerDevice: string | null;
   scorerTurn: number;
-  /** Raising it locks the match for the transaction. */
   version: number;
   lastSeq: number;
   startedAt: Time;

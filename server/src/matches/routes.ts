@@ -1,0 +1,39 @@
+import { api } from '@club-scoreboard/core';
+
+import type { Caller } from '../accounts/signIns';
+import { write } from '../context';
+import { deviceOf, type Feature, serve } from '../http/serve';
+import { createCasualMatch, listLiveCasualMatches } from './casual';
+import { postEvents } from './postEvents';
+import { presentMatch, presentSummaries } from './present';
+import { readMatch } from './rows';
+import { type Scorer, takeOver } from './scorer';
+
+function scorerOf(caller: Caller): Required<Scorer> {
+  return { userId: caller.userId, deviceId: deviceOf(caller) };
+}
+
+export const matches: Feature = {
+  routes: [
+    serve(api.createCasualMatch, async ({ context, params, body, caller }) => {
+      const scorer = scorerOf(caller);
+      const match = await write(context, (tx) => createCasualMatch(tx, params.id, scorer, body));
+      return presentMatch(context.db, match, caller);
+    }),
+    serve(api.getMatch, async ({ context: { db }, params, caller }) =>
+      presentMatch(db, await readMatch(db, params.id), caller),
+    ),
+    serve(api.postEvents, async ({ context, params, body, caller }) => ({
+      ackedSeq: await postEvents(context, params.id, scorerOf(caller), body),
+    })),
+    serve(api.takeOverMatch, async ({ context, params, body, caller, membership }) => {
+      const match = await write(context, (tx) =>
+        takeOver(tx, params.id, scorerOf(caller), membership, body.scorerTurn),
+      );
+      return presentMatch(context.db, match, caller);
+    }),
+    serve(api.listLiveCasualMatches, async ({ context: { db }, caller }) =>
+      presentSummaries(db, await listLiveCasualMatches(db, caller.userId)),
+    ),
+  ],
+};
