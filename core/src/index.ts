@@ -19,3 +19,8 @@ export * from './night/closing';
 export * from './night/lineUp';
 export * from './night/names';
 export * from './night/updates';
+export * from './records/entries';
+export * from './records/rallies';
+export * from './records/ranking';
+export * from './records/standings';
+export * from './records/wording';

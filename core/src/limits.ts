@@ -11,6 +11,7 @@ export const LIMITS = {
   bodyBytes: 256 * 1024,
   eventsPerBatch: 1000,
   eventsPerMatch: 10_000,
+  entriesPerResult: 400,
   checkInsPerNight: 1000,
   clubsPerAccount: 100,
   announcementsListed: 500,

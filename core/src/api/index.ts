@@ -3,6 +3,8 @@ import { announcementApi } from './announcements';
 import { clubApi } from './clubs';
 import { matchApi } from './matches';
 import { nightApi } from './nights';
+import { recordApi } from './records';
+import { statsApi } from './stats';
 
 export * from './accounts';
 export * from './announcements';
@@ -13,6 +15,8 @@ export * from './fields';
 export * from './live';
 export * from './matches';
 export * from './nights';
+export * from './records';
+export * from './stats';
 export * from './tonight';
 
 /** Every HTTP route. The server serves this table, and the app calls it. */
@@ -22,4 +26,6 @@ export const api = {
   ...clubApi,
   ...matchApi,
   ...nightApi,
+  ...recordApi,
+  ...statsApi,
 };

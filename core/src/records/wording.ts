@@ -1,0 +1,63 @@
+import { format, parseISO } from 'date-fns';
+
+import type { NightRecord, Outcome } from '../api/records';
+import { SPORT_LABELS } from '../match/labels';
+import { SPORTS, type Sport } from '../match/setup';
+import type { Game } from '../match/state';
+import { countsInStats } from '../match/status';
+import { playerStandings, teamStandings, type PlayedMatch } from './standings';
+
+/** Such as "1 match" or "3 matches". */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
+/** Such as "Tue 5 Jan 2027". A night's date is the same in every time zone. */
+export function nightLabel(date: string): string {
+  return format(parseISO(date), 'EEE d MMM yyyy');
+}
+
+/** Leaves out the empty game that follows the last one saved in an unfinished match. */
+export function gamesPlayed(games: readonly Game[]): Game[] {
+  return games.filter(
+    (game, index) => index === 0 || game.winner || game.queen || game.scoreA + game.scoreB > 0,
+  );
+}
+
+/** Such as "11–9, 7–11, 12–10". */
+export function gameScores({ games }: Pick<Outcome, 'games'>): string {
+  return gamesPlayed(games)
+    .map(({ scoreA, scoreB }) => `${scoreA}–${scoreB}`)
+    .join(', ');
+}
+
+function sportSummary(sport: Sport, matches: readonly PlayedMatch[]): string {
+  const teams = teamStandings(matches).map(
+    ({ rank, name, wins, losses }) => `${rank}. ${name}: ${wins} won, ${losses} lost`,
+  );
+  const players = playerStandings(matches);
+  const points = players.map((player) => `${player.name} ${player.points}`);
+  const queens = players
+    .filter((player) => player.queens > 0)
+    .sort((first, second) => second.queens - first.queens)
+    .map((player) => `${player.name} ${player.queens}`);
+  return [
+    `${SPORT_LABELS[sport]} · ${countOf(matches.length, 'match', 'matches')}`,
+    ...teams,
+    `Points: ${points.join(', ')}`,
+    ...(queens.length > 0 ? [`Queens: ${queens.join(', ')}`] : []),
+  ].join('\n');
+}
+
+/** A night as plain text for a group chat. */
+export function nightSummary(
+  night: Pick<NightRecord, 'clubName' | 'date'> & { matches: readonly PlayedMatch[] },
+): string {
+  const counted = night.matches.filter((match) => countsInStats(match.status));
+  const sports = SPORTS.flatMap((sport) => {
+    const matches = counted.filter((match) => match.setup.sport === sport);
+    return matches.length > 0 ? [sportSummary(sport, matches)] : [];
+  });
+  const body = sports.length > 0 ? sports : ['No finished matches'];
+  return [`${night.clubName} · ${nightLabel(night.date)}`, ...body].join('\n\n');
+}
