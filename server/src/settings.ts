@@ -33,7 +33,7 @@ function address(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, error: `must be an address such as ${example}` });
 }
 
-export const databaseUrlSchema = z
+const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/name');
 

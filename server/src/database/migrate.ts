@@ -39,7 +39,7 @@ async function readMeta(db: Database, mode: Mode): Promise<MetaRow> {
 }
 
 /** One transaction, so a kill leaves the old format whole, and processes starting together queue. */
-export function migrate(database: Database, engine: Engine, mode: Mode): Promise<MetaRow> {
+export function migrate(database: Database, engine: Engine, mode: Mode, format = FORMAT): Promise<MetaRow> {
   return database.transaction().execute(async (db) => {
     if (engine === 'postgres') {
       await sql`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(db);
@@ -47,13 +47,13 @@ export function migrate(database: Database, engine: Engine, mode: Mode): Promise
     const meta = await readMeta(db, mode);
     checkFormat(meta.format);
     if (meta.mode !== mode) throw new OperatorError(WRONG_MODE[mode]);
-    if (meta.format === FORMAT) return meta;
-    for (const statement of MIGRATIONS.slice(meta.format).flat()) {
+    if (meta.format === format) return meta;
+    for (const statement of MIGRATIONS.slice(meta.format, format).flat()) {
       // PostgreSQL has no such clause, and SQLite writes one tree fewer with it.
       const text = engine === 'postgres' ? statement.replace(/ without rowid$/, '') : statement;
       await sql.raw(text).execute(db);
     }
-    await db.updateTable('meta').set({ format: FORMAT }).execute();
-    return { ...meta, format: FORMAT };
+    await db.updateTable('meta').set({ format }).execute();
+    return { ...meta, format };
   });
 }

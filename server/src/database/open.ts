@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 
 import { blame } from '../OperatorError';
-import type { Settings } from '../settings';
+import type { Mode, Settings } from '../settings';
 import { migrate } from './migrate';
 import { createPool } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -10,30 +10,40 @@ import type { MetaRow, Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
-export interface Storage {
+/** Where the data is. */
+export type Place = Pick<Settings, 'databaseUrl' | 'databaseFile'>;
+
+interface Connection {
   db: Database;
-  meta: MetaRow;
   /** Set on PostgreSQL. */
   pool?: Pool;
 }
 
-/** Opens the database that the settings name, and brings it to the current format. */
+export interface Storage extends Connection {
+  meta: MetaRow;
+}
+
+type OnError = (error: Error) => void;
+
+export function connect(place: Place, onError: OnError = () => undefined): Connection {
+  const pool = place.databaseUrl ? createPool(place.databaseUrl, onError) : undefined;
+  const dialect = pool ? new PostgresDialect({ pool }) : sqliteDialect(place.databaseFile);
+  return { db: new Kysely({ dialect }), pool };
+}
+
+/** Connects, and brings the data to the current format. */
 export async function openStorage(
-  { databaseUrl, databaseFile, mode }: Pick<Settings, 'databaseUrl' | 'databaseFile' | 'mode'>,
-  onError: (error: Error) => void = () => undefined,
+  place: Place & { mode: Mode },
+  onError?: OnError,
 ): Promise<Storage> {
-  let db: Database | undefined;
+  let connection: Connection | undefined;
   try {
-    const pool = databaseUrl ? createPool(databaseUrl, onError) : undefined;
-    db = new Kysely({
-      dialect: pool ? new PostgresDialect({ pool }) : sqliteDialect(databaseFile),
-    });
-    return { db, pool, meta: await migrate(db, pool ? 'postgres' : 'sqlite', mode) };
+    connection = connect(place, onError);
+    const meta = await migrate(connection.db, connection.pool ? 'postgres' : 'sqlite', place.mode);
+    return { ...connection, meta };
   } catch (error) {
-    await db?.destroy();
-    throw blame(
-      `Cannot open ${databaseUrl ? 'DATABASE_URL' : `${databaseFile} (DATA_DIR)`}`,
-      error,
-    );
+    await connection?.db.destroy();
+    const name = place.databaseUrl ? 'DATABASE_URL' : `${place.databaseFile} (DATA_DIR)`;
+    throw blame(`Cannot open ${name}`, error);
   }
 }

@@ -3,7 +3,17 @@ import { sql } from 'kysely';
 import type { Pool } from 'pg';
 
 import type { Context } from '../context';
+import type { Database } from '../database/open';
 import type { LiveServer } from './rooms';
+
+/** Whether any process is listening for this database's live messages. */
+export async function hasRunningServer(db: Database): Promise<boolean> {
+  const { rows } = await sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and query = 'LISTEN "live ' || current_schema() || '#/"'
+  `.execute(db);
+  return rows.length > 0;
+}
 
 /** Passes live messages between the processes that share a PostgreSQL database. */
 export async function joinCluster(io: LiveServer, context: Context, pool: Pool): Promise<void> {
