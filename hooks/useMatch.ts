@@ -1,0 +1,82 @@
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { watchClub } from '@/services/live';
+import { useAccount } from '@/stores/account';
+import { device } from '@/stores/device';
+import type { DeviceMatch } from '@/stores/matches';
+import type { MatchesState } from '@/stores/sync/ledger';
+
+export interface OpenMatch {
+  phase: 'loading' | 'ready' | 'missing' | 'error';
+  error: Error | null;
+  retry: () => void;
+}
+
+/** A part of a match. The component draws again only when that part changes. */
+export function useMatch<Part>(id: string, select: (match: DeviceMatch) => Part): Part | undefined {
+  return useStore(
+    device.matches,
+    useShallow(({ matches }) => {
+      const match = matches.get(id);
+      return match && select(match);
+    }),
+  );
+}
+
+/** Finds a match on the device or the server, and follows it. A board takes it for this tab. */
+export function useOpenMatch(id: string, { board = false } = {}): OpenMatch {
+  const userId = useAccount((account) => account.user?.id);
+  const found = useMatch(id, (match) => ({ clubId: match.club?.id }));
+  const error = useStore(device.matches, ({ failures }) => failures.get(id)) ?? null;
+  const clubId = found?.clubId;
+  const retry = useCallback(() => void device.refresh(id), [id]);
+
+  useEffect(() => device.open(id, { board }), [id, board, userId]);
+  useEffect(() => {
+    if (clubId) watchClub(clubId);
+  }, [clubId]);
+
+  if (found) return { phase: 'ready', error: null, retry };
+  if (!error) return { phase: 'loading', error, retry };
+  return { phase: error.temporary ? 'error' : 'missing', error, retry };
+}
+
+const LISTS = {
+  unfinished: ({ status, role }: DeviceMatch) =>
+    status === 'live' && (role === 'scorer' || role === 'otherTab'),
+  unsynced: ({ unsent }: DeviceMatch) => unsent,
+};
+
+function listOf({ matches }: MatchesState, list: keyof typeof LISTS): DeviceMatch[] {
+  return [...matches.values()]
+    .filter(LISTS[list])
+    .sort((first, second) => second.startedAt - first.startedAt);
+}
+
+/** This device's matches, newest first. It draws again at each of their points. */
+export function useDeviceMatches(list: keyof typeof LISTS): DeviceMatch[] {
+  return useStore(
+    device.matches,
+    useShallow((state) => listOf(state, list)),
+  );
+}
+
+export function useDeviceMatchIds(list: keyof typeof LISTS): string[] {
+  return useStore(
+    device.matches,
+    useShallow((state) => listOf(state, list).map((match) => match.id)),
+  );
+}
+
+const STORAGE_NOTICES = {
+  newer: 'Some saved data is from a newer version of the app. It is untouched: update to see it.',
+  unreadable: 'Some saved data on this device could not be read. It has been kept, not erased.',
+};
+
+export function useStorageNotice(): string | null {
+  return useStore(device.matches, ({ storageProblem }) =>
+    storageProblem ? STORAGE_NOTICES[storageProblem] : null,
+  );
+}

@@ -1,0 +1,46 @@
+/** Time and chance, which a simulation replaces. */
+export interface Clock {
+  now: () => number;
+  random: () => number;
+  /** Runs `task` later, and returns a way to cancel it. */
+  after: (ms: number, task: () => void) => () => void;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  random: () => Math.random(),
+  after(ms, task) {
+    const timer = setTimeout(task, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+export const FIRST_RETRY_MS = 250;
+export const LONGEST_RETRY_MS = 4000;
+
+export interface Retry {
+  /** Plans one more try, unless one is planned already. */
+  later: () => void;
+  reset: () => void;
+}
+
+/** Retries with a jittered wait that doubles up to a cap, and never gives up. */
+export function createRetry(clock: Clock, task: () => unknown): Retry {
+  let wait = FIRST_RETRY_MS;
+  let cancel: (() => void) | null = null;
+  return {
+    later() {
+      if (cancel) return;
+      cancel = clock.after((wait * (1 + clock.random())) / 2, () => {
+        cancel = null;
+        task();
+      });
+      wait = Math.min(wait * 2, LONGEST_RETRY_MS);
+    },
+    reset() {
+      cancel?.();
+      cancel = null;
+      wait = FIRST_RETRY_MS;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { device } from './device';
+import type { DeviceMatch } from './sync/deviceMatch';
+
+export type { DeviceMatch, MatchRole, SyncStatus } from './sync/deviceMatch';
+
+export const {
+  startCasualMatch,
+  recordAction,
+  adoptMatch,
+  takeOver,
+  goOnFromServer,
+  scoreInThisTab,
+  forgetMatch,
+  sendPending,
+  countUnsent,
+  signedOutGamesToOffer,
+  answerSignedOutGames,
+} = device;
+
+export function getMatch(id: string): DeviceMatch | undefined {
+  return device.matches.getState().matches.get(id);
+}

@@ -1,0 +1,75 @@
+import { api } from '@club-scoreboard/core';
+
+import { call } from '@/services/api';
+import * as live from '@/services/live';
+import { keepQueriesOnDevice, switchQueryCache } from '@/services/queryCache';
+import { refreshQueriesLive } from '@/services/queryRefresh';
+import { onNetworkLost, onWake } from '@/services/surroundings';
+
+import { device } from './device';
+import { loadPreferences } from './preference';
+import type { AccountState } from './sync/account';
+
+const { account, connection } = device;
+
+/** Picks up a name that was changed elsewhere, and finds out if the token has been revoked. */
+function refreshUser(): void {
+  if (account.store.getState().token) call(api.getMe).then(account.setUser, () => {});
+}
+
+async function switchAccount({ user }: AccountState): Promise<void> {
+  live.unwatchClubs();
+  await Promise.allSettled([switchQueryCache(user?.id ?? null), loadPreferences()]);
+}
+
+function followToken({ serverUrl, token }: AccountState): void {
+  if (serverUrl && token) live.connectLive(serverUrl, token);
+  else live.closeSocket();
+}
+
+function listen(): void {
+  keepQueriesOnDevice();
+  refreshQueriesLive();
+  live.onLive('match:scored', device.hearScored);
+  live.onLive('match:changed', device.hearChanged);
+  live.onLive('account:changed', refreshUser);
+  live.onResync(() => void device.resync());
+  live.onInterruption(({ refused }) => {
+    if (refused) refreshUser();
+    else if (connection.store.getState().online) void connection.check();
+  });
+
+  account.store.subscribe((now, before) => {
+    if (now.user?.id !== before.user?.id) void switchAccount(now);
+    if (now.serverUrl !== before.serverUrl) void connection.check();
+    followToken(now);
+  });
+  connection.store.subscribe(({ online }, before) => {
+    if (!online || before.online) return;
+    live.reconnectLive();
+    live.requestResync();
+  });
+  onNetworkLost(() => void connection.check());
+  onWake(() => {
+    void connection.check();
+    live.requestResync();
+  });
+}
+
+async function start(): Promise<void> {
+  await account.load();
+  await switchAccount(account.store.getState());
+  listen();
+  // Stored matches are read behind the first screen; a board reads its own match first.
+  account.store.setState({ ready: true });
+  void connection.check();
+  void device.resync();
+  refreshUser();
+}
+
+let started: Promise<void> | undefined;
+
+/** Reads the device's storage and connects. It waits for no network. */
+export function startUp(): Promise<void> {
+  return (started ??= start());
+}

@@ -1,0 +1,14 @@
+import type { Client } from '@/services/client';
+import type { Clock } from '@/services/clock';
+import type { DeviceStorage } from '@/services/storage';
+import type { TabLocks } from '@/services/tabLocks';
+
+/** All that a device takes from its surroundings, so that tests can run several in one process. */
+export interface Platform {
+  client: Client;
+  storage: DeviceStorage;
+  clock: Clock;
+  tabLocks: TabLocks;
+  newId: () => string;
+  defaultServerUrl: string | null;
+}

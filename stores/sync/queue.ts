@@ -1,0 +1,124 @@
+import { api, LIMITS } from '@club-scoreboard/core';
+
+import type { ApiError } from '@/services/ApiError';
+import { createRetry } from '@/services/clock';
+import { inTurn, inTurnPer } from '@/services/inTurn';
+
+import type { Account } from './account';
+import { amendLog, scoringLog, type Entry } from './entry';
+import type { Follower } from './follower';
+import type { Ledger } from './ledger';
+import type { MatchLog } from './log';
+import type { Platform } from './platform';
+import type { Shelf } from './shelf';
+
+const MATCHES_AT_ONCE = 4;
+
+/** Posts what the logs hold beyond the server's acknowledgement: in order, one match apart from another. */
+export interface Queue {
+  /** One attempt at everything that is queued. Never throws; what fails is tried again. */
+  sendAll: () => Promise<void>;
+}
+
+export interface QueueParts {
+  account: Account;
+  ledger: Ledger;
+  shelf: Shelf;
+  follower: Follower;
+}
+
+export function createQueue({ client, clock }: Platform, parts: QueueParts): Queue {
+  const { account, ledger, shelf, follower } = parts;
+  const retry = createRetry(clock, () => sendAll());
+  let outages = 0;
+
+  /** The log, if some of it is on disk, unacknowledged, and the signed-in account's to send. */
+  function dueLog(entry: Entry): MatchLog | null {
+    const log = scoringLog(entry);
+    const { status, user } = account.store.getState();
+    if (!log || status !== 'signedIn' || entry.ownerId !== user?.id) return null;
+    return entry.savedSeq > (log.created ? log.ackedSeq : -1) ? log : null;
+  }
+
+  async function create(
+    entry: Entry,
+    { setup, players, mySeat, startedAt }: MatchLog,
+  ): Promise<void> {
+    const { generation } = entry;
+    const seats = players.map(({ seat, name }) => ({ seat, name, isMe: seat === mySeat }));
+    const match = await client.call(api.createCasualMatch, {
+      params: { id: entry.id },
+      body: { setup, players: seats, startedAt },
+    });
+    if (generation === entry.generation) follower.receive(entry, match);
+  }
+
+  async function post(entry: Entry, { events, ackedSeq, scorerTurn }: MatchLog): Promise<void> {
+    const { generation } = entry;
+    const upTo = Math.min(entry.savedSeq, ackedSeq + LIMITS.eventsPerBatch);
+    const answer = await client.call(api.postEvents, {
+      params: { id: entry.id },
+      body: { events: events.slice(ackedSeq, upTo), scorerTurn },
+    });
+    if (generation !== entry.generation) return;
+    // Only what was sent is known to be the same on both sides.
+    amendLog(entry, { ackedSeq: Math.min(answer.ackedSeq, upTo) });
+    entry.refusal = null;
+    void shelf.save(entry);
+  }
+
+  function handleFailure(entry: Entry, log: MatchLog, error: ApiError): void {
+    if (error.code === 'scored_elsewhere') {
+      follower.lose(entry);
+      return void follower.refresh(entry);
+    }
+    const serverHas = error.code === 'seq_gap' ? (error.ackedSeq ?? 0) : log.ackedSeq;
+    if (serverHas < log.ackedSeq) amendLog(entry, { ackedSeq: serverHas });
+    else if (error.code === 'not_found' && log.created && !log.club) {
+      amendLog(entry, { created: false, ackedSeq: 0 });
+    } else if (!error.temporary) {
+      entry.refusal = error.message;
+      return ledger.publish(entry);
+    }
+    entry.sendFailures += 1;
+    if (error.offline) outages += 1;
+    ledger.publish(entry);
+    retry.later();
+  }
+
+  const send = inTurnPer(async (entry: Entry) => {
+    for (let log = dueLog(entry); log; log = dueLog(entry)) {
+      const { generation } = entry;
+      try {
+        await (log.created ? post(entry, log) : create(entry, log));
+        entry.sendFailures = 0;
+      } catch (error) {
+        if (generation === entry.generation) return handleFailure(entry, log, error as ApiError);
+      }
+    }
+  });
+
+  const sendAll = inTurn(async () => {
+    const outagesBefore = outages;
+    // Those that failed least go first, so that one bad match never holds up the rest.
+    const due = ledger.all().filter(dueLog);
+    due.sort((first, second) => second.sendFailures - first.sendFailures);
+    const work = async (): Promise<void> => {
+      for (
+        let entry = due.pop();
+        entry;
+        entry = outages === outagesBefore ? due.pop() : undefined
+      ) {
+        await send(entry);
+      }
+    };
+    await Promise.all(Array.from({ length: MATCHES_AT_ONCE }, work));
+    if (!ledger.all().some((entry) => dueLog(entry) && !entry.refusal)) retry.reset();
+    else retry.later();
+  });
+
+  // The wait lets the tap be drawn first.
+  shelf.stored.listen((entry) => dueLog(entry) && clock.after(0, () => void send(entry)));
+
+  return { sendAll };
+}

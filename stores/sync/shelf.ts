@@ -1,0 +1,133 @@
+import { matchStatus } from '@club-scoreboard/core';
+import { z } from 'zod';
+
+import { createRetry } from '@/services/clock';
+import { inTurnPer } from '@/services/inTurn';
+import { createSignal, type Signal } from '@/services/signal';
+
+import type { Account } from './account';
+import { replaceLog, type Entry } from './entry';
+import type { Ledger } from './ledger';
+import { isUnsent, lastActiveAt, logPrefix, matchLogSchema } from './log';
+import type { Platform } from './platform';
+
+const DAY_MS = 86_400_000;
+/** Staff may need a lost match's score for a correction, at the next club night. */
+const KEEP_LOST_MS = 8 * DAY_MS;
+const READS_AT_ONCE = 25;
+
+/** The revision rises with each write, so that a tab can tell that another has written. */
+const storedSchema = z.object({ revision: z.int(), log: matchLogSchema });
+
+/** Keeps the ledger's logs on disk. */
+export interface Shelf {
+  /** Shows a change now, and brings the disk up to it. A failure is shown and retried. */
+  save: (entry: Entry) => Promise<void>;
+  /** Takes the stored log if it is newer than the one in memory. */
+  load: (entry: Entry) => Promise<void>;
+  loadAll: (ownerId: string | null) => Promise<void>;
+  /** Drops logs that the server has in full and that ended at least this long ago. */
+  prune: (ageMs?: number) => Promise<void>;
+  /** Waits until all that has been recorded is on disk, or has failed to get there. */
+  settled: () => Promise<unknown>;
+  /** More of this entry is on disk. */
+  stored: Signal<Entry>;
+}
+
+export function createShelf(
+  { storage, clock, tabLocks }: Platform,
+  account: Account,
+  ledger: Ledger,
+  isOpen: (id: string) => boolean,
+): Shelf {
+  const stored = createSignal<Entry>();
+  /** The revision on disk, for each key that this tab has read or written. */
+  const revisions = new Map<string, number>();
+  const retry = createRetry(clock, async () => {
+    await prune(0);
+    for (const entry of ledger.all()) if (entry.saveFailed) void save(entry);
+  });
+
+  /** Whether it took the log from the disk. */
+  async function read(entry: Entry): Promise<boolean> {
+    const { generation } = entry;
+    const found = await storage.read(entry.key, storedSchema);
+    const isNews = found !== null && found.revision > (revisions.get(entry.key) ?? 0);
+    if (!isNews || generation !== entry.generation) return false;
+    revisions.set(entry.key, found.revision);
+    replaceLog(entry, found.log);
+    entry.savedSeq = found.log.events.length;
+    entry.saveFailed = false;
+    return true;
+  }
+
+  async function write(entry: Entry): Promise<void> {
+    await account.ensureSaved();
+    const holder = tabLocks.holder(entry.key);
+    // What this tab has in memory must never replace what another tab has scored.
+    if (holder === 'other' || (holder === 'none' && (await read(entry)))) return;
+    const { own, generation } = entry;
+    if (!own) return storage.remove(entry.key);
+    const before = revisions.get(entry.key) ?? 0;
+    revisions.set(entry.key, before + 1);
+    await storage.write(entry.key, { revision: before + 1, log: own.log }).catch((error) => {
+      revisions.set(entry.key, before);
+      throw error;
+    });
+    if (generation === entry.generation) entry.savedSeq = own.log.events.length;
+  }
+
+  const writeInTurn = inTurnPer(async (entry: Entry) => {
+    try {
+      await write(entry);
+      entry.saveFailed = false;
+      stored.emit(entry);
+    } catch {
+      entry.saveFailed = true;
+      retry.later();
+    }
+    ledger.publish(entry);
+  });
+
+  function save(entry: Entry): Promise<void> {
+    ledger.publish(entry);
+    return writeInTurn(entry);
+  }
+
+  async function load(...entries: Entry[]): Promise<void> {
+    await Promise.all(entries.map(read));
+    ledger.publish(...entries);
+  }
+
+  async function loadAll(ownerId: string | null): Promise<void> {
+    const prefix = logPrefix(ownerId);
+    const keys = await storage.keys(prefix);
+    for (let from = 0; from < keys.length; from += READS_AT_ONCE) {
+      // Pausing between slices keeps a board responsive while hundreds of matches are read.
+      if (from > 0) await new Promise<void>((resume) => clock.after(0, resume));
+      const ids = keys.slice(from, from + READS_AT_ONCE).map((key) => key.slice(prefix.length));
+      await load(...ids.map((id) => ledger.entry(ownerId, id)));
+    }
+  }
+
+  function isSpent({ own, id }: Entry, ageMs: number): boolean {
+    if (!own || isUnsent(own.log) || isOpen(id)) return false;
+    const { log, state } = own;
+    if (log.lostAt !== null) return clock.now() - log.lostAt > KEEP_LOST_MS;
+    if (matchStatus(state, log.marks) === 'live') return false;
+    return ageMs === 0 || clock.now() - lastActiveAt(log) > ageMs;
+  }
+
+  async function prune(ageMs = DAY_MS): Promise<void> {
+    const spent = ledger.all().filter((entry) => isSpent(entry, ageMs));
+    for (const entry of spent) replaceLog(entry, null);
+    ledger.publish(...spent);
+    await Promise.all(spent.map(writeInTurn));
+  }
+
+  const isBehind = ({ own, savedSeq }: Entry): boolean => savedSeq < (own?.log.events.length ?? -1);
+  const settled = (): Promise<unknown> =>
+    Promise.all(ledger.all().filter(isBehind).map(writeInTurn));
+
+  return { save, load, loadAll, prune, settled, stored };
+}
