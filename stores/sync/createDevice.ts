@@ -114,6 +114,11 @@ export function createDevice(platform: Platform): Device {
   });
   connection.store.subscribe(({ online }, before) => online && !before.online && void resync());
 
+  /** A tab that was closed may have left events unsent. */
+  function sendIfFree(key: string): void {
+    if (tabLocks.holder(key) === 'none') void queue.sendAll();
+  }
+
   tabLocks.onChange((key) => {
     if (key === ACCOUNT_KEY) return void account.load();
     for (const ownerId of new Set([ledger.userId(), null])) {
@@ -121,7 +126,7 @@ export function createDevice(platform: Platform): Device {
       if (!key.startsWith(prefix)) continue;
       const entry = ledger.entry(ownerId, key.slice(prefix.length));
       if (tabLocks.holder(key) === 'this') void shelf.save(entry);
-      else void shelf.load(entry).then(() => tabLocks.holder(key) === 'none' && queue.sendAll());
+      else void shelf.load(entry).then(() => sendIfFree(key));
     }
   });
 
