@@ -2,15 +2,21 @@ import { accounts } from './accounts/routes';
 import { announcements } from './announcements/routes';
 import { clubs } from './clubs/routes';
 import type { Feature } from './http/serve';
+import { matches } from './matches/routes';
+import { nights } from './nights/routes';
+import { queue } from './queue/routes';
+import { seating } from './seating/routes';
 
 export const features: Feature[] = [
   accounts,
   announcements,
   clubs,
 
-  // matches
+  matches,
 
-  // nights, seating, queue
+  nights,
+  queue,
+  seating,
 
   // records, stats
 ];

@@ -137,6 +137,15 @@ export interface SeatUseRow {
   matchId: string;
 }
 
+/** What cancelling a seating has to put back. It outlives a cancelled match, but not the night. */
+export interface SeatingRow {
+  matchId: string;
+  sessionId: string;
+  afterMatchId: string | null;
+  /** The queue entries that the players were taken from. */
+  takenPlaces: Json;
+}
+
 export interface MatchRow {
   id: string;
   /** Set on a casual match, which has no club, session or station. */
@@ -198,6 +207,7 @@ export interface Tables {
   queuePlaces: QueuePlaceRow;
   stationUses: StationUseRow;
   seatUses: SeatUseRow;
+  seatings: SeatingRow;
   matches: MatchRow;
   matchPlayers: MatchPlayerRow;
   matchEvents: MatchEventRow;

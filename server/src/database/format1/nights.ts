@@ -19,6 +19,7 @@ export const NIGHT_TABLES = [
     "checkedOutAt" bigint,
     unique ("sessionId", "userId")
   )`,
+  `create index "checkInsByUser" on "checkIns" ("userId")`,
   `create table "queueEntries" (
     id text not null primary key,
     "sessionId" text not null references sessions,
@@ -48,4 +49,11 @@ export const SEATING_TABLES = [
     "matchId" text not null references matches on delete cascade
   )`,
   `create index "seatUsesByMatch" on "seatUses" ("matchId")`,
+  `create table seatings (
+    "matchId" text not null,
+    "sessionId" text not null references sessions,
+    "afterMatchId" text,
+    "takenPlaces" text not null,
+    primary key ("sessionId", "matchId")
+  )`,
 ];
