@@ -14,6 +14,11 @@ export function gameNoun(setup: Setup): 'Game' | 'Board' {
   return bestOf(setup) === null ? 'Board' : 'Game';
 }
 
+/** A board's big numbers: points where they are tapped, and otherwise the match score. */
+export function boardScore(setup: Setup, state: MatchState): Record<Side, number> {
+  return isPointByPoint(setup) ? liveScore(setup, state).points : headlineScore(setup, state.games);
+}
+
 /** Such as "Game 2 of 3 · 1–0" or "Board 4 · 21–18", with the score of `first` leading. */
 export function progressLabel(setup: Setup, state: MatchState, first: Side = 'A'): string | null {
   const length = bestOf(setup);
@@ -66,7 +71,7 @@ export function callScore(setup: Setup, players: Players, state: MatchState): st
     const won = `${winnerLabel(setup, players, winner)}, ${headline[winner]} to ${headline[otherSide(winner)]}.`;
     return state.finished ? won : `${won} Who covered the queen?`;
   }
-  const score = isPointByPoint(setup) ? liveScore(setup, state).points : headline;
+  const score = boardScore(setup, state);
   const atStake = stakes(setup, state);
   const calls = [
     state.abandoned && 'Abandoned',
