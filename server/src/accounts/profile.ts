@@ -5,6 +5,7 @@ import { lockClub, tellClub, tellUser } from '../clubs/changes';
 import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from '../clubs/members';
 import type { Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
+import { userRenamed } from '../nights/clubChanges';
 import { readUser } from './users';
 
 export async function rename(tx: Transaction, userId: string, displayName: string): Promise<User> {
@@ -14,6 +15,7 @@ export async function rename(tx: Transaction, userId: string, displayName: strin
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .execute();
+  await userRenamed(tx, userId);
   for (const { clubId } of await membershipsOf(tx, userId)) tellClub(tx, clubId, 'members');
   tellUser(tx, userId);
   return readUser(tx, userId);
@@ -55,5 +57,6 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<vo
   for (const { clubId } of await membershipsOf(tx, userId)) await lockClub(tx, clubId);
   // Read again, as a role may have changed before its club was locked.
   for (const member of await membershipsOf(tx, userId)) await leaveForGood(tx, member);
+  await userRenamed(tx, userId);
   await tx.db.deleteFrom('matches').where('ownerId', '=', userId).execute();
 }

@@ -3,6 +3,7 @@ import { LIMITS, type MyClub, type Role } from '@club-scoreboard/core';
 import type { Context, Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
 import { type Membership, requireMembership, requireStaff } from '../http/access';
+import { memberLeft } from '../nights/clubChanges';
 import { Refusal } from '../Refusal';
 import { lockClub, tellClub, tellUser } from './changes';
 import { listMyClubs, STANDINGS } from './read';
@@ -135,6 +136,7 @@ export async function endMembership(
   // First, so that they hear nothing of what follows.
   tx.afterCommit(() => tx.live.dropMember(member.clubId, member.userId));
   await saveMember(tx, { ...member, role: 'member', status });
+  if (member.status === 'active') await memberLeft(tx, member.clubId, member.userId);
 }
 
 export async function remove(tx: Transaction, staff: Membership, userId: string): Promise<void> {

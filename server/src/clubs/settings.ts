@@ -12,6 +12,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../context';
 import { toFlag } from '../database/flag';
 import type { Membership } from '../http/access';
+import { publishTonight } from '../nights/tonight';
 import { lockClub, tellClub, tellUser } from './changes';
 import { newInviteCode } from './inviteCodes';
 import { checkRoomForClub } from './members';
@@ -72,6 +73,7 @@ export async function changeClub(
   }
   if (stations) {
     await saveStations(tx, clubId, stations);
+    await publishTonight(tx, clubId);
   }
   tellClub(tx, clubId, 'details');
   return readClub(tx, staff);

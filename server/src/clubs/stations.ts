@@ -1,6 +1,7 @@
 import type { Station } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
+import { retireStations } from '../nights/clubChanges';
 import { Refusal } from '../Refusal';
 
 /** Makes the club's stations match the list. One that is left out stays on record, as removed. */
@@ -40,4 +41,9 @@ export async function saveStations(
     .where('id', 'not in', ids)
     .returning('id')
     .execute();
+  if (removed.length > 0)
+    await retireStations(
+      tx,
+      removed.map(({ id }) => id),
+    );
 }
