@@ -15,6 +15,7 @@ export * from './match/state';
 export * from './match/status';
 export { checkFinalScore } from './match/tableTennis';
 export * from './night/availability';
+export * from './night/cancelling';
 export * from './night/closing';
 export * from './night/lineUp';
 export * from './night/names';

@@ -1,0 +1,100 @@
+import { matchTitle } from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Banner, ConfirmDialog, Menu } from '@/components/shared';
+import type { Night } from '@/hooks/night/useNight';
+import { checkOut, closeNight } from '@/stores/nightActions';
+import { matchesTonight, useTonight } from '@/stores/tonight';
+
+import { toastFailure } from './toastFailure';
+
+interface ClubMenuProps {
+  night: Night;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement {
+  const { club, session, me, staff } = night;
+  const [closingId, setClosingId] = useState<string | null>(null);
+  const page = (name: string) => (): void => router.push(`/clubs/${club.id}/${name}`);
+
+  return (
+    <>
+      <Menu
+        open={open}
+        title={club.name}
+        onClose={onClose}
+        items={[
+          me && {
+            label: 'Check out',
+            icon: 'logout',
+            onPress: () => toastFailure(checkOut(club.id, me.checkInId)),
+          },
+          session && {
+            label: "Tonight's results",
+            icon: 'format-list-numbered',
+            onPress: () => router.push(`/night/${session.id}`),
+          },
+          { label: 'Wall view', icon: 'tv', hint: 'For a tablet or TV', onPress: page('wall') },
+          { label: 'Announcements', icon: 'campaign', onPress: page('announcements') },
+          { label: 'Members', icon: 'groups', onPress: page('members') },
+          staff && { label: 'Club settings', icon: 'settings', onPress: page('settings') },
+          staff &&
+            session && {
+              label: 'Close the night',
+              icon: 'nightlight',
+              danger: true,
+              onPress: () => setClosingId(session.id),
+            },
+        ]}
+      />
+      {closingId && (
+        <CloseNightDialog
+          clubId={club.id}
+          sessionId={closingId}
+          onClose={() => setClosingId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface CloseNightDialogProps {
+  clubId: string;
+  sessionId: string;
+  onClose: () => void;
+}
+
+function CloseNightDialog({ clubId, sessionId, onClose }: CloseNightDialogProps): ReactElement {
+  const stillPlaying = useTonight(
+    useShallow((state) =>
+      matchesTonight(state, clubId)
+        .filter((match) => match.status === 'live')
+        .map(
+          (match) => `${match.club?.stationLabel ?? 'No station'}: ${matchTitle(match.players)}`,
+        ),
+    ),
+  );
+  const warning = [
+    'Still playing:',
+    ...stillPlaying,
+    'A match counts as abandoned until its scorer finishes it.',
+  ].join('\n');
+
+  return (
+    <ConfirmDialog
+      open
+      danger
+      title="Close the night?"
+      message="Everyone is checked out and Up Next is cleared. A closed night cannot be reopened."
+      confirmLabel="Close the night"
+      onConfirm={() => closeNight(clubId, sessionId)}
+      onClose={onClose}
+    >
+      {stillPlaying.length > 0 && <Banner tone="warning" text={warning} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,150 @@
+import {
+  fillsEverySeat,
+  matchTitle,
+  WINNER_STAYS_SECONDS,
+  type LineUp,
+  type TonightStation,
+} from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, Text } from '@/components/ui';
+import { returnToClub } from '@/hooks/night/navigation';
+import { loserIds, useNextMatch, useRejoin } from '@/hooks/night/useNextMatch';
+import { useNight, type Night } from '@/hooks/night/useNight';
+import { useStationState } from '@/hooks/night/useStationState';
+import { useMatch } from '@/hooks/useMatch';
+import type { DeviceMatch } from '@/stores/matches';
+
+import { teamName } from './wording';
+
+/** The foot of a club match's result screen. */
+export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement | null {
+  const match = useMatch(matchId, (whole) => whole);
+  const night = useNight(match?.club?.id ?? null).data;
+  if (!match?.club) return null;
+  const { sessionId, stationId } = match.club;
+  const station = night?.stations.find(({ id }) => id === stationId);
+
+  if (night && night.session?.id !== sessionId) return <WayBack note="This night is closed." />;
+  const decides = night && (night.staff || (night.mayPlay && match.role === 'scorer'));
+  if (!night || !station || !decides) return <WayBack />;
+  return <Choices night={night} match={match} station={station} />;
+}
+
+function WayBack({ note }: { note?: string }): ReactElement {
+  return (
+    <View className="gap-2">
+      {note && (
+        <Text variant="caption" className="text-center">
+          {note}
+        </Text>
+      )}
+      <Button variant="outline" label="Back to the club" onPress={returnToClub} />
+    </View>
+  );
+}
+
+function winnerStaysLabel(night: Night, { setup, players }: LineUp): string {
+  if (!fillsEverySeat(players, setup.teamSize)) return 'Winner Stays: choose who is next';
+  const named = players.map(({ seat, checkInId }) => ({
+    seat,
+    name: teamName(night.people, [checkInId]),
+  }));
+  return `Winner Stays: ${matchTitle(named)}`;
+}
+
+interface ChoicesProps {
+  night: Night;
+  match: DeviceMatch;
+  station: TonightStation;
+}
+
+function Choices({ night, match, station }: ChoicesProps): ReactElement {
+  const { lineUp, secondsLeft, pending, choose, stopCountdown } = useNextMatch(
+    night,
+    match,
+    station,
+  );
+  const taken = useStationState(station) !== 'free' && station.matchId !== match.id;
+
+  if (taken && !pending) {
+    return (
+      <View className="gap-2">
+        <RejoinButton night={night} match={match} />
+        <Button
+          label={`Open the next match on ${station.label}`}
+          onPress={() => router.replace(`/match/${station.matchId}`)}
+        />
+        <WayBack />
+      </View>
+    );
+  }
+
+  // The foot of the screen is fixed and the countdown comes in above, so no button moves.
+  return (
+    <View className="gap-2">
+      {secondsLeft !== null && <Countdown secondsLeft={secondsLeft} onStop={stopCountdown} />}
+      {lineUp && (
+        <Button
+          label={winnerStaysLabel(night, lineUp)}
+          busy={pending === 'winnerStays'}
+          onPress={() => choose('winnerStays')}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="outline"
+          label="Rematch"
+          className="flex-1"
+          busy={pending === 'rematch'}
+          onPress={() => choose('rematch')}
+        />
+        <Button
+          variant="outline"
+          label="Free board"
+          className="flex-1"
+          onPress={() => choose('free')}
+        />
+      </View>
+      <RejoinButton night={night} match={match} />
+    </View>
+  );
+}
+
+interface CountdownProps {
+  secondsLeft: number;
+  onStop: () => void;
+}
+
+function Countdown({ secondsLeft, onStop }: CountdownProps): ReactElement {
+  return (
+    <View className="flex-row items-center overflow-hidden rounded-lg bg-primary-wash pl-4">
+      <View
+        className="absolute inset-y-0 left-0 bg-primary-soft"
+        style={{ width: `${(secondsLeft / WINNER_STAYS_SECONDS) * 100}%` }}
+      />
+      <Text role="timer" variant="strong" className="flex-1 text-primary-dark">
+        Starts in {secondsLeft} s
+      </Text>
+      <Button variant="text" icon="pause" label="Wait" onPress={onStop} />
+    </View>
+  );
+}
+
+function RejoinButton({ night, match }: Omit<ChoicesProps, 'station'>): ReactElement | null {
+  const { allowed, waiting, busy, run } = useRejoin(night, match);
+  if (!allowed) return null;
+  const losers = teamName(night.people, loserIds(match));
+  return (
+    <Button
+      variant="text"
+      icon={waiting ? 'check' : 'playlist-add'}
+      label={waiting ? `In Up Next: ${losers}` : `Add ${losers} to Up Next`}
+      disabled={waiting}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/shared';
+import { Input, Text } from '@/components/ui';
+
+export interface Candidate {
+  id: string;
+  name: string;
+}
+
+interface PeopleChipsProps {
+  candidates: readonly Candidate[];
+  picked: readonly string[];
+  onToggle: (id: string) => void;
+  /** The ground of a picked chip. */
+  colorOf?: (id: string) => string | undefined;
+  /** How many people it takes for a search field to show. */
+  searchFrom?: number;
+}
+
+const MOST_SHOWN = 60;
+
+/** Without case or accents, so that "jose" finds "José". */
+function searchable(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
+}
+
+export function toggled(ids: readonly string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+}
+
+/** People to pick with one tap each, in alphabetical order. */
+export function PeopleChips({
+  candidates,
+  picked,
+  onToggle,
+  colorOf,
+  searchFrom = 30,
+}: PeopleChipsProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const found = candidates
+    .filter(({ name }) => searchable(name).includes(searchable(search)))
+    .sort((first, second) => first.name.localeCompare(second.name));
+  const hidden = found.length - MOST_SHOWN;
+
+  return (
+    <View className="gap-3">
+      {(candidates.length >= searchFrom || search !== '') && (
+        <Input
+          aria-label="Search by name"
+          placeholder="Search by name"
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {found.slice(0, MOST_SHOWN).map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            checked={picked.includes(id)}
+            color={colorOf?.(id)}
+            onPress={() => onToggle(id)}
+          />
+        ))}
+      </View>
+      {hidden > 0 && <Text variant="caption">Search to find the other {hidden}.</Text>}
+      {found.length === 0 && search !== '' && <Text variant="caption">Nobody by that name.</Text>}
+    </View>
+  );
+}

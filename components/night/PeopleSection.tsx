@@ -1,0 +1,107 @@
+import { isHere, queueFor, SPORT_LABELS, type Person } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Section } from '@/components/layout';
+import { Avatar, Menu, type MenuItem } from '@/components/shared';
+import { Text } from '@/components/ui';
+import { useAttemptId } from '@/hooks/night/useAttemptId';
+import type { Night } from '@/hooks/night/useNight';
+import { checkOut, joinQueue } from '@/stores/nightActions';
+
+import { AddPeople } from './AddPeople';
+import { toastFailure } from './toastFailure';
+import { whereabouts } from './wording';
+
+export function PeopleSection({ night }: { night: Night }): ReactElement {
+  const [menuId, setMenuId] = useState<string | null>(null);
+  const here = night.people
+    .filter(isHere)
+    .sort((first, second) => first.name.localeCompare(second.name));
+  const menuPerson = here.find((person) => person.checkInId === menuId);
+
+  return (
+    <Section title="Checked in" testID="people">
+      {here.length === 0 && (
+        <Text variant="caption">
+          {night.session ? 'Everyone has left.' : 'Nobody yet. The first check-in opens the night.'}
+        </Text>
+      )}
+      {night.staff && <AddPeople night={night} />}
+      <View className="flex-row flex-wrap">
+        {here.map((person) => (
+          <PersonTile
+            key={person.checkInId}
+            person={person}
+            place={whereabouts(person, night.stations)}
+            onPress={
+              night.staff || person === night.me ? () => setMenuId(person.checkInId) : undefined
+            }
+          />
+        ))}
+      </View>
+      {menuPerson && (
+        <PersonMenu night={night} person={menuPerson} onClose={() => setMenuId(null)} />
+      )}
+    </Section>
+  );
+}
+
+interface PersonTileProps {
+  person: Person;
+  place: string;
+  onPress?: () => void;
+}
+
+const TILE = 'w-1/4 items-center rounded-xl px-0.5 py-2';
+
+function PersonTile({ person, place, onPress }: PersonTileProps): ReactElement {
+  const content = (
+    <>
+      <Avatar name={person.name} url={person.avatarUrl} size={44} muted={person.matchId !== null} />
+      <Text variant="label" numberOfLines={2} className="mt-1 max-w-full text-center">
+        {person.name}
+      </Text>
+      <Text variant="caption" numberOfLines={2} className="max-w-full text-center text-xs">
+        {person.userId ? place : `Guest · ${place}`}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Pressable testID="person" role="button" onPress={onPress} className={`${TILE} active:bg-chip`}>
+      {content}
+    </Pressable>
+  ) : (
+    <View testID="person" accessible className={TILE}>
+      {content}
+    </View>
+  );
+}
+
+interface PersonMenuProps {
+  night: Night;
+  person: Person;
+  onClose: () => void;
+}
+
+function PersonMenu({ night, person, onClose }: PersonMenuProps): ReactElement {
+  const idFor = useAttemptId();
+  const { id: clubId, sports } = night.club;
+  const { checkInId } = person;
+  const joins = sports
+    .filter(
+      (sport) => !queueFor(night, sport).some((entry) => entry.checkInIds.includes(checkInId)),
+    )
+    .map((sport): MenuItem => ({
+      label: `Wait for ${SPORT_LABELS[sport].toLowerCase()}`,
+      icon: 'playlist-add',
+      onPress: () =>
+        toastFailure(joinQueue(clubId, { id: idFor(sport), sport, checkInIds: [checkInId] })),
+    }));
+  const leave: MenuItem = {
+    label: 'Check out',
+    icon: 'logout',
+    onPress: () => toastFailure(checkOut(clubId, checkInId)),
+  };
+  return <Menu open title={person.name} items={[...joins, leave]} onClose={onClose} />;
+}

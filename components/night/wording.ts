@@ -1,0 +1,59 @@
+import {
+  bestOf,
+  gameNoun,
+  isHere,
+  isPointByPoint,
+  type LiveScore,
+  type Person,
+  type Setup,
+  type Tonight,
+} from '@club-scoreboard/core';
+import { differenceInMinutes, format } from 'date-fns';
+
+import type { Night } from '@/hooks/night/useNight';
+
+export function clockTime(time: number): string {
+  return format(time, 'HH:mm');
+}
+
+export function nightSummary({ session, people, heardAt }: Night): string {
+  if (!session) return 'No night is open';
+  const time = heardAt ? `as of ${clockTime(heardAt)}` : `closes ${clockTime(session.closesAt)}`;
+  return `${people.filter(isHere).length} checked in · ${time}`;
+}
+
+/** Such as "Gita & Sam". */
+export function teamName(people: readonly Person[], checkInIds: readonly string[]): string {
+  return checkInIds
+    .flatMap((id) => people.find((person) => person.checkInId === id)?.name ?? [])
+    .join(' & ');
+}
+
+export function waitingTime(joinedAt: number, now: number): string {
+  const minutes = differenceInMinutes(now, joinedAt);
+  if (minutes < 1) return 'Just now';
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/** Where a person is: "Free", or the station that they play at. */
+export function whereabouts(person: Person, stations: Tonight['stations']): string {
+  if (person.matchId === null) return 'Free';
+  return stations.find((station) => station.matchId === person.matchId)?.label ?? 'Playing';
+}
+
+/** How far a match of several games has come, such as "Game 2 · 1–0"; null for a single game. */
+export function progress(setup: Setup, score: LiveScore): string | null {
+  const length = bestOf(setup);
+  if (length === 1 || score.winner) return null;
+  const game = `${gameNoun(setup)} ${score.gameNumber}`;
+  if (length === null) return game;
+  return isPointByPoint(setup)
+    ? `${game} · ${score.games.A}–${score.games.B}`
+    : `${game} of ${length}`;
+}
+
+/** The pair of numbers to show large: games where points are not followed, or the match is won. */
+export function shownScore(setup: Setup, score: LiveScore): LiveScore['points'] {
+  const pointsTell = isPointByPoint(setup) && !score.winner;
+  return (bestOf(setup) ?? 1) > 1 && !pointsTell ? score.games : score.points;
+}

@@ -1,0 +1,60 @@
+import { defaultSetup, type Setup, type TonightStation } from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout';
+import { EmptyState, QueryState } from '@/components/shared';
+import { nextLineUp } from '@/hooks/night/useNextMatch';
+import { useNight } from '@/hooks/night/useNight';
+import { useMatch } from '@/hooks/useMatch';
+
+import { SeatingForm } from './SeatingForm';
+
+interface SeatingScreenProps {
+  clubId: string;
+  stationId?: string;
+  /** The match whose winners stay. */
+  afterMatchId?: string;
+}
+
+/** What was last played at the station. Who served then has no bearing on the new players. */
+function usualSetup({ sport, lastSetup }: TonightStation): Setup {
+  const fresh = defaultSetup(sport);
+  return { ...fresh, ...lastSetup, firstServer: fresh.firstServer, firstReceiver: undefined };
+}
+
+export function SeatingScreen({
+  clubId,
+  stationId,
+  afterMatchId,
+}: SeatingScreenProps): ReactElement {
+  const query = useNight(clubId);
+  const previous = useMatch(afterMatchId ?? '', (match) => match);
+  const night = query.data;
+  const station = night?.stations.find(({ id }) => id === stationId);
+
+  if (night?.mayPlay && station) {
+    const start = previous && nextLineUp(night, previous);
+    return (
+      <SeatingForm
+        night={night}
+        station={station}
+        start={start ?? { setup: usualSetup(station), players: [] }}
+        afterMatchId={afterMatchId}
+        stale={query.error !== null}
+      />
+    );
+  }
+  return (
+    <Screen title="Seat players" back="/club">
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon="event-seat"
+            title={station ? 'Check in first' : 'That table or board is gone'}
+            message={station ? 'Then you can seat players.' : 'Pick another on the Club tab.'}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { router, type Href } from 'expo-router';
+
+export function seatingHref(clubId: string, stationId: string, afterMatchId?: string): Href {
+  const after = afterMatchId ? `&afterMatchId=${afterMatchId}` : '';
+  return `/clubs/${clubId}/seat?stationId=${stationId}${after}`;
+}
+
+export function returnToClub(): void {
+  router.dismissTo('/club');
+}
