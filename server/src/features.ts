@@ -5,7 +5,9 @@ import type { Feature } from './http/serve';
 import { matches } from './matches/routes';
 import { nights } from './nights/routes';
 import { queue } from './queue/routes';
+import { records } from './records/routes';
 import { seating } from './seating/routes';
+import { stats } from './stats/routes';
 
 export const features: Feature[] = [
   accounts,
@@ -18,5 +20,6 @@ export const features: Feature[] = [
   queue,
   seating,
 
-  // records, stats
+  records,
+  stats,
 ];

@@ -149,6 +149,7 @@ export const recordApi = {
     access: 'staff',
     params: clubParams,
     query: z.object({ sessionId: idSchema.optional() }),
+    download: 'text/csv',
     response: z.string(),
   }),
 };

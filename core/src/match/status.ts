@@ -21,6 +21,8 @@ export function matchStatus(
   return state.abandoned || marks.released ? 'abandoned' : 'live';
 }
 
+export const COUNTED_STATUSES: readonly MatchStatus[] = ['finished', 'corrected'];
+
 export function countsInStats(status: MatchStatus): boolean {
-  return status === 'finished' || status === 'corrected';
+  return COUNTED_STATUSES.includes(status);
 }

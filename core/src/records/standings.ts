@@ -9,7 +9,7 @@ import { byWins, ranked, type Ranked } from './ranking';
 
 export type PlayedMatch = Pick<MatchSummary, 'setup' | 'players' | 'status' | 'games'>;
 
-type Seated = Pick<MatchPlayer, 'seat' | 'userId' | 'checkInId'> & { name: string | null };
+export type Seated = Pick<MatchPlayer, 'seat' | 'userId' | 'checkInId'> & { name: string | null };
 
 /** A member is their account, a guest their check-in, and a typed player their name. */
 function personKey({ userId, checkInId, name }: Seated): string {

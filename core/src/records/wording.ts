@@ -61,3 +61,9 @@ export function nightSummary(
   const body = sports.length > 0 ? sports : ['No finished matches'];
   return [`${night.clubName} · ${nightLabel(night.date)}`, ...body].join('\n\n');
 }
+
+/** Such as "Riverside-Club-2027-01-05.csv": nothing in it means anything to a file system. */
+export function exportFileName(clubName: string, nightDate = 'results'): string {
+  const words = clubName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words, nightDate].join('-')}.csv`;
+}

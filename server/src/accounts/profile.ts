@@ -6,6 +6,7 @@ import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from '../
 import type { Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
 import { userRenamed } from '../nights/clubChanges';
+import { forgetCasualRivalries } from '../stats/tallies';
 import { readUser } from './users';
 
 export async function rename(tx: Transaction, userId: string, displayName: string): Promise<User> {
@@ -59,4 +60,5 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<vo
   for (const member of await membershipsOf(tx, userId)) await leaveForGood(tx, member);
   await userRenamed(tx, userId);
   await tx.db.deleteFrom('matches').where('ownerId', '=', userId).execute();
+  await forgetCasualRivalries(tx.db, userId);
 }

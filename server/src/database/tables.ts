@@ -1,4 +1,4 @@
-import type { MatchStatus, Role, Seat, Side, Sport } from '@club-scoreboard/core';
+import type { MatchChange, MatchStatus, Role, Seat, Side, Sport } from '@club-scoreboard/core';
 
 // One shape serves SQLite and PostgreSQL: flags are 0 or 1, times epoch ms, JSON is text.
 type Flag = 0 | 1;
@@ -191,6 +191,41 @@ export interface MatchEventRow {
   event: Json;
 }
 
+/** Key: match and user. Puts a match in the history of each member in it, or of its owner. */
+export interface AppearanceRow {
+  matchId: string;
+  userId: string;
+  clubId: string | null;
+  sessionId: string | null;
+  sport: Sport;
+  startedAt: Time;
+}
+
+/** A running total over the matches that count. Key: every column but the three counts. */
+export interface TallyRow {
+  /** A club, or an account for its own figures across clubs and casual matches. */
+  scopeId: string;
+  /** `first` alone, `first` partnered with `second`, or the team `first` against `second`. */
+  kind: 'player' | 'pair' | 'rivalry';
+  sport: Sport;
+  first: string;
+  second: string;
+  wins: number;
+  losses: number;
+  queens: number;
+}
+
+/** Key: match and the version that the change gave it. Rows are never changed. */
+export interface MatchChangeRow {
+  matchId: string;
+  version: number;
+  kind: MatchChange['kind'];
+  userId: string;
+  at: Time;
+  before: Json | null;
+  after: Json;
+}
+
 export interface Tables {
   meta: MetaRow;
   users: UserRow;
@@ -211,4 +246,7 @@ export interface Tables {
   matches: MatchRow;
   matchPlayers: MatchPlayerRow;
   matchEvents: MatchEventRow;
+  matchChanges: MatchChangeRow;
+  appearances: AppearanceRow;
+  tallies: TallyRow;
 }

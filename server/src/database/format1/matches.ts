@@ -25,7 +25,7 @@ export const MATCH_TABLES = [
   )`,
   `create index "matchesByOwner" on matches ("ownerId", "startedAt") where "ownerId" is not null`,
   `create index "matchesByClub" on matches ("clubId", "startedAt", id)`,
-  `create index "matchesBySession" on matches ("sessionId", status)`,
+  `create index "matchesBySession" on matches ("sessionId", status, sport)`,
   `create table "matchPlayers" (
     "matchId" text not null references matches on delete cascade,
     seat text not null,

@@ -1,0 +1,81 @@
+import {
+  byWins,
+  CHEMISTRY_MIN_MATCHES,
+  type PairStats,
+  type PlayerStats,
+  shownName,
+  type Sport,
+  type SportStats,
+  type Stats,
+} from '@club-scoreboard/core';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '../database/open';
+
+const TOP_PAIRS = 10;
+
+/** A club's totals list its present members; an account's list anyone who still has an account. */
+export type Scope = { clubId: string } | { userId: string };
+
+const idOf = (scope: Scope): string => ('clubId' in scope ? scope.clubId : scope.userId);
+
+function isListed(scope: Scope, column: 'first' | 'second'): RawBuilder<boolean> {
+  const person = sql.ref(`tallies.${column}`);
+  return 'clubId' in scope
+    ? sql`exists (select 1 from memberships
+        where "clubId" = ${scope.clubId} and "userId" = ${person} and status = 'active')`
+    : sql`exists (select 1 from users where id = ${person} and "deletedAt" is null)`;
+}
+
+async function readPlayers(db: Database, scope: Scope, sport: Sport): Promise<PlayerStats[]> {
+  const rows = await db
+    .selectFrom('tallies')
+    .innerJoin('users', 'users.id', 'tallies.first')
+    .select(['first as userId', 'displayName as name', 'wins', 'losses', 'queens'])
+    .where((eb) => eb.and({ scopeId: idOf(scope), kind: 'player', sport }))
+    .where(sql`wins + losses`, '>', 0)
+    .where(isListed(scope, 'first'))
+    .orderBy('displayName')
+    .execute();
+  return rows.map((row) => ({ ...row, name: shownName(row.name) })).sort(byWins);
+}
+
+async function readPairs(db: Database, scope: Scope, sport: Sport): Promise<PairStats[]> {
+  const nameOf = (column: string): RawBuilder<string> =>
+    sql`(select "displayName" from users where id = ${sql.ref(`top.${column}`)})`;
+  const top = db
+    .selectFrom('tallies')
+    .select(['first', 'second', 'wins', 'losses'])
+    .where((eb) => eb.and({ scopeId: idOf(scope), kind: 'pair', sport }))
+    .where(sql`wins + losses`, '>=', CHEMISTRY_MIN_MATCHES)
+    .where(isListed(scope, 'first'))
+    .where(isListed(scope, 'second'))
+    .orderBy(sql`wins * 1.0 / (wins + losses)`, 'desc')
+    .orderBy('wins', 'desc')
+    .orderBy('first')
+    .orderBy('second')
+    .limit(TOP_PAIRS);
+  const rows = await db
+    .selectFrom(top.as('top'))
+    .selectAll()
+    .select([nameOf('first').as('firstName'), nameOf('second').as('secondName')])
+    .orderBy(sql`wins * 1.0 / (wins + losses)`, 'desc')
+    .orderBy('wins', 'desc')
+    .execute();
+  return rows.map(({ first, second, firstName, secondName, wins, losses }) => ({
+    wins,
+    losses,
+    players: [
+      { userId: first, name: shownName(firstName) },
+      { userId: second, name: shownName(secondName) },
+    ],
+  }));
+}
+
+export async function readStats(db: Database, scope: Scope): Promise<Stats> {
+  const inSport = async (sport: Sport): Promise<SportStats> => ({
+    players: await readPlayers(db, scope, sport),
+    pairs: await readPairs(db, scope, sport),
+  });
+  return { tt: await inSport('tt'), carrom: await inSport('carrom') };
+}
