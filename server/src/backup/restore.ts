@@ -22,7 +22,11 @@ function asideName({ databaseFile }: Place): string {
   return `${databaseFile}.replaced-${new Date().toISOString().replaceAll(':', '')}`;
 }
 
-function restoreSqlite(place: Place, file: string, options: RestoreOptions): Promise<string | null> {
+function restoreSqlite(
+  place: Place,
+  file: string,
+  options: RestoreOptions,
+): Promise<string | null> {
   const { databaseFile } = place;
   return withDraft(databaseFile, async (draft) => {
     snapshot(file, draft);

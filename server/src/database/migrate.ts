@@ -39,7 +39,12 @@ async function readMeta(db: Database, mode: Mode): Promise<MetaRow> {
 }
 
 /** One transaction, so a kill leaves the old format whole, and processes starting together queue. */
-export function migrate(database: Database, engine: Engine, mode: Mode, format = FORMAT): Promise<MetaRow> {
+export function migrate(
+  database: Database,
+  engine: Engine,
+  mode: Mode,
+  format = FORMAT,
+): Promise<MetaRow> {
   return database.transaction().execute(async (db) => {
     if (engine === 'postgres') {
       await sql`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(db);

@@ -1,0 +1,65 @@
+import { api } from '@club-scoreboard/core';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+
+import { addressesOf } from './addresses';
+import { connectSocket, TestClient, testFolder, testServer } from './testing';
+import { eventually, runCommand, serveInProcess } from './testing/process';
+
+async function run(args, env) {
+  const command = runCommand(args, { DATA_DIR: testFolder(), ...env });
+  return [await command.exitCode, command.output()];
+}
+
+test('--help names every command', async () => {
+  const names = /serve.*demo.*backup.*restore.*move-to-postgres.*DATA_DIR/s;
+  expect(await run(['--help'])).toEqual([0, expect.stringMatching(names)]);
+});
+
+test('a bad setting, a port in use and a mistyped command each stop it with a message', async () => {
+  const PORT = new URL((await testServer()).url).port;
+  expect(await run([], { PORT: 'x' })).toEqual([
+    1,
+    'PORT must be a whole number from 0 to 65535.\n',
+  ]);
+  expect(await run([], { PORT })).toEqual([
+    1,
+    expect.stringMatching(/^Cannot listen on PORT .*\n$/),
+  ]);
+  expect(await run(['bakup'])).toEqual([1, expect.stringContaining('--help')]);
+});
+
+test('it serves, is backed up meanwhile, and stops cleanly with a socket open', async () => {
+  const env = { DATA_DIR: testFolder(), PUBLIC_URL: 'http://club.test:3000' };
+  const server = await serveInProcess(env);
+  const anonymous = new TestClient(server.url);
+  const phone = '+447700900123';
+  await anonymous.call(api.requestSignIn, { body: { phone } });
+  const code = await eventually(() => /900123: (\d{6})/.exec(server.output())[1]);
+  const { token, user } = await anonymous.call(api.verifySignIn, { body: { phone, code } });
+  const { socket } = await connectSocket(server.url, token);
+  const file = join(testFolder(), 'club.backup');
+  expect(await run(['backup', file], env)).toEqual([0, `Backed up to ${file}\n`]);
+
+  const reason = new Promise((resolve) => socket.on('disconnect', resolve));
+  server.child.kill('SIGTERM');
+  expect(await server.exitCode).toBe(0);
+  // The app reconnects by itself after this reason, and not after "io server disconnect".
+  expect(await reason).toBe('transport close');
+  expect(readdirSync(env.DATA_DIR)).toEqual(['club-scoreboard.sqlite']);
+  expect(server.output()).toMatch(/open http:\/\/club.test:3000\n[█▀▄ ]{20}/);
+
+  const DATA_DIR = testFolder();
+  expect(await run(['restore', file], { DATA_DIR })).toEqual([0, 'Restored.\n']);
+  const { url } = await testServer({ env: { DATA_DIR } });
+  expect(await new TestClient(url, token).call(api.getMe)).toEqual(user);
+});
+
+test.each([
+  ['127.0.0.1', 'http://127.0.0.1:80', []],
+  ['::1', 'http://[::1]:80', []],
+  ['192.0.2.7', 'http://192.0.2.7:80', ['http://192.0.2.7:80']],
+])('listening on %s gives the address to share', (address, local, network) => {
+  expect(addressesOf({ address, port: 80 })).toEqual({ local, network });
+});
