@@ -1,0 +1,1 @@
+export { CasualSetup as default } from '@/components/casual/CasualSetup';

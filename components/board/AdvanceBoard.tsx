@@ -1,0 +1,75 @@
+import { otherSide, seatsOfSide } from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { play } from '@/hooks/board/play';
+import { useBoardKeys } from '@/hooks/board/useBoardKeys';
+import { useFirstSide } from '@/hooks/board/useEnds';
+import { useMatch } from '@/hooks/useMatch';
+
+import { BoardFrame, type FrameProps } from './BoardFrame';
+import { halfZones } from './boardLayout';
+import { Half, Halves, type SideProps } from './Half';
+import { HalfCall } from './HalfCall';
+import { PlayerKey } from './PlayerKey';
+import { QueenPanel } from './QueenPanel';
+import { Score } from './Score';
+import { ScorerKey } from './ScorerKey';
+
+const KEY_GAP = 8;
+
+function CarromHalf({ scores, ...props }: SideProps & { scores: boolean }): ReactElement {
+  const { match, layout, side } = props;
+  const { teamSize } = match.setup;
+  const { names, score, foot } = halfZones(layout, true);
+  const box = { width: (names.width - KEY_GAP * (teamSize - 1)) / teamSize, height: names.height };
+  return (
+    <Half {...props} scores={scores && teamSize === 1}>
+      <Score matchId={match.id} side={side} box={score} />
+      <HalfCall {...props} height={foot - KEY_GAP} />
+      <View style={{ flexDirection: 'row', gap: KEY_GAP, marginBottom: KEY_GAP }}>
+        {seatsOfSide(side, teamSize).map((seat) => (
+          <PlayerKey
+            key={seat}
+            match={match}
+            seat={seat}
+            box={box}
+            largest={layout.callSize}
+            scores={scores}
+          />
+        ))}
+      </View>
+    </Half>
+  );
+}
+
+/** Carrom point by point: a plus button for each player, and the queen. */
+export function AdvanceBoard(frame: FrameProps): ReactElement {
+  const { match, layout, focused } = frame;
+  const { sideBySide } = layout;
+  const first = useFirstSide(match.id);
+  const decided = useMatch(match.id, ({ state }) => state.winner !== null);
+  const scores = match.role === 'scorer' && !decided;
+  useBoardKeys(
+    focused && scores
+      ? {
+          left: () => play(match.id, { type: 'point', side: first }),
+          right: () => play(match.id, { type: 'point', side: otherSide(first) }),
+        }
+      : {},
+  );
+
+  return (
+    <BoardFrame
+      {...frame}
+      first={first}
+      keys={sideBySide ? [<ScorerKey key="scorer" match={match} />] : undefined}
+    >
+      <Halves sideBySide={sideBySide} first={first}>
+        <CarromHalf match={match} layout={layout} side="A" scores={scores} />
+        <CarromHalf match={match} layout={layout} side="B" scores={scores} />
+      </Halves>
+      <QueenPanel match={match} layout={layout} />
+    </BoardFrame>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  bestOf,
+  currentGame,
+  gameNoun,
+  gamesWon,
+  otherSide,
+  scoreOf,
+  STAKE_LABELS,
+  stakes,
+  undoReach,
+  type MatchState,
+  type Setup,
+  type Side,
+} from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import { useMatch } from '@/hooks/useMatch';
+
+import { BoardText } from './BoardText';
+import type { SideProps } from './Half';
+
+function callFor(setup: Setup, state: MatchState, side: Side): string | null {
+  if (state.winner) return state.winner === side ? 'Winner' : null;
+  const stake = stakes(setup, state)[side];
+  if (stake) return STAKE_LABELS[stake];
+  const before = state.games.at(-2);
+  if (before?.winner === side && undoReach(setup, state)) {
+    return `Won ${scoreOf(before, side)}–${scoreOf(before, otherSide(side))}`;
+  }
+  // The 29-point game shows totals, so the board in play is told here.
+  const carried = bestOf(setup) === null && state.games.length > 1;
+  return carried
+    ? `${scoreOf(currentGame(state), side)} this ${gameNoun(setup).toLowerCase()}`
+    : null;
+}
+
+function GamesWon({ match, layout, side }: SideProps): ReactElement | null {
+  const won = useMatch(match.id, ({ state }) => gamesWon(state.games, side)) ?? 0;
+  const needed = Math.ceil((bestOf(match.setup) ?? 1) / 2);
+  if (needed === 1) return null;
+  const size = Math.round(layout.callSize * 0.55);
+  return (
+    <View aria-hidden style={[styles.row, { gap: size * 0.4 }]}>
+      {Array.from({ length: needed }, (_, game) => (
+        <View
+          key={game}
+          style={[styles.pip, game < won && styles.won, { width: size, height: size }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Under the score: a pip for each game needed, and what the next point would win. */
+export function HalfCall({ height, ...props }: SideProps & { height: number }): ReactElement {
+  const { match, layout, side } = props;
+  const call = useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
+  const size = Math.round(layout.callSize * 0.85);
+  return (
+    <View style={[styles.row, { height, gap: size * 0.5, paddingBottom: size * 0.5 }]}>
+      <GamesWon {...props} />
+      {call ? (
+        <BoardText size={size} style={styles.call}>
+          {call}
+        </BoardText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  pip: { borderRadius: 99, borderWidth: 2, borderColor: colors.surface },
+  won: { backgroundColor: colors.surface },
+  call: { textTransform: 'uppercase', letterSpacing: 1 },
+});

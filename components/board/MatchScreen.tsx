@@ -1,0 +1,83 @@
+import { callScore, isPointByPoint } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/layout';
+import { MatchResult } from '@/components/result/MatchResult';
+import { EmptyState, Spinner } from '@/components/shared';
+import { Button } from '@/components/ui';
+import { play } from '@/hooks/board/play';
+import { useBoardKeys } from '@/hooks/board/useBoardKeys';
+import { useLandscapeLock } from '@/hooks/board/useLandscapeLock';
+import { useMatchFacts, type MatchFacts } from '@/hooks/board/useMatchFacts';
+import { useMatch, useOpenMatch } from '@/hooks/useMatch';
+import { useStayAwake } from '@/hooks/useStayAwake';
+import { messageOf } from '@/hooks/useTask';
+
+import { Board } from './Board';
+import { LiveText } from './LiveText';
+import { TapGuard } from './TapGuard';
+import { useIsTablet } from './useBoardLayout';
+
+/** Where the button that led to the board was: the second half of a double tap must not score. */
+const UNDER_START = { top: '84%' } as const;
+const UNDER_UNDO = { bottom: '76%', left: '50%' } as const;
+
+function ScoreCall({ matchId }: { matchId: string }): ReactElement {
+  const call = useMatch(matchId, ({ setup, players, state }) => callScore(setup, players, state));
+  return <LiveText text={call ?? ''} />;
+}
+
+function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }): ReactElement {
+  const tablet = useIsTablet();
+  const [hadResult, setHadResult] = useState(match.over);
+  if (match.over && !hadResult) setHadResult(true);
+  useStayAwake(focused);
+  useLandscapeLock(focused && tablet && match.setup.sport === 'tt');
+  useBoardKeys(
+    focused && match.role === 'scorer' && isPointByPoint(match.setup)
+      ? { undo: () => play(match.id, { type: 'undo' }) }
+      : {},
+  );
+  return (
+    <View style={{ flex: 1 }}>
+      {match.over ? <MatchResult match={match} /> : <Board match={match} focused={focused} />}
+      {match.over ? (
+        <TapGuard key="result" />
+      ) : (
+        <TapGuard key="board" area={hadResult ? UNDER_UNDO : UNDER_START} />
+      )}
+      {focused && <ScoreCall matchId={match.id} />}
+    </View>
+  );
+}
+
+interface MatchScreenProps {
+  matchId: string;
+  /** False while another screen lies on top. */
+  focused: boolean;
+}
+
+/** A match's board while it is played, and its result afterwards. */
+export function MatchScreen({ matchId, focused }: MatchScreenProps): ReactElement {
+  const { phase, error, retry } = useOpenMatch(matchId, { board: true });
+  const match = useMatchFacts(matchId);
+  if (match && phase === 'ready') return <OpenMatch match={match} focused={focused} />;
+  return (
+    <Screen back title="Match">
+      {phase === 'loading' && <Spinner />}
+      {phase === 'error' && (
+        <EmptyState icon="cloud-off" title="Could not load this match" message={messageOf(error)}>
+          <Button variant="outline" label="Try again" onPress={retry} />
+        </EmptyState>
+      )}
+      {(phase === 'missing' || phase === 'ready') && (
+        <EmptyState
+          icon="search-off"
+          title="Match not found"
+          message="It may have been cancelled, or belong to another account."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { nameAt, seatsOfSide, type Seat } from '@club-scoreboard/core';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Players } from '@/components/setup';
+import { Icon } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { useMatch } from '@/hooks/useMatch';
+
+import { BoardText } from './BoardText';
+import { fitText, linesIn, type Box } from './fitText';
+import type { SideProps } from './Half';
+
+interface TagFit {
+  stacked: boolean;
+  /** The room for one tag. */
+  cell: Box;
+  size: number;
+  padding: number;
+}
+
+const BORDER = 2;
+
+/** One size for every tag, whoever serves: partners stand side by side unless stacking reads larger. */
+function fitTags(players: Players, zone: Box, largest: number): TagFit {
+  const doubles = players.length > 2;
+  const padding = Math.round(largest * 0.4);
+  // The wide character stands for the server's icon.
+  const texts = players.map(({ name }) => `${name} ${doubles ? 'receives' : 'serves'} 〇`);
+  const fit = (stacked: boolean): TagFit => {
+    const [columns, rows] = !doubles ? [1, 1] : stacked ? [1, 2] : [2, 1];
+    const cell = { width: zone.width / columns, height: zone.height / rows };
+    const inner = { width: cell.width - 2 * (padding + BORDER), height: cell.height - 2 * BORDER };
+    return { stacked, cell, padding, size: fitText(texts, inner, largest) };
+  };
+  const [beside, stacked] = [fit(false), fit(true)];
+  return stacked.size > beside.size ? stacked : beside;
+}
+
+interface TagProps {
+  matchId: string;
+  seat: Seat;
+  name: string;
+  fit: TagFit;
+}
+
+function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
+  const duty = useMatch(matchId, ({ setup, state }) => {
+    if (state.server === seat) return 'serves';
+    return setup.teamSize === 2 && state.receiver === seat ? 'receives' : null;
+  });
+  const { cell, size, padding } = fit;
+  const serves = duty === 'serves';
+  const room = {
+    maxWidth: cell.width,
+    maxHeight: cell.height,
+    minHeight: Math.min(cell.height, size * 1.9),
+  };
+  return (
+    <View
+      testID={duty ? (serves ? 'server' : 'receiver') : undefined}
+      style={[
+        styles.tag,
+        duty && styles[duty],
+        { ...room, paddingHorizontal: padding, borderRadius: size, gap: size * 0.2 },
+      ]}
+    >
+      {serves && <Icon name="sports-tennis" size={size} color={colors.hall.DEFAULT} />}
+      <BoardText
+        size={size}
+        color={serves ? colors.hall.DEFAULT : colors.surface}
+        numberOfLines={linesIn(cell.height - 2 * BORDER, size)}
+        style={styles.name}
+      >
+        {duty ? `${name} ${duty}` : name}
+      </BoardText>
+    </View>
+  );
+}
+
+/** A side's players. The server is a filled pill and the receiver an outlined one, both in words. */
+export function NameTags({ match, layout, side, zone }: SideProps & { zone: Box }): ReactElement {
+  const { id, players, setup } = match;
+  const largest = layout.callSize * Math.min(useWindowDimensions().fontScale, 1.5);
+  const fit = useMemo(() => fitTags(players, zone, largest), [players, zone, largest]);
+  return (
+    <View style={[styles.zone, zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}>
+      {seatsOfSide(side, setup.teamSize).map((seat) => (
+        <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: { alignItems: 'center', justifyContent: 'center' },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: BORDER,
+    borderColor: 'transparent',
+  },
+  serves: { borderColor: colors.surface, backgroundColor: colors.surface },
+  receives: { borderColor: colors.surface },
+  name: { textAlign: 'center' },
+});

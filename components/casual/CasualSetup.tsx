@@ -1,0 +1,123 @@
+import { seatsFor, SEATS, SPORTS, type Seat, type Setup } from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Card, Screen } from '@/components/layout';
+import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
+import { Banner, ChoiceChips } from '@/components/shared';
+import { Button, Input, Text } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useAccount } from '@/stores/account';
+import { startCasualMatch } from '@/stores/matches';
+
+import {
+  casualFormSchema,
+  casualPlayers,
+  defaultName,
+  lastCasualForm,
+  type CasualForm,
+} from './casualForm';
+
+const TWO_COLUMNS = 760;
+
+export function CasualSetup(): ReactElement {
+  const user = useAccount((account) => account.user);
+  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS;
+  const last = lastCasualForm.useValue();
+  const start = (chosen: CasualForm): void => {
+    const id = startCasualMatch({
+      setup: chosen.setup,
+      players: casualPlayers(chosen, user?.displayName),
+    });
+    lastCasualForm.set(chosen);
+    router.replace(`/match/${id}`);
+  };
+  const form = useSchemaForm({
+    schema: casualFormSchema,
+    defaultValues: last,
+    onSubmit: start,
+  });
+  const { reset } = form;
+  // Opened by its address, the screen can be drawn before the last setup has been read.
+  useEffect(() => reset(last), [last, reset]);
+  const values = form.watch();
+  const { setup, me } = values;
+  const seats = seatsFor(setup.teamSize);
+  const players = casualPlayers(values, user?.displayName);
+
+  const changeSetup = (next: Setup): void => {
+    // An error on a seat that is no longer shown would block Start unseen.
+    const gone = SEATS.filter((seat) => !seatsFor(next.teamSize).includes(seat));
+    for (const seat of gone) {
+      const field = casualFormSchema.shape.names.shape[seat];
+      if (!field.safeParse(values.names[seat]).success) form.setValue(`names.${seat}`, '');
+    }
+    if (gone.some((seat) => seat === me)) form.setValue('me', 'none');
+    form.setValue('setup', next);
+  };
+  const nameField = (seat: Seat): ReactElement => (
+    <Controller
+      control={form.control}
+      name={`names.${seat}`}
+      render={({ field, fieldState: { error } }) => (
+        <View className="gap-1">
+          <Input
+            ref={field.ref}
+            testID={`name-${seat}`}
+            aria-label={`Player ${seats.indexOf(seat) + 1} name`}
+            placeholder={defaultName(values, seat, user?.displayName)}
+            autoCapitalize="words"
+            autoCorrect={false}
+            selectTextOnFocus
+            invalid={Boolean(error)}
+            value={field.value}
+            onChangeText={field.onChange}
+            className="border-transparent text-center font-bold"
+          />
+          {error && (
+            <Text role="alert" variant="label" className="text-white">
+              {error.message}
+            </Text>
+          )}
+        </View>
+      )}
+    />
+  );
+
+  return (
+    <Screen
+      back
+      wide={twoColumns}
+      title="Casual game"
+      subtitle={user ? 'Private to your account' : 'No account or network needed'}
+      footer={
+        <View className="w-full max-w-column gap-2 self-center">
+          <Banner tone="error" text={form.failure} />
+          <Button label="Start" onPress={form.submit} />
+        </View>
+      }
+    >
+      <View className={twoColumns ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <Card className={twoColumns ? 'flex-1' : ''}>
+          <SetupPickers sports={SPORTS} value={setup} onChange={changeSetup} />
+        </Card>
+        <Card className={twoColumns ? 'flex-1' : ''}>
+          <Text variant="label">Names</Text>
+          <SeatsLayout setup={setup} renderSeat={nameField} />
+          <ServePicker value={setup} onChange={changeSetup} players={players} />
+          {user && (
+            <ChoiceChips<CasualForm['me']>
+              label="Which one is you?"
+              hint="The game then counts in your own stats."
+              options={[...seatOptions(players, seats), { value: 'none', label: 'Not playing' }]}
+              value={me}
+              onChange={(seat) => form.setValue('me', seat)}
+            />
+          )}
+        </Card>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  countsInStats,
+  headlineScore,
+  matchWinner,
+  rematchSetup,
+  winnerLabel,
+  type MatchStatus,
+} from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { leaveMatch, placeLabel } from '@/components/board/BoardFrame';
+import { Screen } from '@/components/layout';
+import { NextMatchChoices } from '@/components/night/NextMatchChoices';
+import { Button } from '@/components/ui';
+import { play } from '@/hooks/board/play';
+import type { MatchFacts } from '@/hooks/board/useMatchFacts';
+import { useMatch } from '@/hooks/useMatch';
+import { useTask } from '@/hooks/useTask';
+import { useAccount } from '@/stores/account';
+import { scoreInThisTab, startCasualMatch, type DeviceMatch } from '@/stores/matches';
+import { showFailure } from '@/stores/toast';
+
+import { FinalScore } from './FinalScore';
+import { GameList } from './GameList';
+import { LeadChart } from './LeadChart';
+import { ResultSync } from './ResultSync';
+
+const TWO_COLUMNS = 700;
+const MARKS: Partial<Record<MatchStatus, string>> = { corrected: 'corrected by staff' };
+
+function lengthLabel({ startedAt, endedAt }: DeviceMatch): string | null {
+  const minutes = Math.round(((endedAt ?? startedAt) - startedAt) / 60_000);
+  return minutes > 0 ? `${minutes} min` : null;
+}
+
+function CasualChoices({ match }: { match: MatchFacts }): ReactElement {
+  const myId = useAccount((account) => account.user?.id);
+  const rematch = useTask(() => {
+    const id = startCasualMatch({
+      setup: rematchSetup(match.setup),
+      players: match.players.map(({ seat, name, userId }) => ({
+        seat,
+        name,
+        isMe: userId === myId,
+      })),
+    });
+    router.replace(`/match/${id}`);
+  }, showFailure);
+  return (
+    <View className="flex-row gap-2">
+      <Button variant="outline" label="Done" className="flex-1" onPress={() => leaveMatch(match)} />
+      <Button label="Rematch" className="flex-1" onPress={rematch.run} />
+    </View>
+  );
+}
+
+export function MatchResult({ match }: { match: MatchFacts }): ReactElement | null {
+  const { id, setup, players, club, role } = match;
+  const held = useMatch(id, (whole) => whole);
+  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS;
+  if (!held) return null;
+
+  const { games, state, status } = held;
+  const winner = countsInStats(status) ? matchWinner(setup, games) : null;
+  const noResult = status === 'void' ? 'Result voided' : 'Match abandoned';
+  const ownResult = status === 'finished' || status === 'abandoned';
+  const undo = (): void => {
+    const refusal = play(id, { type: 'undo' });
+    if (refusal) showFailure(refusal);
+  };
+  const action =
+    role === 'otherTab'
+      ? { label: 'Score here', onPress: () => scoreInThisTab(id) }
+      : role === 'scorer' && ownResult && { label: 'Undo', icon: 'undo' as const, onPress: undo };
+  const chart = status !== 'corrected' && (
+    <LeadChart setup={setup} state={state} players={players} />
+  );
+
+  return (
+    <Screen
+      wide={twoColumns}
+      testID="match-result"
+      back={() => leaveMatch(match)}
+      title={winner ? winnerLabel(setup, players, winner) : noResult}
+      subtitle={[placeLabel(match), lengthLabel(held), MARKS[status]].filter(Boolean).join(' · ')}
+      action={action ? { ...action, variant: 'outline' } : undefined}
+      footer={
+        <View className="w-full max-w-column gap-2 self-center">
+          {club ? <NextMatchChoices matchId={id} /> : <CasualChoices match={match} />}
+        </View>
+      }
+    >
+      <View className={twoColumns ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
+          <FinalScore players={players} score={headlineScore(setup, games)} winner={winner} />
+          <ResultSync match={match} />
+        </View>
+        <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
+          {(games.length > 1 || setup.sport === 'carrom') && (
+            <GameList setup={setup} players={players} games={games} />
+          )}
+          {chart}
+          <Button
+            variant="outline"
+            icon="description"
+            label="Match record"
+            onPress={() => router.push(`/record/${id}`)}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
