@@ -9,17 +9,33 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 
+import { AccountGate } from '@/components/account/AccountGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
 import { EmptyState, ToastHost } from '@/components/shared';
 import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
+import { useNotifier } from '@/hooks/useNotifier';
+import { useOfflineApp } from '@/hooks/useOfflineApp';
+import { useAccount } from '@/stores/account';
+import { startUp } from '@/stores/startUp';
 
 void SplashScreen.preventAutoHideAsync();
 // Phones do this by default. On the web it takes the other tabs out of the keyboard's reach.
 enableScreens();
+void startUp();
+
+const NEEDS_ACCOUNT = /^(\(tabs\)|clubs|night)/;
+
+/** Apart from the layout, so that what these hooks read does not draw the navigator again. */
+function Background(): null {
+  useNotifier();
+  useOfflineApp();
+  return null;
+}
 
 export default function RootLayout(): ReactElement | null {
-  const ready = useAppFonts();
+  const hasFonts = useAppFonts();
+  const ready = useAccount((account) => account.ready) && hasFonts;
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -31,10 +47,14 @@ export default function RootLayout(): ReactElement | null {
       <StatusBar style="dark" />
       <OverlayProvider>
         <Stack
+          screenLayout={({ route, children }) =>
+            NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
+          }
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
         />
       </OverlayProvider>
       <ToastHost />
+      <Background />
     </GestureHandlerRootView>
   );
 }

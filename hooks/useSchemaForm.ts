@@ -16,6 +16,8 @@ export interface SchemaForm<Values extends FieldValues, Parsed> extends UseFormR
   Parsed
 > {
   submit: () => void;
+  /** Submits again without waiting for a slow call. */
+  resubmit: () => void;
   busy: boolean;
   /** Why the last save failed. What was typed stays. */
   failure: string | null;
@@ -28,6 +30,14 @@ export function useSchemaForm<Values extends FieldValues, Parsed extends FieldVa
   onSubmit,
 }: SchemaFormOptions<Values, Parsed>): SchemaForm<Values, Parsed> {
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
-  const { run, busy, error } = useTask(() => form.handleSubmit((values) => onSubmit(values))());
-  return { ...form, submit: () => void run(), busy, failure: error };
+  const { run, restart, busy, error } = useTask(() =>
+    form.handleSubmit((values) => onSubmit(values))(),
+  );
+  return {
+    ...form,
+    submit: () => void run(),
+    resubmit: () => void restart(),
+    busy,
+    failure: error,
+  };
 }

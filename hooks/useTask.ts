@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 export interface Task<Args extends unknown[]> {
   /** Resolves to whether the work succeeded. A call while one is under way does nothing. */
   run: (...args: Args) => Promise<boolean>;
+  /** Runs again without waiting for a slow run, whose failure is then ignored. */
+  restart: (...args: Args) => Promise<boolean>;
   busy: boolean;
   /** Why the last run failed. */
   error: string | null;
@@ -19,24 +21,26 @@ export function useTask<Args extends unknown[]>(
   work: (...args: Args) => unknown,
   onFailure?: (message: string) => void,
 ): Task<Args> {
-  const running = useRef(false);
-  const [state, setState] = useState<Omit<Task<Args>, 'run'>>({ busy: false, error: null });
+  const running = useRef<symbol | null>(null);
+  const [state, setState] = useState({ busy: false, error: null as string | null });
 
-  const run = async (...args: Args): Promise<boolean> => {
-    if (running.current) return false;
-    running.current = true;
+  const restart = async (...args: Args): Promise<boolean> => {
+    const attempt = Symbol();
+    running.current = attempt;
     setState({ busy: true, error: null });
     let error: string | null = null;
     try {
       await work(...args);
     } catch (failure) {
       error = messageOf(failure);
-      onFailure?.(error);
     }
-    running.current = false;
-    setState({ busy: false, error });
+    if (running.current === attempt) {
+      running.current = null;
+      setState({ busy: false, error });
+      if (error) onFailure?.(error);
+    }
     return error === null;
   };
 
-  return { run, ...state };
+  return { run: async (...args) => !running.current && restart(...args), restart, ...state };
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Heading, IconButton, Text, type ButtonProps } from '@/components/ui';
 import { goBack } from '@/hooks/goBack';
+import { useConnection } from '@/stores/connection';
 
 export interface HeaderProps {
   title: string;
@@ -13,6 +14,21 @@ export interface HeaderProps {
   action?: ButtonProps;
   /** Anything else at the right, such as an icon button or a pill. */
   right?: ReactNode;
+}
+
+function DemoMark(): ReactElement | null {
+  if (!useConnection((connection) => connection.demo)) return null;
+  return (
+    <View className="absolute inset-x-0 top-0 items-center" style={{ pointerEvents: 'none' }}>
+      <Text
+        variant="label"
+        allowFontScaling={false}
+        className="rounded-b-md bg-warning-soft px-3 text-xs text-warning"
+      >
+        Demo
+      </Text>
+    </View>
+  );
 }
 
 export function Header({ title, subtitle, back, action, right }: HeaderProps): ReactElement {
@@ -37,6 +53,7 @@ export function Header({ title, subtitle, back, action, right }: HeaderProps): R
       </View>
       {action && <Button className="max-w-[45%]" {...action} />}
       {right}
+      <DemoMark />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function useStaleMark(stale: boolean): void {
 /** Floats on the header's lower edge, so that nothing moves when it appears. */
 export function StaleMark(): ReactElement {
   return (
-    <View className="pointer-events-none absolute inset-x-0 -bottom-3 items-center">
+    <View className="absolute inset-x-0 -bottom-3 items-center" style={{ pointerEvents: 'none' }}>
       <View
         role="status"
         className="flex-row items-center gap-1.5 rounded-full bg-warning-soft px-3 py-0.5"

@@ -7,6 +7,7 @@ import { useStaleMark } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { messageOf } from '@/hooks/useTask';
+import { useConnection } from '@/stores/connection';
 
 import { EmptyState } from './EmptyState';
 
@@ -37,20 +38,17 @@ export function Spinner(): ReactElement {
 /** Draws a read's data, marked as old if it could not be refreshed, or says why there is none. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
-  const failed = Boolean(error) || fetchStatus === 'paused';
+  const failed = Boolean(error);
   const denied = deniesAccess(error);
-  useStaleMark(data !== undefined && failed && !denied);
+  const online = useConnection((connection) => connection.online);
+  useStaleMark(data !== undefined && (failed || !online) && !denied);
 
   if (denied)
     return <EmptyState icon="lock-outline" title="Not available" message={messageOf(error)} />;
   if (data !== undefined) return children(data);
   if (!failed) return <Spinner />;
   return (
-    <EmptyState
-      icon="cloud-off"
-      title="Could not load this"
-      message={error ? messageOf(error) : 'You are offline. It loads when the connection is back.'}
-    >
+    <EmptyState icon="cloud-off" title="Could not load this" message={messageOf(error)}>
       <Button
         variant="outline"
         label="Try again"

@@ -39,6 +39,8 @@ export function buildWeb() {
   return buildIfStale('web', [...APP_SOURCES, ...SHARED_SOURCES], async (folder) => {
     await runNode([EXPO, 'export', '--platform', 'web', '--output-dir', folder], {
       NODE_ENV: 'production',
+      // That address is for phones. The web app talks to the server that serves it.
+      EXPO_PUBLIC_API_URL: '',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     });

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout';
+import { EmptyState } from '@/components/shared';
+import { Button } from '@/components/ui';
+import { signInWith } from '@/hooks/accountActions';
+import { useTask } from '@/hooks/useTask';
+import { CAN_CHOOSE_SERVER, useAccount } from '@/stores/account';
+
+import { OpenInApp } from './OpenInApp';
+import { ServerAddress } from './ServerAddress';
+import { Submit } from './Submit';
+
+/** A link works once, so it waits for a tap: a mail scanner or the wrong app must not use it up. */
+export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
+  const user = useAccount((account) => (account.status === 'signedIn' ? account.user : null));
+  const { run, restart, busy, error } = useTask(async () => {
+    await signInWith({ linkToken });
+    router.dismissTo('/');
+  });
+
+  return (
+    <Screen title="Club Scoreboard" subtitle="Table tennis and carrom">
+      <EmptyState
+        icon="mark-email-read"
+        title="Finish signing in"
+        message={
+          user ? `This signs ${user.displayName} out on this device.` : 'This link works once.'
+        }
+      >
+        <Submit
+          label="Sign in here"
+          form={{ busy, failure: error, submit: run, resubmit: restart }}
+        />
+        {error ? (
+          <Button
+            variant="outline"
+            label="Ask for a new link"
+            onPress={() => router.setParams({ linkToken: '' })}
+          />
+        ) : (
+          <OpenInApp linkToken={linkToken} />
+        )}
+      </EmptyState>
+      {CAN_CHOOSE_SERVER && !user && <ServerAddress />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { api } from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
+
+import { FormDialog, FormField } from '@/components/shared';
+import { joinClub } from '@/hooks/clubActions';
+import { showToast } from '@/stores/toast';
+
+async function join({ code }: { code: string }): Promise<void> {
+  const { name, status } = await joinClub(code);
+  showToast(status === 'active' ? `You are a member of ${name}` : `Request sent to ${name}`);
+}
+
+export function JoinClubDialog({
+  open,
+  onClose,
+}: {
+  open: boolean;
+  onClose: () => void;
+}): ReactElement {
+  return (
+    <FormDialog
+      open={open}
+      title="Join a club"
+      submitLabel="Join"
+      schema={api.joinClub.body}
+      defaultValues={{ code: '' }}
+      onSubmit={join}
+      onClose={onClose}
+    >
+      {({ control, submit }) => (
+        <FormField
+          control={control}
+          name="code"
+          label="Invitation code"
+          hint="8 characters, from the club's staff"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+          className="font-score text-[20px]"
+        />
+      )}
+    </FormDialog>
+  );
+}

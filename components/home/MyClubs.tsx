@@ -1,0 +1,94 @@
+import { isStaff, type MyClub } from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CreateClubDialog } from '@/components/club/CreateClubDialog';
+import { JoinClubDialog } from '@/components/club/JoinClubDialog';
+import { Row, Section } from '@/components/layout';
+import { Avatar, Banner, EmptyState, Pill, QueryState } from '@/components/shared';
+import { Button } from '@/components/ui';
+import { openClub } from '@/hooks/clubActions';
+import { useClub, useMyClubs } from '@/hooks/useClubs';
+
+function Requests({ clubId }: { clubId: string }): ReactElement | null {
+  const club = useClub(clubId).data;
+  if (!club?.pendingRequests) return null;
+  return (
+    <Banner
+      icon="person-add"
+      text={`${club.pendingRequests} waiting to join ${club.name}`}
+      action={{ label: 'Review', onPress: () => router.navigate(`/clubs/${clubId}/members`) }}
+    />
+  );
+}
+
+function ClubRow({ club }: { club: MyClub }): ReactElement {
+  const { id, name, status, checkedIn, peopleHere } = club;
+  if (status === 'pending') {
+    return (
+      <Row
+        leading={<Avatar name={name} muted />}
+        title={name}
+        subtitle="Waiting for staff to approve you"
+        trailing={<Pill tone="warning" label="Pending" />}
+      />
+    );
+  }
+  const open = peopleHere !== null;
+  return (
+    <>
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={open ? `Tonight · ${peopleHere} here` : 'No night open'}
+        trailing={
+          <Pill
+            tone={checkedIn ? 'live' : 'neutral'}
+            label={checkedIn ? 'Checked in' : 'Not checked in'}
+          />
+        }
+        onPress={() => openClub(id)}
+      />
+      {isStaff(club.role) && <Requests clubId={id} />}
+    </>
+  );
+}
+
+export function MyClubs(): ReactElement {
+  const clubs = useMyClubs();
+  const [dialog, setDialog] = useState<'create' | 'join' | null>(null);
+  const create = { label: 'Create a club', onPress: () => setDialog('create') };
+  const join = { label: 'Join with code', onPress: () => setDialog('join') };
+
+  return (
+    <>
+      <QueryState query={clubs}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyState
+              icon="groups"
+              title="No clubs yet"
+              message="Start one for your hall, or ask its organiser for the invitation code."
+            >
+              <Button {...create} />
+              <Button variant="outline" {...join} />
+            </EmptyState>
+          ) : (
+            <Section title="My clubs" testID="my-clubs">
+              {list.map((club) => (
+                <ClubRow key={club.id} club={club} />
+              ))}
+              <View className="mt-1 flex-row gap-2">
+                <Button variant="outline" className="flex-1" {...create} />
+                <Button variant="outline" className="flex-1" {...join} />
+              </View>
+            </Section>
+          )
+        }
+      </QueryState>
+      <CreateClubDialog open={dialog === 'create'} onClose={() => setDialog(null)} />
+      <JoinClubDialog open={dialog === 'join'} onClose={() => setDialog(null)} />
+    </>
+  );
+}

@@ -1,0 +1,262 @@
+import { api } from '@club-scoreboard/core';
+
+import {
+  button,
+  createClub,
+  dialog,
+  expect,
+  expectAccessible,
+  field,
+  openTab,
+  signIn,
+  test,
+} from './support';
+
+async function join(page, code) {
+  await button(page, 'Join with code').click();
+  await field(page, 'Invitation code').fill(code);
+  await button(page, 'Join').click();
+}
+
+test('acceptance 8: a request to join is approved, and the club appears on Home', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const [asha, ben] = [await account('Asha'), await account('Ben')];
+  const { inviteCode } = await createClub(asha);
+  await signIn(page, asha);
+  const newcomer = await openDevice(ben);
+
+  await join(newcomer, 'WRONG234');
+  await expect(dialog(newcomer).getByRole('alert')).toContainText('Code not found');
+  await expect(field(newcomer, 'Invitation code')).toHaveValue('WRONG234');
+  await expectAccessible(newcomer);
+  await field(newcomer, 'Invitation code').fill(
+    ` ${inviteCode!.slice(0, 4)}-${inviteCode!.slice(4)}`.toLowerCase(),
+  );
+  await button(newcomer, 'Join').click();
+  await expect(newcomer.getByTestId('my-clubs')).toContainText('Pending');
+  await expect(button(newcomer, /Riverside Club/)).toBeHidden();
+
+  await button(page, 'Review').click();
+  await expect(button(page, 'Approve Ben')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Approve Ben').click();
+
+  await expect(button(newcomer, /Riverside Club/)).toContainText('Not checked in');
+  await expect(page.getByRole('heading', { name: 'Members · 2' })).toBeVisible();
+  await expectAccessible(newcomer);
+});
+
+test('creating a club checks its limits, survives a failure, and gives a code to copy', async ({
+  page,
+  context,
+  account,
+}) => {
+  const asha = await account('Asha');
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, asha);
+  await button(page, 'Create a club').click();
+  await field(page, 'Club name').fill('R');
+  await button(page, 'Create').click();
+  await expect(dialog(page)).toContainText('at least 2 characters');
+  await field(page, 'Club name').fill('Riverside');
+  await field(page, 'Tables').fill('31');
+  await field(page, 'Boards').fill('many');
+  await page.getByRole('checkbox', { name: 'Carrom' }).click();
+  await expect(dialog(page)).toContainText('Enter a number from 1 to 30');
+  await expectAccessible(page);
+  await field(page, 'Tables').fill('3');
+
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await page.route('**/api/clubs', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await button(page, 'Create').click();
+  await expect(dialog(page).getByRole('alert')).toBeVisible();
+  await expect(field(page, 'Club name')).toHaveValue('Riverside');
+  await page.unroute('**/api/clubs');
+
+  await button(page, 'Create').click();
+  await button(page, 'Copy code').click();
+  const clubs = await asha.call(api.listMyClubs);
+  expect(clubs).toMatchObject([{ name: 'Riverside', sports: ['tt'], role: 'owner' }]);
+  const club = await asha.call(api.getClub, { params: { clubId: clubs[0].id } });
+  expect(club.stations).toHaveLength(3);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(club.inviteCode);
+  await button(page, 'Open club').click();
+  await expect(page).toHaveURL('/club');
+});
+
+test('staff change a role, reject, remove, and replace the code', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const [asha, ben, chen] = [await account('Asha'), await account('Ben'), await account('Chen')];
+  const club = await createClub(asha, [ben]);
+  await chen.call(api.joinClub, { body: { code: club.inviteCode! } });
+  const path = `/clubs/${club.id}/members`;
+  await signIn(page, asha, path);
+  const bens = await openDevice(ben, path);
+  const choose = async (name, item, confirm = item) => {
+    await button(page, `Manage ${name}`).click();
+    await button(page, new RegExp(`^${item}`)).click();
+    await button(page.getByRole('alertdialog'), confirm).click();
+  };
+  await expect(bens.getByText('Ben (you)')).toBeVisible();
+  await expect(button(bens, /Manage|Approve|Copy/)).toHaveCount(0);
+
+  await choose('Asha', 'Make member');
+  await expect(dialog(page)).toContainText('needs an owner');
+  await button(page, 'Cancel').click();
+
+  await choose('Ben', 'Make staff');
+  await button(bens, 'Reject Chen').click();
+  await button(bens, 'Reject').click();
+  await expect(button(page, 'Approve Chen')).toBeHidden();
+  await expect(button(bens, 'Manage Asha')).toBeHidden();
+
+  await button(page, 'New code').click();
+  await button(page, 'Replace').click();
+  await expect(bens.getByTestId('invite-code')).not.toHaveText(club.inviteCode!);
+
+  await choose('Ben', 'Remove from club', 'Remove');
+  await expect(bens.getByRole('heading', { name: 'Not available' })).toBeVisible();
+});
+
+test('an announcement reaches members as a banner, and can be edited, pinned and deleted', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const [asha, ben] = [await account('Asha'), await account('Ben')];
+  const club = await createClub(asha, [ben]);
+  const params = { clubId: club.id };
+  const member = await openDevice(ben);
+  await signIn(page, asha, `/clubs/${club.id}/announcements`);
+  // Once Home follows the club's night, it also hears its announcements.
+  await ben.call(api.checkIn, {
+    params,
+    body: { localDate: new Date().toISOString().slice(0, 10) },
+  });
+  await expect(button(member, /Riverside Club/)).toContainText('1 here');
+
+  await button(page, 'New post').click();
+  await field(page, 'Message').fill('x'.repeat(1001));
+  await button(page, 'Post').click();
+  await expect(dialog(page)).toContainText('1000 characters at most');
+  await expectAccessible(page);
+  await field(page, 'Message').fill('<b>Doubles</b> at 8');
+  await button(page, 'Post').click();
+  await expect(member.getByTestId('toast')).toContainText('Riverside Club: <b>Doubles</b> at 8');
+
+  await member.goto(`/clubs/${club.id}/announcements`);
+  await button(page, 'Announcement options').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Message').fill('Doubles at 9');
+  await page.getByRole('switch', { name: 'Pin to the Club tab' }).click();
+  await button(page, 'Save').click();
+  await expect(member.getByTestId('announcement')).toContainText(/Pinned.*Doubles at 9/);
+  await expect(button(member, /New post|options|Edit/)).toHaveCount(0);
+
+  await button(page, 'Edit rules').click();
+  await field(page, 'Rules').fill('Indoor shoes only.');
+  await button(page, 'Save').click();
+  await expect(member.getByText('Indoor shoes only.')).toBeVisible();
+  await expectAccessible(member);
+
+  await button(page, 'Announcement options').click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('alertdialog'), 'Delete').click();
+  await expect(member.getByText('No announcements yet')).toBeVisible();
+});
+
+test("settings save stations and switches, and leave another organiser's change alone", async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const asha = await account('Asha');
+  const club = await createClub(asha);
+  const params = { clubId: club.id };
+  await signIn(page, asha, `/clubs/${club.id}/settings`);
+  await page.getByRole('switch', { name: /Auto-approve/ }).click();
+  await asha.call(api.changeClub, { params, body: { winnerStays: true } });
+  await field(page, 'Label of table 1').fill('');
+  await button(page, 'Remove table 2').click();
+  await button(page, 'Add table').click();
+  await page.getByRole('checkbox', { name: 'Carrom' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Enter the label');
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Label of table 1').fill('By the window');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('toast')).toContainText('Settings saved');
+  const saved = await asha.call(api.getClub, { params });
+  expect(saved).toMatchObject({ sports: ['tt'], autoApprove: true, winnerStays: true });
+  expect(saved.stations.map((station) => station.label)).toEqual([
+    'By the window',
+    'Table 3',
+    'Table 2',
+  ]);
+
+  await field(page, 'Club name').fill('Not this');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/club');
+
+  const newcomer = await openDevice(await account('Ben'));
+  await join(newcomer, club.inviteCode);
+  await expect(button(newcomer, /Riverside Club/)).toBeVisible();
+});
+
+test('a member renames themselves, leaves a club and deletes the account', async ({
+  page,
+  account,
+}) => {
+  const [asha, ben] = [await account('Asha'), await account('Ben')];
+  const club = await createClub(asha, [ben]);
+  const names = async () =>
+    (await asha.call(api.listMembers, { params: { clubId: club.id } })).map(({ name }) => name);
+  await signIn(page, ben);
+  await openTab(page, 'Profile');
+  await button(page, 'Change name').click();
+  await field(page, 'Display name').fill('Benoît');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Benoît', { exact: true })).toBeVisible();
+  expect(await names()).toEqual(['Asha', 'Benoît']);
+  await expectAccessible(page);
+
+  await button(page, 'Leave Riverside Club').click();
+  await button(page, 'Leave').click();
+  await expect(page.getByText('None yet')).toBeVisible();
+  expect(await names()).toEqual(['Asha']);
+
+  await button(page, 'Delete account').click();
+  await expectAccessible(page);
+  await button(page, 'Delete for good').click();
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  await expect(ben.call(api.getMe)).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('Home keeps its clubs offline, marked as old', async ({ page, account, server }) => {
+  const asha = await account('Asha');
+  await createClub(asha);
+  await signIn(page, asha);
+  const club = button(page, /Riverside Club/);
+  await expect(club).toBeVisible();
+  const place = await club.boundingBox();
+  const mark = page.getByText('Offline – showing what was last loaded');
+
+  await server.stop();
+  await expect(mark).toBeVisible();
+  expect(await club.boundingBox()).toEqual(place);
+  await server.start();
+  await expect(mark).toBeHidden({ timeout: 60_000 });
+});

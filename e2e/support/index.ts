@@ -1,0 +1,137 @@
+import AxeBuilder from '@axe-core/playwright';
+import { api, type RequestOf } from '@club-scoreboard/core';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { createAccount, signInByApi, type Account } from './accounts';
+import { AppServer } from './server';
+
+export { Account, createAccount, newPhone, printedSignIn } from './accounts';
+export { AppServer, expect };
+
+export const TABLET = { viewport: { width: 1280, height: 800 } };
+
+interface TestFixtures {
+  /** A new account with that name. */
+  account: (name: string) => Promise<Account>;
+  /** Another device, signed in if given an account, and open at `path`. */
+  openDevice: (
+    account: Account | null,
+    path?: string,
+    options?: BrowserContextOptions,
+  ) => Promise<Page>;
+  pageErrors: Error[];
+}
+
+interface WorkerFixtures {
+  /** `test.use({ serverMode: 'demo' })` at the top of a file for the demo's club and 000000. */
+  serverMode: AppServer['mode'];
+  /** Shared by a worker's tests, which keep apart by making accounts and clubs of their own. */
+  server: AppServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverMode: ['serve', { scope: 'worker', option: true }],
+  server: [
+    async ({ serverMode }, use) => {
+      const server = new AppServer(serverMode);
+      await use(server);
+      await server.dispose();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: async ({ server }, use) => {
+    // The test before may have left it stopped.
+    await server.start();
+    await use(server.url);
+  },
+  pageErrors: [
+    async ({ context }, use) => {
+      const errors: Error[] = [];
+      context.on('weberror', (error) => errors.push(error.error()));
+      await use(errors);
+      expect(errors, 'uncaught errors in a page').toEqual([]);
+    },
+    { auto: true },
+  ],
+  account: ({ server }, use) => use((name) => createAccount(server, name)),
+  openDevice: async ({ browser, pageErrors }, use) => {
+    const pages: Page[] = [];
+    await use(async (account, path = '/', options = {}) => {
+      const context = await browser.newContext(options);
+      context.on('weberror', (error) => pageErrors.push(error.error()));
+      const page = await context.newPage();
+      pages.push(page);
+      await (account ? signIn(page, account, path) : page.goto(path));
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});
+
+/** Opens `path` as a new device of that account, with a sign-in of its own and no forms to fill. */
+export async function signIn(page: Page, account: Account, path = '/') {
+  const { token, user, url } = await signInByApi(account.server, account.phone);
+  const { origin, href } = new URL(path, url);
+  const value = {
+    deviceId: randomUUID(),
+    chosenServerUrl: null,
+    user,
+    grant: { serverUrl: origin, token },
+    toRevoke: [],
+  };
+  await page.goto(`${origin}/api/health`);
+  await page.evaluate(
+    (stored) => localStorage.setItem('account', stored),
+    JSON.stringify({ format: 1, value }),
+  );
+  await page.goto(href);
+}
+
+/** A club with three tables and two boards, with these members approved. */
+export async function createClub(
+  owner: Account,
+  members: Account[] = [],
+  details: Partial<RequestOf<typeof api.createClub>['body']> = {},
+) {
+  const club = await owner.call(api.createClub, {
+    body: {
+      name: 'Riverside Club',
+      sports: ['tt', 'carrom'],
+      tableCount: 3,
+      boardCount: 2,
+      ...details,
+    },
+  });
+  for (const member of members) {
+    await member.call(api.joinClub, { body: { code: club.inviteCode! } });
+    await owner.call(api.approveMember, { params: { clubId: club.id, userId: member.id } });
+  }
+  return club;
+}
+
+export function button(page: Pick<Page, 'getByRole'>, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Pick<Page, 'getByRole'>, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function dialog(page: Page) {
+  return page.getByRole('dialog').or(page.getByRole('alertdialog')).last();
+}
+
+export function openTab(page: Page, name: 'Home' | 'Club' | 'History' | 'Stats' | 'Profile') {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+  expect(found).toEqual([]);
+}

@@ -1,0 +1,22 @@
+import { api, type Role } from '@club-scoreboard/core';
+
+import { call } from './api';
+import { refetchApi } from './queries';
+
+async function refreshAfter(change: Promise<unknown>): Promise<void> {
+  await change;
+  await refetchApi(api.listMembers, api.getClub);
+}
+
+export function approveMember(clubId: string, userId: string): Promise<void> {
+  return refreshAfter(call(api.approveMember, { params: { clubId, userId } }));
+}
+
+export function changeRole(clubId: string, userId: string, role: Role): Promise<void> {
+  return refreshAfter(call(api.changeRole, { params: { clubId, userId }, body: { role } }));
+}
+
+/** Also rejects a request to join. */
+export function removeMember(clubId: string, userId: string): Promise<void> {
+  return refreshAfter(call(api.removeMember, { params: { clubId, userId } }));
+}
