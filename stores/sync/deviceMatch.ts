@@ -1,9 +1,9 @@
 import {
   matchStatus,
   type Game,
-  type Match,
   type MatchEvent,
   type MatchState,
+  type MatchSummary,
 } from '@club-scoreboard/core';
 
 import { scoringLog, type Entry } from './entry';
@@ -23,10 +23,8 @@ export type SyncStatus =
   | 'storageFailed'
   | 'otherTab';
 
-type Shared = 'id' | 'setup' | 'players' | 'club' | 'startedAt' | 'endedAt' | 'status' | 'scorer';
-
 /** A match as screens see it. */
-export interface DeviceMatch extends Pick<Match, Shared> {
+export interface DeviceMatch extends Omit<MatchSummary, 'version' | 'games' | 'score'> {
   events: readonly MatchEvent[];
   state: MatchState;
   /** From the log, or from the last correction. */
@@ -75,11 +73,22 @@ export function present(entry: Entry, now: Circumstances): DeviceMatch | null {
   if (!own) return null;
 
   const { log, state } = own;
-  const { setup, players, club, startedAt, scorer, events } = log;
+  const { setup, players, club, startedAt, scorer, scorerTurn, events } = log;
   const status = matchStatus(state, log.marks);
   const unsent = isUnsent(log);
   return {
-    ...{ id, setup, players, club, startedAt, scorer, events, state, status, refusal, unsent },
+    id,
+    setup,
+    players,
+    club,
+    startedAt,
+    scorer,
+    scorerTurn,
+    events,
+    state,
+    status,
+    refusal,
+    unsent,
     endedAt: status === 'live' ? null : lastActiveAt(log),
     games: status === 'corrected' && seen ? seen.match.games : state.games,
     role: scoring ? (now.inOtherTab ? 'otherTab' : 'scorer') : 'lost',

@@ -4,17 +4,15 @@ import {
   idSchema,
   replay,
   type Match,
-  type MatchEvent,
   type MatchScored,
 } from '@club-scoreboard/core';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { ApiError } from '@/services/ApiError';
 import { inTurnPer } from '@/services/inTurn';
 
 import { amendLog, replaceLog, scoringLog, type Entry } from './entry';
 import type { Ledger } from './ledger';
-import { isUnsent, lastActiveAt, marksOf, type MatchLog } from './log';
+import { isUnsent, lastActiveAt, marksOf, startsWith, type MatchLog } from './log';
 import type { Platform } from './platform';
 import type { Shelf } from './shelf';
 
@@ -27,10 +25,6 @@ export interface Follower {
   hearScored: (entry: Entry, message: MatchScored) => void;
   /** Another scorer has the match: its events leave the queue, and its score stays. */
   lose: (entry: Entry) => void;
-}
-
-function startsWith(events: MatchEvent[], start: MatchEvent[]): boolean {
-  return start.every((event, index) => shallow(event, events[index]));
 }
 
 /** Whether the server's log holds all of this one, and goes on from it. */

@@ -6,10 +6,12 @@ import {
   seatSchema,
   setupSchema,
   type Match,
+  type MatchEvent,
   type MatchMarks,
   type MatchState,
 } from '@club-scoreboard/core';
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /** A match that this device scores or scored, as it is stored. */
 export const matchLogSchema = z.object({
@@ -54,4 +56,8 @@ export function marksOf({ status }: Match, state: MatchState): MatchMarks {
     corrected: status === 'corrected',
     released: status === 'abandoned' && !state.abandoned,
   };
+}
+
+export function startsWith(events: MatchEvent[], start: MatchEvent[]): boolean {
+  return start.every((event, index) => shallow(event, events[index]));
 }

@@ -1,0 +1,276 @@
+import {
+  api,
+  seatsFor,
+  stationState,
+  STATION_HOLD_MS,
+  type MatchAction,
+  type Setup,
+  type User,
+} from '@club-scoreboard/core';
+import { deepStrictEqual } from 'node:assert';
+import { createHash, randomUUID } from 'node:crypto';
+
+import { createTestClub, type TestUser } from '@/server/src/testing';
+
+import { FAULTS, LATE_MS, type Fate } from './network';
+import { Phone, type PhoneOptions } from './Phone';
+import { Referee } from './Referee';
+import type { World } from './World';
+
+const STEPS = 50;
+const DAY_MS = 86_400_000;
+const LOCAL_DATE = '2030-01-01';
+
+const SETUPS: Setup[] = [
+  { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 },
+  { sport: 'tt', format: 'tt11', mode: 'player', teamSize: 2, bestOf: 3 },
+  { sport: 'tt', format: 'tt10', mode: 'quick', teamSize: 1 },
+  { sport: 'carrom', format: 'bo3', mode: 'simple', teamSize: 1 },
+  { sport: 'carrom', format: 'bo1', mode: 'advance', teamSize: 1 },
+];
+
+/** Whatever a thumb might do. The rules refuse what does not fit the match. */
+const ACTIONS: MatchAction[] = [
+  ...Array(8).fill({ type: 'point', side: 'A' }),
+  ...Array(2).fill({ type: 'point', side: 'B' }),
+  ...Array(2).fill({ type: 'undo' }),
+  { type: 'serve', server: 'B1' },
+  { type: 'final', scoreA: 10, scoreB: 4 },
+  { type: 'queen', by: 'A1' },
+  { type: 'board', winner: 'A', points: 7 },
+  { type: 'end', winner: 'B' },
+];
+
+export type Tally = Record<string, number>;
+
+/** One seeded run: three phones and two accounts through a club night where everything goes wrong. */
+export class Evening {
+  private readonly referee = new Referee();
+  private readonly users = new Map<Phone, User>();
+  private phones: Phone[] = [];
+  private params = { clubId: '' };
+  private owner!: TestUser;
+  private draws = 0;
+
+  constructor(
+    private readonly world: World,
+    private readonly seed: number,
+    private readonly tally: Tally,
+    private readonly adapt?: PhoneOptions['adapt'],
+  ) {}
+
+  private random = (): number =>
+    createHash('sha1').update(`${this.seed} ${this.draws++}`).digest().readUInt32BE() / 2 ** 32;
+
+  private pick<Item>(items: readonly Item[]): Item {
+    return items[Math.floor(this.random() * items.length)];
+  }
+
+  private count(name: string): void {
+    this.tally[name] = (this.tally[name] ?? 0) + 1;
+  }
+
+  private fateAt(faultRate: number): () => Fate {
+    return () => {
+      const fate = this.random() < faultRate ? this.pick(FAULTS) : 'delivered';
+      this.count(fate);
+      return fate;
+    };
+  }
+
+  private tonight() {
+    return this.owner.call(api.getTonight, { params: this.params });
+  }
+
+  private tap(phone: Phone, id: string, action: MatchAction): void {
+    const board = phone.match(id);
+    if (!board || phone.device.recordAction(id, action) !== null) return;
+    this.referee.tapped(phone, board, action);
+    this.count(action.type === 'undo' ? 'undos' : 'taps');
+  }
+
+  private async score(phone: Phone): Promise<void> {
+    const mine = [...phone.matches.values()].filter(({ role }) => role === 'scorer');
+    if (mine.length === 0) return this.startCasual(phone);
+    const { id } = this.pick(mine);
+    for (let left = this.pick([1, 2, 4, 12]); left > 0; left--) {
+      this.tap(phone, id, this.random() < 0.01 ? { type: 'abandon' } : this.pick(ACTIONS));
+      if (this.random() < 0.2) await this.world.time.pass(this.pick([1, 15]));
+    }
+  }
+
+  private startCasual(phone: Phone): void {
+    const setup = this.pick(SETUPS);
+    const players = seatsFor(setup.teamSize).map((seat) => ({ seat, name: seat }));
+    this.referee.begin(phone.device.startCasualMatch({ setup, players }), this.users.get(phone)!);
+  }
+
+  /** The owner checks in new guests, which opens a night if none is open, and the phone seats them. */
+  private async seat(phone: Phone): Promise<void> {
+    const setup = this.pick(SETUPS);
+    const players = seatsFor(setup.teamSize).map((seat) => ({ seat, checkInId: randomUUID() }));
+    let tonight;
+    for (const { seat, checkInId } of players) {
+      const body = { localDate: LOCAL_DATE, checkInId, name: seat };
+      tonight = await this.owner.call(api.checkInGuest, { params: this.params, body });
+    }
+    const station = this.pick(tonight.stations.filter(({ sport }) => sport === setup.sport));
+    const params = { ...this.params, matchId: randomUUID() };
+    const { device, platform } = phone;
+    this.referee.begin(params.matchId, this.owner.user);
+    void device
+      .sendPending()
+      .then(() =>
+        platform.client.call(api.seatPlayers, {
+          params,
+          body: { setup, players, stationId: station.id },
+        }),
+      )
+      .then((match) => {
+        device.adoptMatch(match);
+        this.count('seatings');
+      }, ignore);
+  }
+
+  private anyMatchId(): string {
+    return this.pick([...this.referee.viewers.keys()]) ?? randomUUID();
+  }
+
+  private takeOver(phone: Phone): void {
+    const id = this.anyMatchId();
+    if (phone.match(id)?.role === 'scorer') return;
+    phone.device.takeOver(id).then(() => this.count('takeOvers'), ignore);
+  }
+
+  private async relaunch(phone: Phone): Promise<void> {
+    this.referee.killed(phone);
+    await phone.launch();
+  }
+
+  private async signIn(phone: Phone): Promise<void> {
+    if (phone.device.account.store.getState().status === 'signedIn') return;
+    await phone.signIn(this.users.get(phone)!);
+    await this.world.time.until(phone.device.answerSignedOutGames(true)).catch(ignore);
+  }
+
+  private async closeNight(): Promise<void> {
+    const { session } = await this.tonight();
+    if (!session) return;
+    await this.owner.call(api.closeNight, { params: { ...this.params, sessionId: session.id } });
+  }
+
+  /** Every token expires, and the night closes by the clock. */
+  private async skipMonth(): Promise<void> {
+    this.world.clock.advance(31 * DAY_MS);
+    await this.world.server.runJobs();
+    this.owner = await this.world.as(this.owner.user);
+  }
+
+  private async restartServer(): Promise<void> {
+    await this.world.restart();
+    this.owner = await this.world.as(this.owner.user);
+  }
+
+  private readonly steps: Record<string, [weight: number, run: (phone: Phone) => unknown]> = {
+    scoring: [36, (phone) => this.score(phone)],
+    casualStarts: [3, (phone) => this.startCasual(phone)],
+    seatingTries: [6, (phone) => this.seat(phone)],
+    takeOverTries: [7, (phone) => this.takeOver(phone)],
+    watches: [3, (phone) => phone.device.open(this.anyMatchId(), { board: true })],
+    wakes: [2, (phone) => void phone.device.resync()],
+    networkChanges: [8, (phone) => (phone.fate = this.fateAt(this.pick([0, 0.3, 0.6, 1])))],
+    storageChanges: [4, (phone) => (phone.capacity = this.pick([0, 3000, Infinity, Infinity]))],
+    clockChanges: [2, (phone) => (phone.clockError = this.pick([-25_000, -2, 2, 400]) * DAY_MS)],
+    appRestarts: [5, (phone) => this.relaunch(phone)],
+    signOuts: [1, (phone) => this.world.time.until(phone.device.signOut())],
+    signInChecks: [6, (phone) => this.signIn(phone)],
+    sessionCloses: [1.5, () => this.closeNight()],
+    tokenExpiries: [0.5, () => this.skipMonth()],
+    serverRestarts: [0.1, () => this.restartServer()],
+  };
+
+  private async step(): Promise<void> {
+    const steps = Object.entries(this.steps);
+    let draw = this.random() * steps.reduce((sum, [, [weight]]) => sum + weight, 0);
+    const [name, [, run]] = steps.find(([, [weight]]) => (draw -= weight) < 0)!;
+    this.count(name);
+    await run(this.pick(this.phones));
+    await this.world.time.pass(this.pick([0, 2, 15, 50, 400]));
+    this.phones.forEach((phone) => this.referee.look(phone));
+  }
+
+  private async arrive(): Promise<void> {
+    const { world, random, adapt } = this;
+    world.newTimeline();
+    world.onAnswer = (request, reply) => this.referee.hear(request, reply);
+    const { owner, members, params } = await createTestClub(world.server, ['Asha']);
+    const body = { role: 'staff' } as const;
+    await owner.call(api.changeRole, { params: { ...params, userId: members[0].id }, body });
+    Object.assign(this, { owner, params });
+    for (const { user } of [owner, owner, members[0]]) {
+      const phone = await new Phone(world, { random, adapt }).launch();
+      this.users.set(await phone.signIn(user), user);
+      phone.fate = this.fateAt(0.3);
+    }
+    this.phones = [...this.users.keys()];
+  }
+
+  /** The faults stop, and people sign in where asked to. Nothing prods the queues. */
+  private async calmDown(): Promise<void> {
+    for (const phone of this.phones)
+      Object.assign(phone, { fate: 'delivered', capacity: Infinity });
+    for (let round = 0; round < 2; round++) {
+      await this.world.time.pass(4 * LATE_MS);
+      for (const phone of this.phones) {
+        await this.signIn(phone);
+        await this.world.time.until(phone.device.answerSignedOutGames(true));
+      }
+    }
+    await this.world.time.pass(LATE_MS);
+    this.phones.forEach((phone) => this.referee.look(phone));
+  }
+
+  private async judge(): Promise<void> {
+    const clients = new Map<string, TestUser>();
+    for (const [id, user] of this.referee.viewers) {
+      if (!clients.has(user.id)) clients.set(user.id, await this.world.as(user));
+      const { status, body } = await clients.get(user.id)!.send(api.getMatch, { params: { id } });
+      const match = status === 404 ? null : api.getMatch.response.parse(body);
+      this.referee.judge(id, match, this.phones);
+      if (match) this.count(`${match.status}Matches`);
+    }
+  }
+
+  /** Each scorer opens their live club matches and ends them; then nothing may stay occupied. */
+  private async clearHall(): Promise<void> {
+    const live = (await this.tonight()).matches.filter(({ status }) => status === 'live');
+    for (const phone of this.phones) {
+      for (const { id } of live) phone.device.open(id, { board: true });
+      await this.world.time.pass(500);
+      await this.signIn(phone);
+    }
+    await this.world.time.pass(500);
+    for (const phone of this.phones) {
+      for (const { id } of live) this.tap(phone, id, { type: 'abandon' });
+    }
+    await this.world.time.pass(STATION_HOLD_MS + 1000);
+    const { stations, people } = await this.tonight();
+    const taken = stations.filter((one) => stationState(one, this.world.clock.now()) !== 'free');
+    deepStrictEqual(taken, [], 'A station is stuck');
+    deepStrictEqual(
+      people.filter(({ matchId }) => matchId),
+      [],
+      'A player is stuck',
+    );
+  }
+
+  async play(): Promise<void> {
+    await this.arrive();
+    for (let step = 0; step < STEPS; step++) await this.step();
+    await this.calmDown();
+    await this.judge();
+    await this.clearHall();
+  }
+}
+
+function ignore(): void {}

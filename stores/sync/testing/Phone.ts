@@ -1,0 +1,134 @@
+import type { CasualMatch, MatchAction, Side, User } from '@club-scoreboard/core';
+import { randomUUID } from 'node:crypto';
+
+import { createClient } from '@/services/client';
+import { createStorage, type Disk } from '@/services/storage';
+import { soleTab } from '@/services/tabLocks';
+
+import { createDevice, type Device } from '../createDevice';
+import type { Platform } from '../platform';
+import { unreliableNetwork, type Fate } from './network';
+import type { Request, World } from './World';
+
+export const SERVER_URL = 'http://club.test';
+const WRITE_MS = 3;
+
+export const SINGLES: CasualMatch = {
+  setup: { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 },
+  players: [
+    { seat: 'A1', name: 'Asha', isMe: true },
+    { seat: 'B1', name: 'Ben' },
+  ],
+};
+
+export interface PhoneOptions {
+  files?: Map<string, string>;
+  random?: () => number;
+  /** Changes what the device is built on. */
+  adapt?: (platform: Platform) => Platform;
+}
+
+/** The real device code, on a disk, a clock and a network that the test controls. */
+export class Phone {
+  readonly files: Map<string, string>;
+  readonly requests: Request[] = [];
+  device!: Device;
+  platform!: Platform;
+  fate: Fate | ((request: Request) => Fate) = 'delivered';
+  /** In characters. At 0 every write fails. */
+  capacity = Infinity;
+  clockError = 0;
+  launches = 0;
+  writesUnderWay = 0;
+
+  constructor(
+    private readonly world: World,
+    private readonly options: PhoneOptions = {},
+  ) {
+    this.files = options.files ?? new Map();
+  }
+
+  private disk(isAlive: () => boolean): Disk {
+    const write = (change: () => unknown) =>
+      new Promise<void>((resolve, reject) => {
+        this.writesUnderWay += 1;
+        this.world.time.after(WRITE_MS, () => {
+          if (!isAlive()) return;
+          this.writesUnderWay -= 1;
+          if (change() === 'full') reject(new Error('The storage is full'));
+          else resolve();
+        });
+      });
+    const sizeWithout = (key: string) =>
+      [...this.files].reduce((sum, [name, text]) => sum + (name === key ? 0 : text.length), 0);
+    return {
+      getItem: async (key) => this.files.get(key) ?? null,
+      getAllKeys: async () => [...this.files.keys()],
+      removeItem: (key) => write(() => this.files.delete(key)),
+      setItem: (key, text) =>
+        write(() =>
+          sizeWithout(key) + text.length > this.capacity ? 'full' : this.files.set(key, text),
+        ),
+    };
+  }
+
+  /** Kills the app wherever it is, and starts it again on what the disk holds. */
+  async launch(): Promise<this> {
+    const { world, options } = this;
+    const launch = ++this.launches;
+    const isAlive = () => launch === this.launches;
+    const now = () => world.clock.now() + this.clockError;
+    const fateOf = (request: Request) => {
+      this.requests.push(request);
+      return typeof this.fate === 'function' ? this.fate(request) : this.fate;
+    };
+    const platform: Platform = {
+      client: createClient(unreliableNetwork(world, fateOf, isAlive)),
+      storage: createStorage(this.disk(isAlive), now),
+      clock: {
+        now,
+        random: options.random ?? (() => 0.5),
+        after: (ms, task) => world.time.after(ms, () => void (isAlive() && task())),
+      },
+      tabLocks: soleTab,
+      newId: randomUUID,
+      defaultServerUrl: SERVER_URL,
+    };
+    this.writesUnderWay = 0;
+    this.platform = options.adapt?.(platform) ?? platform;
+    this.device = createDevice(this.platform);
+    await world.time.until(this.device.account.load());
+    await world.time.until(this.device.loadMatches());
+    return this;
+  }
+
+  async signIn(user: User): Promise<this> {
+    await this.world.time.until(this.device.account.signIn(await this.world.signIn(user)));
+    await this.world.time.until(this.device.loadMatches());
+    return this;
+  }
+
+  get matches() {
+    return this.device.matches.getState().matches;
+  }
+
+  match(id: string) {
+    return this.matches.get(id);
+  }
+
+  /** One action per letter: a point for A or B, or U for undo. */
+  tap(id: string, taps: string): void {
+    for (const letter of taps) {
+      const action: MatchAction =
+        letter === 'U' ? { type: 'undo' } : { type: 'point', side: letter as Side };
+      const refusal = this.device.recordAction(id, action);
+      if (refusal) throw new Error(refusal);
+    }
+  }
+
+  play(taps: string): string {
+    const id = this.device.startCasualMatch(SINGLES);
+    this.tap(id, taps);
+    return id;
+  }
+}

@@ -1,0 +1,89 @@
+import { api, type SignedIn, type User } from '@club-scoreboard/core';
+import { sql } from 'kysely';
+import { Agent, request } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+import { openSignIn } from '@/server/src/accounts/signIns';
+import { ensureUser } from '@/server/src/accounts/users';
+import { startTestServer, TestClock, TestUser, type TestServer } from '@/server/src/testing';
+
+import { Timeline } from './Timeline';
+
+export interface Request {
+  method: string;
+  path: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface Reply {
+  status: number;
+  type: string;
+  body: string;
+}
+
+const agent = new Agent({ keepAlive: true });
+
+/** The real server, and the time that it shares with the test's phones. */
+export class World {
+  readonly clock = new TestClock();
+  time = this.newTimeline();
+  server!: TestServer;
+  /** Sees what the server really answered, whatever became of the answer. */
+  onAnswer = (_request: Request, _reply: Reply): void => {};
+  private people = 0;
+
+  /** Without a folder the database is in memory, and a restart loses it. */
+  constructor(private readonly folder?: string) {}
+
+  newTimeline(): Timeline {
+    return (this.time = new Timeline((ms) => this.clock.advance(ms)));
+  }
+
+  async start(): Promise<this> {
+    const env = {
+      REQUESTS_PER_MINUTE: '1000000000',
+      ...(this.folder && { DATA_DIR: this.folder }),
+    };
+    this.server = await startTestServer({ env, clock: this.clock });
+    // Surviving a crash is the subject of the server's own tests; here a flush only costs time.
+    if (this.folder) await sql`pragma synchronous = off`.execute(this.server.context.db);
+    return this;
+  }
+
+  async restart(): Promise<void> {
+    await this.server.close();
+    await this.start();
+  }
+
+  newUser(name: string): Promise<User> {
+    return ensureUser(this.server.context, { email: `${++this.people}@example.org` }, name);
+  }
+
+  signIn(user: User): Promise<SignedIn> {
+    return openSignIn(this.server.context, user);
+  }
+
+  /** That user on a device that the test drives by hand, over a faultless network. */
+  async as(user: User): Promise<TestUser> {
+    return new TestUser(this.server.url, await this.signIn(user));
+  }
+
+  async serverCopy(user: User, id: string) {
+    return (await this.as(user)).call(api.getMatch, { params: { id } });
+  }
+
+  async deliver(sent: Request): Promise<Reply> {
+    const { method, path, headers, body } = sent;
+    const reply = await new Promise<Reply>((resolve, reject) => {
+      request(this.server.url + path, { method, headers, agent }, async (response) => {
+        const type = response.headers['content-type'] ?? '';
+        resolve({ status: response.statusCode ?? 0, type, body: await text(response) });
+      })
+        .on('error', reject)
+        .end(body);
+    });
+    this.onAnswer(sent, reply);
+    return reply;
+  }
+}

@@ -1,0 +1,69 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { Reply, Request, World } from './World';
+
+const refusal = (status: number, code: string): Reply => ({
+  status,
+  type: 'application/json',
+  body: JSON.stringify({ code, message: code }),
+});
+
+/** What answers in the server's place. */
+const STAND_INS = {
+  loginPage: { status: 200, type: 'text/html', body: '<h1>Welcome to the guest Wi-Fi</h1>' },
+  loginJson: { status: 200, type: 'application/json', body: '{"login":"required"}' },
+  badGateway: { status: 502, type: 'text/html', body: '<h1>Bad Gateway</h1>' },
+  proxyNotFound: { status: 404, type: 'text/html', body: '<h1>Not Found</h1>' },
+  serverError: refusal(500, 'server_error'),
+  rateLimited: refusal(429, 'rate_limited'),
+};
+
+export const FAULTS = [
+  'dropped',
+  'replyLost',
+  /** Reaches the server after the phone has given up on it. */
+  'delayed',
+  'slowReply',
+  'repeated',
+  ...(Object.keys(STAND_INS) as (keyof typeof STAND_INS)[]),
+] as const;
+
+export type Fate = 'delivered' | (typeof FAULTS)[number];
+
+const HOP_MS = 10;
+export const LATE_MS = 3000;
+
+/** Carries a phone's requests to the real server, each to the fate that `fateOf` gives it. */
+export function unreliableNetwork(
+  world: World,
+  fateOf: (request: Request) => Fate,
+  isAlive: () => boolean,
+): AxiosAdapter {
+  return (config) =>
+    new Promise((resolve, reject) => {
+      const { time } = world;
+      const request = {
+        method: String(config.method).toUpperCase(),
+        path: new URL(String(config.url)).pathname,
+        headers: config.headers.toJSON(true) as Record<string, string>,
+        body: config.data,
+      };
+      const answer = (ms: number, reply?: Reply) =>
+        time.after(ms, () => {
+          if (!isAlive()) return;
+          if (!reply) return reject(new Error('Network Error'));
+          const headers = { 'content-type': reply.type };
+          resolve({ status: reply.status, statusText: '', data: reply.body, headers, config });
+        });
+
+      const fate = fateOf(request);
+      if (fate === 'delayed' || fate === 'repeated')
+        time.after(LATE_MS, () => world.deliver(request));
+      if (fate === 'dropped' || fate === 'delayed') return answer(HOP_MS);
+      if (fate in STAND_INS) return answer(HOP_MS, STAND_INS[fate]);
+      time.after(HOP_MS, async () => {
+        const reply = await world.deliver(request);
+        answer(fate === 'slowReply' ? LATE_MS : HOP_MS, fate === 'replyLost' ? undefined : reply);
+      });
+    });
+}
