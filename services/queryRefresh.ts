@@ -30,6 +30,8 @@ function refresh(topic: ClubTopic, clubId: string | null): void {
 
 /** Keeps every read on screen fresh. A point causes no fetch. */
 export function refreshQueriesLive(): void {
+  // An undo takes a match that has ended out of the records again.
+  const ended = new Set<string>();
   onResync(() => void refetchWhere(() => true));
   onLive('club:changed', ({ topic, clubId }) => refresh(topic, clubId));
   onLive('club:tonight', () => void refetchApi(api.listMyClubs));
@@ -43,6 +45,3 @@ export function refreshQueriesLive(): void {
     );
   });
 }
-
-/** Casual matches seen to end, since an undo takes one out of the records again. */
-const ended = new Set<string>();

@@ -10,6 +10,8 @@ import { device } from './device';
 import { loadPreferences } from './preference';
 import type { AccountState } from './sync/account';
 
+const RENEWAL_CHECK_MS = 6 * 3_600_000;
+
 const { account, connection } = device;
 
 /** Picks up a name that was changed elsewhere, and finds out if the token has been revoked. */
@@ -49,6 +51,8 @@ function listen(): void {
     live.reconnectLive();
     live.requestResync();
   });
+  // A wall display may never be woken or reconnected, and its token must not run out.
+  setInterval(() => void account.maintain(), RENEWAL_CHECK_MS);
   onNetworkLost(() => void connection.check());
   onWake(() => {
     void connection.check();

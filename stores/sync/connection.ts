@@ -6,6 +6,8 @@ import { inTurn } from '@/services/inTurn';
 
 import type { Platform } from './platform';
 
+const STEADY_MS = 30_000;
+
 export interface ConnectionState {
   /** Whether the API answered when last asked. */
   online: boolean;
@@ -26,9 +28,15 @@ export function createConnection({ client, clock }: Platform): Connection {
   });
   const retry = createRetry(clock, check);
 
+  let failedAt = -Infinity;
+
   client.answered.listen((online) => {
-    if (online) retry.reset();
-    else retry.later();
+    if (!online) {
+      // Coming back online repeats every read. If one of them keeps failing, the waits still grow.
+      if (Math.abs(clock.now() - failedAt) > STEADY_MS) retry.reset();
+      failedAt = clock.now();
+      retry.later();
+    }
     if (online !== store.getState().online) store.setState({ online });
   });
   return { store, check };

@@ -75,6 +75,7 @@ export function createFollower(
   }
 
   async function fetchMatch(entry: Entry): Promise<void> {
+    if (!entry.own) await shelf.load(entry);
     const { id, ownerId, generation, seen } = entry;
     if (ownerId === null || !idSchema.safeParse(id).success) {
       return ledger.setFailure(id, new ApiError('not_found', 'This match is not on this device.'));

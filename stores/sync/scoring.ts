@@ -95,6 +95,7 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
   async function takeOver(id: string): Promise<void> {
     const entry = ledger.find(id);
     const params = { id };
+    await shelf.load(entry);
     const { scorerTurn } = entry.seen?.match ?? (await client.call(api.getMatch, { params }));
     try {
       const match = await client.call(api.takeOverMatch, { params, body: { scorerTurn } });

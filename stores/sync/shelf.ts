@@ -16,14 +16,14 @@ const DAY_MS = 86_400_000;
 const KEEP_LOST_MS = 8 * DAY_MS;
 const READS_AT_ONCE = 25;
 
-/** The revision rises with each write, so that a tab can tell that another has written. */
-const storedSchema = z.object({ revision: z.int(), log: matchLogSchema });
+/** Each write has a stamp of its own, so that a tab can tell that another has written. */
+const storedSchema = z.object({ stamp: z.string(), log: matchLogSchema });
 
 /** Keeps the ledger's logs on disk. */
 export interface Shelf {
   /** Shows a change now, and brings the disk up to it. A failure is shown and retried. */
   save: (entry: Entry) => Promise<void>;
-  /** Takes the stored log if it is newer than the one in memory. */
+  /** Takes the stored log if this tab has neither written nor read it. */
   load: (entry: Entry) => Promise<void>;
   loadAll: (ownerId: string | null) => Promise<void>;
   /** Drops logs that the server has in full and that ended at least this long ago. */
@@ -35,14 +35,15 @@ export interface Shelf {
 }
 
 export function createShelf(
-  { storage, clock, tabLocks }: Platform,
+  { storage, clock, tabLocks, newId }: Platform,
   account: Account,
   ledger: Ledger,
   isOpen: (id: string) => boolean,
 ): Shelf {
   const stored = createSignal<Entry>();
-  /** The revision on disk, for each key that this tab has read or written. */
-  const revisions = new Map<string, number>();
+  const writer = newId();
+  let writes = 0;
+  const stampsRead = new Map<string, string>();
   const retry = createRetry(clock, async () => {
     await prune(0);
     for (const entry of ledger.all()) if (entry.saveFailed) void save(entry);
@@ -52,9 +53,9 @@ export function createShelf(
   async function read(entry: Entry): Promise<boolean> {
     const { generation } = entry;
     const found = await storage.read(entry.key, storedSchema);
-    const isNews = found !== null && found.revision > (revisions.get(entry.key) ?? 0);
-    if (!isNews || generation !== entry.generation) return false;
-    revisions.set(entry.key, found.revision);
+    if (!found || generation !== entry.generation) return false;
+    if (found.stamp.startsWith(writer) || found.stamp === stampsRead.get(entry.key)) return false;
+    stampsRead.set(entry.key, found.stamp);
     replaceLog(entry, found.log);
     entry.savedSeq = found.log.events.length;
     entry.saveFailed = false;
@@ -68,12 +69,7 @@ export function createShelf(
     if (holder === 'other' || (holder === 'none' && (await read(entry)))) return;
     const { own, generation } = entry;
     if (!own) return storage.remove(entry.key);
-    const before = revisions.get(entry.key) ?? 0;
-    revisions.set(entry.key, before + 1);
-    await storage.write(entry.key, { revision: before + 1, log: own.log }).catch((error) => {
-      revisions.set(entry.key, before);
-      throw error;
-    });
+    await storage.write(entry.key, { stamp: `${writer} ${++writes}`, log: own.log });
     if (generation === entry.generation) entry.savedSeq = own.log.events.length;
   }
 

@@ -10,7 +10,8 @@ import {
 import { deepStrictEqual } from 'node:assert';
 import { createHash, randomUUID } from 'node:crypto';
 
-import { createTestClub, type TestUser } from '@/server/src/testing';
+import { createTestClub } from '@/server/src/testing/club';
+import type { TestUser } from '@/server/src/testing/server';
 
 import { FAULTS, LATE_MS, type Fate } from './network';
 import { Phone, type PhoneOptions } from './Phone';
@@ -137,8 +138,15 @@ export class Evening {
   }
 
   private takeOver(phone: Phone): void {
-    const id = this.anyMatchId();
-    if (phone.match(id)?.role === 'scorer') return;
+    const { id: userId } = this.users.get(phone)!;
+    const others = this.phones
+      .flatMap((other) => [...other.matches.values()])
+      .filter(
+        ({ club, scorer, status }) => (club || scorer?.userId === userId) && status === 'live',
+      )
+      .filter(({ id }) => phone.match(id)?.role !== 'scorer');
+    if (others.length === 0) return;
+    const { id } = this.pick(others);
     phone.device.takeOver(id).then(() => this.count('takeOvers'), ignore);
   }
 
@@ -178,7 +186,7 @@ export class Evening {
     takeOverTries: [7, (phone) => this.takeOver(phone)],
     watches: [3, (phone) => phone.device.open(this.anyMatchId(), { board: true })],
     wakes: [2, (phone) => void phone.device.resync()],
-    networkChanges: [8, (phone) => (phone.fate = this.fateAt(this.pick([0, 0.3, 0.6, 1])))],
+    networkChanges: [8, (phone) => (phone.fate = this.fateAt(this.pick([0, 0, 0.3, 0.6, 1])))],
     storageChanges: [4, (phone) => (phone.capacity = this.pick([0, 3000, Infinity, Infinity]))],
     clockChanges: [2, (phone) => (phone.clockError = this.pick([-25_000, -2, 2, 400]) * DAY_MS)],
     appRestarts: [5, (phone) => this.relaunch(phone)],
@@ -186,7 +194,7 @@ export class Evening {
     signInChecks: [6, (phone) => this.signIn(phone)],
     sessionCloses: [1.5, () => this.closeNight()],
     tokenExpiries: [0.5, () => this.skipMonth()],
-    serverRestarts: [0.1, () => this.restartServer()],
+    serverRestarts: [0.2, () => this.restartServer()],
   };
 
   private async step(): Promise<void> {

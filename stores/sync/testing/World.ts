@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import { openSignIn } from '@/server/src/accounts/signIns';
 import { ensureUser } from '@/server/src/accounts/users';
-import { startTestServer, TestClock, TestUser, type TestServer } from '@/server/src/testing';
+import { startTestServer, TestClock, TestUser, type TestServer } from '@/server/src/testing/server';
 
 import { Timeline } from './Timeline';
 
