@@ -23,7 +23,7 @@ export const inviteCodeSchema = z
   .overwrite((typed) =>
     typed
       .normalize('NFKC')
-      .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+      .replace(/[\s\p{Pd}\p{C}]/gu, '')
       .toUpperCase(),
   )
   .min(1, 'Enter the invitation code');
