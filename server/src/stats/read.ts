@@ -14,6 +14,10 @@ import type { Database } from '../database/open';
 
 const TOP_PAIRS = 10;
 
+// Spelled as in the index "pairsByChemistry", so that the top pairs are read without a sort.
+const WIN_RATE = sql`wins * 1.0 / (wins + losses)`;
+const HAS_CHEMISTRY = sql<boolean>`kind = 'pair' and wins + losses >= ${sql.lit(CHEMISTRY_MIN_MATCHES)}`;
+
 /** A club's totals list its present members; an account's list anyone who still has an account. */
 export type Scope = { clubId: string } | { userId: string };
 
@@ -46,11 +50,11 @@ async function readPairs(db: Database, scope: Scope, sport: Sport): Promise<Pair
   const top = db
     .selectFrom('tallies')
     .select(['first', 'second', 'wins', 'losses'])
-    .where((eb) => eb.and({ scopeId: idOf(scope), kind: 'pair', sport }))
-    .where(sql`wins + losses`, '>=', CHEMISTRY_MIN_MATCHES)
+    .where((eb) => eb.and({ scopeId: idOf(scope), sport }))
+    .where(HAS_CHEMISTRY)
     .where(isListed(scope, 'first'))
     .where(isListed(scope, 'second'))
-    .orderBy(sql`wins * 1.0 / (wins + losses)`, 'desc')
+    .orderBy(WIN_RATE, 'desc')
     .orderBy('wins', 'desc')
     .orderBy('first')
     .orderBy('second')
@@ -59,8 +63,10 @@ async function readPairs(db: Database, scope: Scope, sport: Sport): Promise<Pair
     .selectFrom(top.as('top'))
     .selectAll()
     .select([nameOf('first').as('firstName'), nameOf('second').as('secondName')])
-    .orderBy(sql`wins * 1.0 / (wins + losses)`, 'desc')
+    .orderBy(WIN_RATE, 'desc')
     .orderBy('wins', 'desc')
+    .orderBy('first')
+    .orderBy('second')
     .execute();
   return rows.map(({ first, second, firstName, secondName, wins, losses }) => ({
     wins,

@@ -21,6 +21,9 @@ export const RECORD_TABLES = [
     queens integer not null,
     primary key ("scopeId", kind, sport, first, second)
   ) without rowid`,
+  `create index "pairsByChemistry"
+    on tallies ("scopeId", sport, (wins * 1.0 / (wins + losses)) desc, wins desc, first, second)
+    where kind = 'pair' and wins + losses >= 3`,
   `create table "matchChanges" (
     "matchId" text not null references matches on delete cascade,
     version integer not null,
