@@ -56,6 +56,24 @@ test('it serves, is backed up meanwhile, and stops cleanly with a socket open', 
   expect(await new TestClient(url, token).call(api.getMe)).toEqual(user);
 });
 
+test('the demo seeds its folder once, and the real server refuses that folder', async () => {
+  const env = { DATA_DIR: testFolder() };
+  const clubsSeen = async () => {
+    const { url, output, child, exitCode } = await serveInProcess(env, 'demo');
+    const email = await eventually(() => /(\S+@\S+) +the owner/.exec(output())[1]);
+    const body = { email, code: '000000' };
+    const { token } = await new TestClient(url).call(api.verifySignIn, { body });
+    const clubs = await new TestClient(url, token).call(api.listMyClubs);
+    child.kill('SIGINT');
+    expect(await exitCode).toBe(0);
+    return clubs;
+  };
+  const clubs = await clubsSeen();
+  expect(clubs).toHaveLength(1);
+  expect(await clubsSeen()).toEqual(clubs);
+  expect(await run(['serve'], env)).toEqual([1, expect.stringContaining('This is demo data')]);
+}, 120_000);
+
 test.each([
   ['127.0.0.1', 'http://127.0.0.1:80', []],
   ['::1', 'http://[::1]:80', []],

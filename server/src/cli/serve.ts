@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { renderUnicodeCompact } from 'uqr';
 
+import type { Context } from '../context';
+import { demoGuide, seedDemo } from '../demo/seed';
 import { OperatorError } from '../OperatorError';
 import { type RunningServer, startServer } from '../server';
 import { type Mode, readSettings } from '../settings';
@@ -28,12 +30,21 @@ function greet({ context, addresses }: RunningServer): void {
   console.log(renderUnicodeCompact(context.publicUrl(), { border: 2 }));
 }
 
+async function seedIfEmpty(context: Context): Promise<void> {
+  const anyone = await context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (!anyone) await seedDemo(context);
+}
+
 export async function runServer(mode: Mode): Promise<void> {
   const settings = readSettings(process.env, mode);
-  const server = await startServer({ ...settings, webDir: findWebApp(settings.webDir) });
+  const server = await startServer(
+    { ...settings, webDir: findWebApp(settings.webDir) },
+    { prepare: mode === 'demo' ? seedIfEmpty : undefined },
+  );
   // Ctrl-C under npm arrives twice: from the terminal, and passed on by npm.
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   greet(server);
+  if (mode === 'demo') console.log(`\n${demoGuide()}`);
   await stopped;
   await server.close();
 }
