@@ -1,4 +1,4 @@
-import { isStaff, standingSteps } from '@club-scoreboard/core';
+import { hasStarted, isStaff } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
 import type { MatchRow, SeatingRow } from '../database/tables';
@@ -36,8 +36,7 @@ async function requireCancellable(
     throw new Refusal('forbidden', 'Only its scorer or club staff can cancel a seating');
   }
   if (match.status !== 'live') throw new Refusal('match_not_live', 'This match is over');
-  const steps = standingSteps(await readLogState(tx, match));
-  if (steps.some(({ action }) => action.type !== 'serve' && action.type !== 'queen')) {
+  if (hasStarted(await readLogState(tx, match))) {
     throw new Refusal('match_started', 'This match has started. Undo its points, or abandon it.');
   }
 }
