@@ -46,8 +46,7 @@ function listen(): void {
     if (now.serverUrl !== before.serverUrl) void connection.check();
     followToken(now);
   });
-  connection.store.subscribe(({ online }, before) => {
-    if (!online || before.online) return;
+  connection.recovered.listen(() => {
     live.reconnectLive();
     live.requestResync();
   });

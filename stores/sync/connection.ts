@@ -3,10 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRetry } from '@/services/clock';
 import { inTurn } from '@/services/inTurn';
+import { createSignal, type Signal } from '@/services/signal';
 
 import type { Platform } from './platform';
 
-const STEADY_MS = 30_000;
+/** A recovery repeats every read. If one of them keeps failing, that must not become a loop. */
+const RECOVERY_PAUSE_MS = 2000;
 
 export interface ConnectionState {
   /** Whether the API answered when last asked. */
@@ -18,6 +20,8 @@ export interface Connection {
   store: StoreApi<ConnectionState>;
   /** Asks the server whether it is there. While it is not, this repeats by itself. */
   check: () => Promise<void>;
+  /** The API answers again after a silence. */
+  recovered: Signal;
 }
 
 export function createConnection({ client, clock }: Platform): Connection {
@@ -28,16 +32,20 @@ export function createConnection({ client, clock }: Platform): Connection {
   });
   const retry = createRetry(clock, check);
 
-  let failedAt = -Infinity;
+  const recovered = createSignal();
+  let recoveredAt = -Infinity;
+  let behind = false;
 
   client.answered.listen((online) => {
-    if (!online) {
-      // Coming back online repeats every read. If one of them keeps failing, the waits still grow.
-      if (Math.abs(clock.now() - failedAt) > STEADY_MS) retry.reset();
-      failedAt = clock.now();
-      retry.later();
-    }
     if (online !== store.getState().online) store.setState({ online });
+    behind ||= !online;
+    if (!behind) return;
+    if (!online || Math.abs(clock.now() - recoveredAt) < RECOVERY_PAUSE_MS) return retry.later();
+    behind = false;
+    recoveredAt = clock.now();
+    retry.reset();
+    recovered.emit();
   });
-  return { store, check };
+  recovered.listen(check);
+  return { store, check, recovered };
 }

@@ -112,7 +112,7 @@ export function createDevice(platform: Platform): Device {
   account.store.subscribe(({ token, user }, before) => {
     if (user?.id !== before.user?.id || (token && !before.token)) void resync();
   });
-  connection.store.subscribe(({ online }, before) => online && !before.online && void resync());
+  connection.recovered.listen(resync);
 
   /** A tab that was closed may have left events unsent. */
   function sendIfFree(key: string): void {

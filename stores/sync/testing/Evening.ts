@@ -1,5 +1,6 @@
 import {
   api,
+  freePeople,
   seatsFor,
   stationState,
   STATION_HOLD_MS,
@@ -11,7 +12,8 @@ import { deepStrictEqual } from 'node:assert';
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createTestClub } from '@/server/src/testing/club';
-import type { TestUser } from '@/server/src/testing/server';
+import type { ApiError } from '@/services/ApiError';
+import type { Call } from '@/services/client';
 
 import { FAULTS, LATE_MS, type Fate } from './network';
 import { Phone, type PhoneOptions } from './Phone';
@@ -50,7 +52,8 @@ export class Evening {
   private readonly users = new Map<Phone, User>();
   private phones: Phone[] = [];
   private params = { clubId: '' };
-  private owner!: TestUser;
+  private owner!: User;
+  private asOwner!: Call;
   private draws = 0;
 
   constructor(
@@ -80,7 +83,7 @@ export class Evening {
   }
 
   private tonight() {
-    return this.owner.call(api.getTonight, { params: this.params });
+    return this.asOwner(api.getTonight, { params: this.params });
   }
 
   private tap(phone: Phone, id: string, action: MatchAction): void {
@@ -106,19 +109,21 @@ export class Evening {
     this.referee.begin(phone.device.startCasualMatch({ setup, players }), this.users.get(phone)!);
   }
 
-  /** The owner checks in new guests, which opens a night if none is open, and the phone seats them. */
+  /** The owner checks in guests until enough are free, which opens a night; the phone seats them. */
   private async seat(phone: Phone): Promise<void> {
     const setup = this.pick(SETUPS);
-    const players = seatsFor(setup.teamSize).map((seat) => ({ seat, checkInId: randomUUID() }));
-    let tonight;
-    for (const { seat, checkInId } of players) {
-      const body = { localDate: LOCAL_DATE, checkInId, name: seat };
-      tonight = await this.owner.call(api.checkInGuest, { params: this.params, body });
+    const seats = seatsFor(setup.teamSize);
+    let tonight = await this.tonight();
+    while (freePeople(tonight).length < seats.length) {
+      const body = { localDate: LOCAL_DATE, checkInId: randomUUID(), name: 'Guest' };
+      tonight = await this.asOwner(api.checkInGuest, { params: this.params, body });
     }
+    const free = freePeople(tonight).sort((first, second) => first.name.localeCompare(second.name));
+    const players = seats.map((seat, place) => ({ seat, checkInId: free[place].checkInId }));
     const station = this.pick(tonight.stations.filter(({ sport }) => sport === setup.sport));
     const params = { ...this.params, matchId: randomUUID() };
     const { device, platform } = phone;
-    this.referee.begin(params.matchId, this.owner.user);
+    this.referee.begin(params.matchId, this.owner);
     void device
       .sendPending()
       .then(() =>
@@ -164,19 +169,14 @@ export class Evening {
   private async closeNight(): Promise<void> {
     const { session } = await this.tonight();
     if (!session) return;
-    await this.owner.call(api.closeNight, { params: { ...this.params, sessionId: session.id } });
+    await this.asOwner(api.closeNight, { params: { ...this.params, sessionId: session.id } });
   }
 
   /** Every token expires, and the night closes by the clock. */
   private async skipMonth(): Promise<void> {
     this.world.clock.advance(31 * DAY_MS);
     await this.world.server.runJobs();
-    this.owner = await this.world.as(this.owner.user);
-  }
-
-  private async restartServer(): Promise<void> {
-    await this.world.restart();
-    this.owner = await this.world.as(this.owner.user);
+    this.asOwner = await this.world.as(this.owner);
   }
 
   private readonly steps: Record<string, [weight: number, run: (phone: Phone) => unknown]> = {
@@ -194,7 +194,7 @@ export class Evening {
     signInChecks: [6, (phone) => this.signIn(phone)],
     sessionCloses: [1.5, () => this.closeNight()],
     tokenExpiries: [0.5, () => this.skipMonth()],
-    serverRestarts: [0.2, () => this.restartServer()],
+    serverRestarts: [0.2, () => this.world.restart()],
   };
 
   private async step(): Promise<void> {
@@ -214,7 +214,7 @@ export class Evening {
     const { owner, members, params } = await createTestClub(world.server, ['Asha']);
     const body = { role: 'staff' } as const;
     await owner.call(api.changeRole, { params: { ...params, userId: members[0].id }, body });
-    Object.assign(this, { owner, params });
+    Object.assign(this, { owner: owner.user, asOwner: await world.as(owner.user), params });
     for (const { user } of [owner, owner, members[0]]) {
       const phone = await new Phone(world, { random, adapt }).launch();
       this.users.set(await phone.signIn(user), user);
@@ -239,11 +239,12 @@ export class Evening {
   }
 
   private async judge(): Promise<void> {
-    const clients = new Map<string, TestUser>();
+    const clients = new Map<string, Call>();
     for (const [id, user] of this.referee.viewers) {
       if (!clients.has(user.id)) clients.set(user.id, await this.world.as(user));
-      const { status, body } = await clients.get(user.id)!.send(api.getMatch, { params: { id } });
-      const match = status === 404 ? null : api.getMatch.response.parse(body);
+      const match = await clients.get(user.id)!(api.getMatch, { params: { id } }).catch(
+        (error: ApiError) => (error.code === 'not_found' ? null : Promise.reject(error)),
+      );
       this.referee.judge(id, match, this.phones);
       if (match) this.count(`${match.status}Matches`);
     }

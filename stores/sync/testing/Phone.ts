@@ -1,20 +1,20 @@
 import type { CasualMatch, MatchAction, Side, User } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
+import { SINGLES as setup } from '@/server/src/testing/evening';
 import { createClient } from '@/services/client';
 import { createStorage, type Disk } from '@/services/storage';
 import { soleTab } from '@/services/tabLocks';
 
 import { createDevice, type Device } from '../createDevice';
 import type { Platform } from '../platform';
-import { unreliableNetwork, type Fate } from './network';
-import type { Request, World } from './World';
+import { unreliableNetwork, type Fate, type Request } from './network';
+import { SERVER_URL, type World } from './World';
 
-export const SERVER_URL = 'http://club.test';
 const WRITE_MS = 3;
 
 export const SINGLES: CasualMatch = {
-  setup: { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 },
+  setup,
   players: [
     { seat: 'A1', name: 'Asha', isMe: true },
     { seat: 'B1', name: 'Ben' },

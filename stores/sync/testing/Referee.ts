@@ -3,7 +3,7 @@ import { deepStrictEqual, ok } from 'node:assert';
 
 import type { DeviceMatch } from '../deviceMatch';
 import type { Phone } from './Phone';
-import type { Reply, Request } from './World';
+import type { Reply, Request } from './network';
 
 /** One scorer's time with a match: what was really tapped, written down apart from the device. */
 interface Spell {

@@ -1,26 +1,18 @@
 import { api, type SignedIn, type User } from '@club-scoreboard/core';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { openSignIn } from '@/server/src/accounts/signIns';
 import { ensureUser } from '@/server/src/accounts/users';
-import { startTestServer, TestClock, TestUser, type TestServer } from '@/server/src/testing/server';
+import { startTestServer, TestClock, type TestServer } from '@/server/src/testing/server';
+import { createClient, type Call } from '@/services/client';
 
+import { requestOf, responseOf, type Reply, type Request } from './network';
 import { Timeline } from './Timeline';
 
-export interface Request {
-  method: string;
-  path: string;
-  headers: Record<string, string>;
-  body?: string;
-}
-
-export interface Reply {
-  status: number;
-  type: string;
-  body: string;
-}
+export const SERVER_URL = 'http://club.test';
 
 const agent = new Agent({ keepAlive: true });
 
@@ -64,13 +56,17 @@ export class World {
     return openSignIn(this.server.context, user);
   }
 
-  /** That user on a device that the test drives by hand, over a faultless network. */
-  async as(user: User): Promise<TestUser> {
-    return new TestUser(this.server.url, await this.signIn(user));
+  /** Calls as that user, from a device of their own, over a faultless network. */
+  async as(user: User): Promise<Call> {
+    const { token } = await this.signIn(user);
+    const client = createClient(async (config) =>
+      responseOf(config, await this.deliver(requestOf(config))),
+    );
+    return client.callAs({ serverUrl: SERVER_URL, token, deviceId: randomUUID() });
   }
 
   async serverCopy(user: User, id: string) {
-    return (await this.as(user)).call(api.getMatch, { params: { id } });
+    return (await this.as(user))(api.getMatch, { params: { id } });
   }
 
   async deliver(sent: Request): Promise<Reply> {

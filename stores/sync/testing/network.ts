@@ -1,6 +1,32 @@
-import type { AxiosAdapter } from 'axios';
+import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import type { Reply, Request, World } from './World';
+import type { World } from './World';
+
+export interface Request {
+  method: string;
+  path: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface Reply {
+  status: number;
+  type: string;
+  body: string;
+}
+
+export function requestOf(config: InternalAxiosRequestConfig): Request {
+  return {
+    method: String(config.method).toUpperCase(),
+    path: new URL(String(config.url)).pathname,
+    headers: config.headers.toJSON(true) as Record<string, string>,
+    body: config.data,
+  };
+}
+
+export function responseOf(config: InternalAxiosRequestConfig, { status, type, body }: Reply) {
+  return { status, statusText: '', data: body, headers: { 'content-type': type }, config };
+}
 
 const refusal = (status: number, code: string): Reply => ({
   status,
@@ -42,18 +68,12 @@ export function unreliableNetwork(
   return (config) =>
     new Promise((resolve, reject) => {
       const { time } = world;
-      const request = {
-        method: String(config.method).toUpperCase(),
-        path: new URL(String(config.url)).pathname,
-        headers: config.headers.toJSON(true) as Record<string, string>,
-        body: config.data,
-      };
+      const request = requestOf(config);
       const answer = (ms: number, reply?: Reply) =>
         time.after(ms, () => {
           if (!isAlive()) return;
-          if (!reply) return reject(new Error('Network Error'));
-          const headers = { 'content-type': reply.type };
-          resolve({ status: reply.status, statusText: '', data: reply.body, headers, config });
+          if (reply) resolve(responseOf(config, reply));
+          else reject(new Error('Network Error'));
         });
 
       const fate = fateOf(request);

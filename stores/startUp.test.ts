@@ -1,0 +1,112 @@
+import { api } from '@club-scoreboard/core';
+import { QueryObserver } from '@tanstack/react-query';
+import { randomFillSync } from 'node:crypto';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { createTestClub, startTestServer, testFolder } from '@/server/src/testing';
+import { pointsForA, startCasualMatch } from '@/server/src/testing/evening';
+import { eventually } from '@/server/src/testing/process';
+import { soleTab } from '@/services/tabLocks';
+
+/** The whole app below the screens, freshly started, with its real socket and timers. */
+async function launch(serverUrl, files = new Map()) {
+  vi.resetModules();
+  vi.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
+  vi.doMock('@/services/surroundings', () => ({
+    DEFAULT_SERVER_URL: serverUrl,
+    tabLocks: soleTab,
+    onWake: () => {},
+    onNetworkLost: () => {},
+  }));
+  vi.doMock('@react-native-async-storage/async-storage', () => ({
+    default: {
+      getItem: async (key) => files.get(key) ?? null,
+      setItem: async (key, text) => void files.set(key, text),
+      removeItem: async (key) => void files.delete(key),
+      getAllKeys: async () => [...files.keys()],
+    },
+  }));
+  await (await import('./startUp')).startUp();
+  const { device } = await import('./device');
+  const { call } = await import('@/services/api');
+  const live = await import('@/services/live');
+  const { apiKey, queryClient } = await import('@/services/queries');
+  onTestFinished(live.closeSocket);
+
+  /** A read that is on screen. */
+  function show(endpoint, request) {
+    const queryKey = apiKey(endpoint, request);
+    const observer = new QueryObserver(queryClient, {
+      queryKey,
+      queryFn: () => call(endpoint, request),
+    });
+    onTestFinished(observer.subscribe(() => {}));
+    return () => observer.getCurrentResult().data;
+  }
+  const cached = (endpoint, request) => queryClient.getQueryData(apiKey(endpoint, request));
+  return { device, live, files, show, cached, queryClient, apiKey };
+}
+
+async function setUp() {
+  const env = { DATA_DIR: testFolder() };
+  let server = await startTestServer({ env });
+  onTestFinished(() => server.close());
+  const club = await createTestClub(server, ['Asha']);
+  const app = await launch(server.url);
+  await app.device.account.signIn(club.members[0]);
+  const { port } = new URL(server.url);
+  return {
+    ...club,
+    app,
+    asha: club.members[0],
+    url: server.url,
+    stop: () => server.close(),
+    start: async () => (server = await startTestServer({ env: { ...env, PORT: port } })),
+  };
+}
+
+test('reads and watched matches stay live, also across a server restart', async () => {
+  const { app, owner, asha, clubId, params, stop, start } = await setUp();
+  const club = app.show(api.getClub, { params });
+  app.live.watchClub(clubId);
+  const id = await startCasualMatch(asha);
+  app.device.open(id, { board: true });
+  const rounds = [
+    { name: 'Lakeside', seq: 1 },
+    { name: 'Hillside', seq: 2 },
+  ];
+  for (const { name, seq } of rounds) {
+    await eventually(() => expect(app.device.connection.store.getState().online).toBe(true));
+    await owner.call(api.changeClub, { params, body: { name } });
+    await asha.call(api.postEvents, { params: { id }, body: { events: pointsForA(seq) } });
+    await eventually(() => expect(club().name).toBe(name));
+    await eventually(() =>
+      expect(app.device.matches.getState().matches.get(id).games[0].scoreA).toBe(seq),
+    );
+    await stop();
+    await eventually(() => expect(app.device.connection.store.getState().online).toBe(false));
+    await start();
+  }
+});
+
+test('a token revoked elsewhere is noticed without a call', async () => {
+  const { app, asha } = await setUp();
+  await asha.call(api.signOut);
+  await eventually(() => expect(app.device.account.store.getState().status).toBe('expired'));
+});
+
+test('what was opened reads offline after a restart, within a bound, until sign-out', async () => {
+  const { app, params, url, stop } = await setUp();
+  app.queryClient.setQueryData(app.apiKey(api.listMembers, { params }), 'x'.repeat(500_000));
+  app.show(api.getClub, { params });
+  const stored = () => [...app.files].filter(([key]) => key.startsWith('cache:')).join();
+  await eventually(() => expect(stored()).toContain('Riverside'));
+  expect(stored().length).toBeLessThan(400_000);
+  await stop();
+
+  const again = await launch(url, new Map(app.files));
+  expect(again.cached(api.getClub, { params }).name).toBe('Riverside');
+  await again.device.signOut();
+  expect(again.cached(api.getClub, { params })).toBeUndefined();
+  await eventually(() => expect([...again.files.values()].join()).not.toContain('Riverside'));
+});

@@ -1,0 +1,168 @@
+import { api, LIMITS } from '@club-scoreboard/core';
+import { expect, test } from 'vitest';
+
+import { FAULTS } from './testing/network';
+import { setUp, setUpClubMatch } from './testing/setUp';
+
+const posts = (phone) => phone.requests.filter(({ path }) => path.endsWith('/events'));
+
+test('a tap shows before anything is saved or sent, and then reaches the server', async () => {
+  const { phone, wait, onServer } = await setUp();
+  const id = phone.play('ABAU');
+  expect(phone.match(id)).toMatchObject({ sync: 'sending', games: [{ scoreA: 1, scoreB: 1 }] });
+  expect([...phone.files.keys()]).toEqual(['account']);
+
+  await wait();
+  expect(phone.match(id)).toMatchObject({ sync: 'synced', unsent: false });
+  expect(await onServer(id)).toBe('ABAU');
+});
+
+test('what the rules forbid is refused in words and never logged', async () => {
+  const { phone } = await setUp();
+  const id = phone.play('A'.repeat(10));
+  expect(phone.device.recordAction(id, { type: 'point', side: 'B' })).toBe('The match is over');
+  expect(phone.match(id).events).toHaveLength(10);
+});
+
+test.each(FAULTS)('through a spell of "%s", each point arrives once', async (fault) => {
+  const { phone, wait, onServer } = await setUp();
+  const id = phone.play('A');
+  await wait();
+  phone.fate = fault;
+  phone.tap(id, 'BB');
+  await wait();
+  phone.tap(id, 'UA');
+  await wait();
+  expect(phone.match(id).sync === 'synced').toBe(['slowReply', 'repeated'].includes(fault));
+
+  phone.fate = 'delivered';
+  await wait();
+  expect(phone.match(id).sync).toBe('synced');
+  expect(await onServer(id)).toBe('ABBUA');
+});
+
+test.each([
+  ['loginPage', 'offline'],
+  ['badGateway', 'offline'],
+  ['serverError', 'sending'],
+])('an answer of "%s" shows as %s', async (fault, sync) => {
+  const { phone, wait } = await setUp();
+  phone.fate = fault;
+  const id = phone.play('A');
+  await wait();
+  expect(phone.match(id).sync).toBe(sync);
+});
+
+test('retries slow down, cost no more for many matches, and never stop', async () => {
+  const { phone, wait, onServer } = await setUp();
+  phone.fate = 'dropped';
+  const ids = Array.from({ length: 30 }, () => phone.play('AB'));
+  await wait(60_000);
+  phone.requests.length = 0;
+  await wait(600_000);
+  expect(phone.requests.length).toBeGreaterThan(100);
+  expect(phone.requests.length).toBeLessThan(1100);
+
+  phone.fate = 'delivered';
+  await wait();
+  expect(phone.device.countUnsent()).toBe(0);
+  expect(await onServer(ids[29])).toBe('AB');
+});
+
+test('a long log goes in batches, and stops at the limit with a message', async () => {
+  const { phone, wait, onServer } = await setUp();
+  const id = phone.play('AU'.repeat(LIMITS.eventsPerMatch / 2));
+  expect(() => phone.tap(id, 'A')).toThrow('10000 events at most');
+  await wait();
+  expect(posts(phone)).toHaveLength(LIMITS.eventsPerMatch / LIMITS.eventsPerBatch);
+  expect(await onServer(id)).toHaveLength(LIMITS.eventsPerMatch);
+});
+
+test('a match whose requests always fail holds up no other', async () => {
+  const { phone, wait } = await setUp();
+  phone.fate = 'dropped';
+  const ids = Array.from({ length: 12 }, () => phone.play('A'));
+  await wait();
+  const stuck = ids.slice(4, 10);
+  phone.fate = ({ path }) => (stuck.some((id) => path.includes(id)) ? 'dropped' : 'delivered');
+  phone.requests.length = 0;
+  await wait(30_000);
+  expect(phone.requests.length).toBeLessThan(400);
+  expect(ids.filter((id) => phone.match(id).unsent)).toEqual(stuck);
+});
+
+test('sendPending delivers a finish made a moment ago', async () => {
+  const { world, phone, onServer } = await setUp();
+  const id = phone.play('A'.repeat(10));
+  await world.time.until(phone.device.sendPending());
+  expect(await onServer(id)).toBe('A'.repeat(10));
+});
+
+test('a refusal keeps the events, says why, and offers the score on the server', async () => {
+  const { world, phone, wait, onServer } = await setUp();
+  const id = phone.play('A');
+  await wait();
+  const events = [{ seq: 2, at: 1, type: 'point', side: 'B' }];
+  await world.time.until(
+    phone.platform.client.call(api.postEvents, { params: { id }, body: { events } }),
+  );
+  phone.tap(id, 'AA');
+  const other = phone.play('BB');
+  await wait();
+  expect(phone.match(id)).toMatchObject({
+    sync: 'refused',
+    refusal: 'Event 2 differs from the one that is saved',
+    games: [{ scoreA: 3, scoreB: 0 }],
+  });
+  expect(await onServer(other)).toBe('BB');
+
+  await world.time.until(phone.device.goOnFromServer(id));
+  phone.tap(id, 'B');
+  await wait();
+  expect(phone.match(id)).toMatchObject({ sync: 'synced', games: [{ scoreA: 1, scoreB: 2 }] });
+  expect(await onServer(id)).toBe('ABB');
+});
+
+test('a server that has less than it acknowledged is sent the rest again', async () => {
+  const { world, phone, wait, onServer } = await setUp();
+  const { db } = world.server.context;
+  const id = phone.play('AAB');
+  await wait();
+  await db.deleteFrom('matchEvents').where('seq', '>', 1).execute();
+  await db.updateTable('matches').set({ lastSeq: 1 }).execute();
+  phone.tap(id, 'B');
+  await wait();
+  expect(await onServer(id)).toBe('AABB');
+
+  await db.deleteFrom('matches').execute();
+  phone.tap(id, 'U');
+  await wait();
+  expect(await onServer(id)).toBe('AABBU');
+});
+
+test('a finish made offline lands after the night has closed', async () => {
+  const { world, phone, id, owner, params, sessionId, wait } = await setUpClubMatch();
+  phone.fate = 'dropped';
+  phone.tap(id, 'A'.repeat(10));
+  await owner.call(api.closeNight, { params: { ...params, sessionId } });
+  await wait();
+  phone.fate = 'delivered';
+  await wait();
+  expect((await world.serverCopy(owner.user, id)).status).toBe('finished');
+  expect(phone.match(id)).toMatchObject({ status: 'finished', sync: 'synced' });
+});
+
+test("a removed member's unsent points stay on the device, with the reason", async () => {
+  const { phone, id, owner, member, params, wait } = await setUpClubMatch();
+  await owner.call(api.removeMember, { params: { ...params, userId: member.id } });
+  phone.tap(id, 'AA');
+  await wait();
+  await phone.launch();
+  void phone.device.resync();
+  await wait();
+  expect(phone.match(id)).toMatchObject({
+    sync: 'refused',
+    refusal: expect.any(String),
+    games: [{ scoreA: 2 }],
+  });
+});
