@@ -1,3 +1,4 @@
+import { api } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
