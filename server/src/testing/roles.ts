@@ -1,0 +1,62 @@
+import { api } from '@club-scoreboard/core';
+import { randomUUID } from 'node:crypto';
+
+import { addMember } from './club';
+import { startCasualMatch } from './evening';
+import { localDate, openNight, WIN_FOR_A } from './night';
+import type { TestServer } from './server';
+
+/**
+ * A club in mid-evening, and someone in each position towards it. The `player` is checked in and
+ * scores `live`, `finished` and the casual match. The other roles are not checked in.
+ */
+export async function castRoles(server: TestServer) {
+  const night = await openNight(server);
+  const { owner, club, params } = night;
+  const [player, bystander] = night.members;
+  const onMember = ({ id }: { id: string }) => ({ params: { ...params, userId: id } });
+  const join = async (name: string) => addMember(owner, club, await server.signIn(name));
+
+  const [staff, member, removed] = [await join('Staff'), await join('Member'), await join('Gone')];
+  await owner.call(api.changeRole, { ...onMember(staff), body: { role: 'staff' } });
+  // With a second owner the first may leave.
+  await owner.call(api.changeRole, { ...onMember(night.members[5]), body: { role: 'owner' } });
+  // Once staff and checked in, so that neither can outlast the removal.
+  await owner.call(api.changeRole, { ...onMember(removed), body: { role: 'staff' } });
+  await removed.call(api.checkIn, { params, body: { localDate } });
+  await owner.call(api.removeMember, onMember(removed));
+  const pending = await server.signIn('Pending');
+  await pending.call(api.joinClub, { body: { code: club.inviteCode! } });
+  const outsider = await server.signIn('Outsider');
+  const otherClub = await outsider.call(api.createClub, {
+    body: { name: 'Hillside', sports: ['tt'], tableCount: 1 },
+  });
+
+  const finished = await night.seat(0, ['Chen', 'Dev'], { by: player });
+  await night.score(finished, WIN_FOR_A, player);
+  const guests = (['A1', 'B1'] as const).map((seat) => ({ seat, checkInId: randomUUID() }));
+  for (const { checkInId } of guests) {
+    await owner.call(api.checkInGuest, { params, body: { localDate, checkInId, name: 'Guest' } });
+  }
+  const others = await night.seat(4, ['Asha', 'Ben'], { by: bystander, players: guests });
+  const announcementId = randomUUID();
+  const announcement = { id: announcementId, body: 'Finals on Friday', pinned: false };
+  await owner.call(api.postAnnouncement, { params, body: announcement });
+  return {
+    ...night,
+    roles: { nobody: server.anonymous, outsider, pending, removed, member, player, staff, owner },
+    otherClubId: otherClub.id,
+    bystander,
+    announcementId,
+    finished,
+    live: await night.seat(1, ['Chen', 'Dev'], { by: player }),
+    open: await night.seat(3, ['Elif', 'Farhan'], { openScoring: true }),
+    others,
+    casualId: await startCasualMatch(player),
+    ownEntryId: await night.queue(['Asha']),
+    otherEntryId: await night.queue(['Ben']),
+  };
+}
+
+export type Cast = Awaited<ReturnType<typeof castRoles>>;
+export type RoleName = keyof Cast['roles'];
