@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 /** Each column then has at least a small phone's width. */
-const SIDE_BY_SIDE_FROM = 720;
+export const SIDE_BY_SIDE_FROM = 720;
 
 /** Two parts, side by side where there is room and otherwise one above the other. */
 export function TwoColumns({ children }: { children: [ReactNode, ReactNode] }): ReactElement {

@@ -12,7 +12,11 @@ interface GameListProps {
   games: readonly Game[];
 }
 
-function queenLine(players: Players, { queen }: Game): string | null {
+export function gameTitle(setup: Setup, players: Players, { winner }: Game, index: number): string {
+  return `${gameNoun(setup)} ${index + 1} · ${winner ? sideName(players, winner) : 'unfinished'}`;
+}
+
+export function queenLine(players: Players, { queen }: Game): string | null {
   if (!queen) return null;
   return queen === 'none' ? 'Queen not covered' : `Queen: ${nameAt(players, queen)}`;
 }
@@ -26,8 +30,7 @@ export function GameList({ setup, players, games }: GameListProps): ReactElement
         <View key={index} className="flex-row items-center gap-3">
           <View className="flex-1">
             <Text variant="strong" style={game.winner && { color: SIDE_COLORS[game.winner] }}>
-              {gameNoun(setup)} {index + 1} ·{' '}
-              {game.winner ? sideName(players, game.winner) : 'unfinished'}
+              {gameTitle(setup, players, game, index)}
             </Text>
             {game.queen && <Text variant="caption">{queenLine(players, game)}</Text>}
           </View>

@@ -19,21 +19,17 @@ import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
 import { useTask } from '@/hooks/useTask';
 import { useAccount } from '@/stores/account';
-import { scoreInThisTab, startCasualMatch, type DeviceMatch } from '@/stores/matches';
+import { scoreInThisTab, startCasualMatch } from '@/stores/matches';
 import { showFailure } from '@/stores/toast';
 
 import { FinalScore } from './FinalScore';
 import { GameList } from './GameList';
 import { LeadChart } from './LeadChart';
+import { lengthLabel } from './lengthLabel';
 import { ResultSync } from './ResultSync';
 
 const TWO_COLUMNS = 700;
 const MARKS: Partial<Record<MatchStatus, string>> = { corrected: 'corrected by staff' };
-
-function lengthLabel({ startedAt, endedAt }: DeviceMatch): string | null {
-  const minutes = Math.round(((endedAt ?? startedAt) - startedAt) / 60_000);
-  return minutes > 0 ? `${minutes} min` : null;
-}
 
 function CasualChoices({ match }: { match: MatchFacts }): ReactElement {
   const myId = useAccount((account) => account.user?.id);

@@ -95,7 +95,8 @@ export function SetupPickers({
   value,
   onChange,
   sports = [],
-}: SetupProps & { sports?: readonly Sport[] }): ReactElement {
+  hideMode = false,
+}: SetupProps & { sports?: readonly Sport[]; hideMode?: boolean }): ReactElement {
   const Format = value.sport === 'tt' ? TableTennisFormat : CarromFormat;
   const changeSport = (sport: Sport): void => {
     if (sport !== value.sport) onChange(withTeamSize(defaultSetup(sport), value.teamSize));
@@ -119,16 +120,18 @@ export function SetupPickers({
         onChange={(teamSize) => onChange(withTeamSize(value, teamSize))}
       />
       <Format value={value} onChange={onChange} />
-      <Segmented<Mode>
-        label="Mode"
-        hint={MODE_HINTS[value.mode]}
-        options={MODES_BY_SPORT[value.sport].map((mode) => ({
-          value: mode,
-          label: MODE_LABELS[mode],
-        }))}
-        value={value.mode}
-        onChange={(mode) => onChange({ ...value, mode })}
-      />
+      {!hideMode && (
+        <Segmented<Mode>
+          label="Mode"
+          hint={MODE_HINTS[value.mode]}
+          options={MODES_BY_SPORT[value.sport].map((mode) => ({
+            value: mode,
+            label: MODE_LABELS[mode],
+          }))}
+          value={value.mode}
+          onChange={(mode) => onChange({ ...value, mode })}
+        />
+      )}
     </View>
   );
 }

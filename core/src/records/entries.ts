@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { checkAction } from '../match/checkAction';
 import { queenSchema, scoreSchema } from '../match/events';
 import { entrySetup } from '../match/formats';
-import { applyAction, startState } from '../match/replay';
+import { applyAction, replay, startState } from '../match/replay';
 import { sideSchema, type Setup } from '../match/setup';
 import { scoreOf, type Game } from '../match/state';
 
@@ -27,6 +27,22 @@ export function checkEntries(matchSetup: Setup, entries: readonly Entry[]): stri
     state = applyAction(setup, state, entry);
   }
   return state.finished ? null : RESULT_UNFINISHED;
+}
+
+/** Plays typed games in turn, up to the first that is missing or the one that ends the match. */
+export function playEntries(
+  matchSetup: Setup,
+  games: readonly Entry[][],
+): { entries: Entry[]; decided: Game[]; finished: boolean } {
+  const setup = entrySetup(matchSetup);
+  const entries: Entry[] = [];
+  let state = startState(setup);
+  for (const game of games) {
+    if (state.finished || game.length === 0) break;
+    entries.push(...game);
+    state = replay(setup, entries);
+  }
+  return { entries, decided: state.games.filter((game) => game.winner), finished: state.finished };
 }
 
 /** A game as it would be typed in; nothing for one that is not decided. */

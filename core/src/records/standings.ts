@@ -7,7 +7,9 @@ import { totalPoints, type Game } from '../match/state';
 import { countsInStats } from '../match/status';
 import { byWins, ranked, type Ranked } from './ranking';
 
-export type PlayedMatch = Pick<MatchSummary, 'setup' | 'players' | 'status' | 'games'>;
+export interface PlayedMatch extends Pick<MatchSummary, 'setup' | 'players' | 'status'> {
+  games: readonly Game[];
+}
 
 export type Seated = Pick<MatchPlayer, 'seat' | 'userId' | 'checkInId'> & { name: string | null };
 

@@ -1,6 +1,7 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
-import type { NightRecord, Outcome } from '../api/records';
+import type { NightRecord } from '../api/records';
 import { SPORT_LABELS } from '../match/labels';
 import { SPORTS, type Sport } from '../match/setup';
 import type { Game } from '../match/state';
@@ -25,7 +26,7 @@ export function gamesPlayed(games: readonly Game[]): Game[] {
 }
 
 /** Such as "11–9, 7–11, 12–10". */
-export function gameScores({ games }: Pick<Outcome, 'games'>): string {
+export function gameScores({ games }: { games: readonly Game[] }): string {
   return gamesPlayed(games)
     .map(({ scoreA, scoreB }) => `${scoreA}–${scoreB}`)
     .join(', ');

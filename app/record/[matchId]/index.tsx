@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RecordScreen } from '@/components/records/RecordScreen';
+
+export default function RecordRoute(): ReactElement {
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  return <RecordScreen key={matchId} matchId={matchId} />;
+}

@@ -1,0 +1,56 @@
+import { isStaff, type HistoryFilter } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+
+import { Screen } from '@/components/layout';
+import { Segmented } from '@/components/shared';
+import { exportResults } from '@/hooks/records/actions';
+import { useClub } from '@/hooks/useClubs';
+import { useTask } from '@/hooks/useTask';
+import { showFailure } from '@/stores/toast';
+
+import { Filters } from './Filters';
+import { MyMatchList, NightList } from './HistoryLists';
+
+const LISTS = [
+  { value: 'nights', label: 'Club nights' },
+  { value: 'mine', label: 'My matches' },
+] as const;
+
+export function HistoryScreen({ clubId }: { clubId: string | null }): ReactElement {
+  const club = useClub(clubId).data;
+  const [list, setList] = useState<(typeof LISTS)[number]['value']>('nights');
+  const [filter, setFilter] = useState<HistoryFilter>({});
+  const download = useTask(() => club && exportResults(club), showFailure);
+  const showsNights = clubId !== null && list === 'nights';
+
+  return (
+    <Screen
+      title="History"
+      subtitle={showsNights ? club?.name : 'Your club and casual matches'}
+      testID="history"
+      scroll={false}
+      action={
+        showsNights && club && isStaff(club.myRole)
+          ? {
+              label: 'Export',
+              'aria-label': 'Export every result as CSV',
+              icon: 'file-download',
+              variant: 'outline',
+              busy: download.busy,
+              onPress: download.run,
+            }
+          : undefined
+      }
+    >
+      {clubId && (
+        <Segmented hideLabel label="Show" options={LISTS} value={list} onChange={setList} />
+      )}
+      <Filters clubId={clubId} value={filter} onChange={setFilter} />
+      {showsNights ? (
+        <NightList clubId={clubId} filter={filter} />
+      ) : (
+        <MyMatchList filter={filter} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  countedWinner,
+  formatLabel,
+  headlineScore,
+  matchTitle,
+  sideName,
+  SIDES,
+  SPORT_LABELS,
+  winnerLabel,
+} from '@club-scoreboard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/layout';
+import { clockTime } from '@/components/night/wording';
+import { SIDE_COLORS } from '@/components/setup';
+import { Pill } from '@/components/shared';
+import { Icon, Text } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
+
+import { dateAndTime, statusPill, wasAdded } from './wording';
+
+interface MatchRowProps {
+  match: RecordedMatch;
+  /** For a list that spans nights. */
+  dated?: boolean;
+  unsynced?: boolean;
+}
+
+function caption(match: RecordedMatch, dated: boolean): string {
+  const { setup, club, startedAt } = match;
+  const sport = SPORT_LABELS[setup.sport];
+  const parts = dated
+    ? [dateAndTime(startedAt), sport, !club && 'Casual']
+    : [!wasAdded(match) && clockTime(startedAt), club?.stationLabel, formatLabel(setup)];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** A result as a fixture list shows it: a line for each side, and the winner in bold. */
+export function MatchRow({ match, dated = false, unsynced }: MatchRowProps): ReactElement {
+  const { id, setup, players, games } = match;
+  const score = headlineScore(setup, games);
+  const winner = countedWinner(match);
+  const pill = statusPill(match);
+  const spoken = [
+    `${matchTitle(players)}, ${score.A} to ${score.B}`,
+    winner && winnerLabel(setup, players, winner),
+    pill?.label,
+    unsynced && 'Not synced',
+    caption(match, dated),
+  ];
+  return (
+    <Card testID="match-row" className="p-0">
+      <Pressable
+        role="button"
+        aria-label={spoken.filter(Boolean).join('. ')}
+        onPress={() => router.navigate(`/record/${id}`)}
+        className="gap-0.5 rounded-xl px-4 py-2.5 active:bg-chip"
+      >
+        <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="caption" className="shrink grow">
+            {caption(match, dated)}
+          </Text>
+          {pill && <Pill {...pill} />}
+          {unsynced && <Pill tone="warning" label="Not synced" />}
+        </View>
+        {SIDES.map((side) => {
+          const color = side === winner ? SIDE_COLORS[side] : colors.muted;
+          return (
+            <View key={side} className="flex-row items-center gap-2">
+              <View
+                className="h-5 w-1 rounded-full"
+                style={{ backgroundColor: SIDE_COLORS[side] }}
+              />
+              <Text variant={side === winner ? 'strong' : 'body'} className="flex-1">
+                {sideName(players, side)}
+              </Text>
+              {side === winner && <Icon name="emoji-events" size={18} color={color} />}
+              <Text variant="score" className="min-w-7 text-right" style={{ color }}>
+                {score[side]}
+              </Text>
+            </View>
+          );
+        })}
+      </Pressable>
+    </Card>
+  );
+}

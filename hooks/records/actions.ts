@@ -1,0 +1,11 @@
+import { nightSummary, type NightRecord } from '@club-scoreboard/core';
+
+import { shareText } from '@/services/shareText';
+import { showToast } from '@/stores/toast';
+
+export { newId } from '@/services/ids';
+export { addResult, correctResult, exportResults, setVoided } from '@/services/records';
+
+export async function shareNight(night: NightRecord): Promise<void> {
+  if ((await shareText(nightSummary(night))) === 'copied') showToast('Summary copied');
+}

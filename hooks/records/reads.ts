@@ -1,0 +1,48 @@
+import {
+  api,
+  isStaff,
+  type HistoryFilter,
+  type MatchSummary,
+  type NightListing,
+  type NightRecord,
+  type Stats,
+} from '@club-scoreboard/core';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+
+import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
+import { useClub } from '@/hooks/useClubs';
+import type { ApiError } from '@/services/ApiError';
+
+export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, ApiError>;
+
+function nextPage({ nextCursor }: { nextCursor: string | null }): { cursor: string } | null {
+  return nextCursor ? { cursor: nextCursor } : null;
+}
+
+export function useNights(clubId: string, query: HistoryFilter): Pages<NightListing> {
+  return useApiPages(api.listNights, { params: { clubId }, query }, nextPage);
+}
+
+export function useMyMatches(query: HistoryFilter): Pages<MatchSummary> {
+  return useApiPages(api.listMyMatches, { query }, nextPage);
+}
+
+export function useNightRecord(
+  clubId: string | null,
+  sessionId: string,
+): UseQueryResult<NightRecord, ApiError> {
+  return useApiQuery(api.getNight, clubId ? { params: { clubId, sessionId } } : null);
+}
+
+export function useMyStats(): UseQueryResult<Stats, ApiError> {
+  return useApiQuery(api.getMyStats, {});
+}
+
+export function useClubStats(clubId: string): UseQueryResult<Stats, ApiError> {
+  return useApiQuery(api.getClubStats, { params: { clubId } });
+}
+
+export function useIsStaff(clubId: string | null): boolean {
+  const role = useClub(clubId).data?.myRole;
+  return role !== undefined && isStaff(role);
+}
