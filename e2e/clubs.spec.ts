@@ -44,7 +44,7 @@ test('acceptance 8: a request to join is approved, and the club appears on Home'
   await expectAccessible(page);
   await button(page, 'Approve Ben').click();
 
-  await expect(button(newcomer, /Riverside Club/)).toContainText('Not checked in');
+  await expect(button(newcomer, /Riverside Club/)).toContainText('No night open');
   await expect(page.getByRole('heading', { name: 'Members · 2' })).toBeVisible();
   await expectAccessible(newcomer);
 });
@@ -185,9 +185,9 @@ test("settings save stations and switches, and leave another organiser's change 
   await signIn(page, asha, `/clubs/${club.id}/settings`);
   await page.getByRole('switch', { name: /Auto-approve/ }).click();
   await asha.call(api.changeClub, { params, body: { winnerStays: true } });
-  await field(page, 'Label of table 1').fill('');
   await button(page, 'Remove table 2').click();
   await button(page, 'Add table').click();
+  await field(page, 'Label of table 1').fill('');
   await page.getByRole('checkbox', { name: 'Carrom' }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Enter the label');

@@ -35,19 +35,15 @@ function ClubRow({ club }: { club: MyClub }): ReactElement {
       />
     );
   }
-  const open = peopleHere !== null;
+  const tonight = `Tonight · ${peopleHere} here${checkedIn ? '' : ' · You are not checked in'}`;
   return (
     <>
       <Row
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={open ? `Tonight · ${peopleHere} here` : 'No night open'}
-        trailing={
-          <Pill
-            tone={checkedIn ? 'live' : 'neutral'}
-            label={checkedIn ? 'Checked in' : 'Not checked in'}
-          />
-        }
+        subtitle={peopleHere === null ? 'No night open' : tonight}
+        trailing={checkedIn && <Pill tone="live" label="Checked in" />}
+        chevron={!checkedIn}
         onPress={() => openClub(id)}
       />
       {isStaff(club.role) && <Requests clubId={id} />}

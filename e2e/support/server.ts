@@ -19,6 +19,10 @@ export class AppServer {
     private readonly env: Record<string, string> = {},
   ) {}
 
+  get pid() {
+    return this.process?.pid;
+  }
+
   /** Starts it unless it is running, on the same port as before. */
   async start() {
     if (this.process) return;

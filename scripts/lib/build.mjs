@@ -1,4 +1,7 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { EXPO, inRoot, runNode } from './run.mjs';
 import { buildIfStale } from './stale.mjs';
@@ -34,6 +37,19 @@ export function buildServer() {
   );
 }
 
+/**
+ * Writes the .br and .gz twins that the server sends, so that it never compresses a bundle while
+ * points are coming in.
+ * @param {string} file
+ * @returns {Promise<void>}
+ */
+async function precompress(file) {
+  const content = await readFile(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
 /** @returns {Promise<void>} */
 export function buildWeb() {
   return buildIfStale('web', [...APP_SOURCES, ...SHARED_SOURCES], async (folder) => {
@@ -44,6 +60,10 @@ export function buildWeb() {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     });
+    const large = readdirSync(folder, { recursive: true }).filter((file) =>
+      /\.(js|css|ttf)$/.test(file),
+    );
+    await Promise.all(large.map((file) => precompress(`${folder}/${file}`)));
     const { generateSW } = await import('workbox-build');
     await generateSW({
       globDirectory: folder,
