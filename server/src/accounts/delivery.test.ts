@@ -1,6 +1,7 @@
 import { api } from '@club-scoreboard/core';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createServer as createTcpServer } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
@@ -120,4 +121,12 @@ test('a webhook that is down is a failure', async () => {
   const { url, close } = await textServer();
   await close();
   await expectFailure({ SMS_WEBHOOK_URL: url }, { phone });
+});
+
+test('a mail server and a webhook that never answer are given up on', async () => {
+  const { port } = await listen(createTcpServer((socket) => socket.resume().on('error', () => {})));
+  await Promise.all([
+    expectFailure({ SMTP_URL: `smtp://127.0.0.1:${port}` }, { email }),
+    expectFailure({ SMS_WEBHOOK_URL: `http://127.0.0.1:${port}` }, { phone }),
+  ]);
 });

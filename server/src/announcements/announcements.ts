@@ -1,4 +1,4 @@
-import { type Announcement, LIMITS } from '@club-scoreboard/core';
+import { type Announcement, LIMITS, shownName } from '@club-scoreboard/core';
 
 import { tellClub } from '../clubs/changes';
 import type { Context, Transaction } from '../context';
@@ -23,7 +23,11 @@ export async function listAnnouncements(
     .orderBy('post.createdAt', 'desc')
     .limit(LIMITS.announcementsListed)
     .execute();
-  return rows.map((row) => ({ ...row, pinned: row.pinned === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    authorName: shownName(row.authorName),
+    pinned: row.pinned === 1,
+  }));
 }
 
 async function readOne(context: Context, clubId: string, id: string): Promise<Announcement> {

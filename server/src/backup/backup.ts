@@ -4,7 +4,7 @@ import { checkFormat, migrate } from '../database/migrate';
 import { connect, type Place } from '../database/open';
 import { blame, OperatorError } from '../OperatorError';
 import { postgresBatches, replaceRows, tablesOf } from './copyRows';
-import { flush, snapshot, withDraft } from './files';
+import { seal, snapshot, withDraft } from './files';
 
 async function snapshotPostgres(place: Place, file: string): Promise<void> {
   const { db: source } = connect(place);
@@ -32,7 +32,7 @@ export async function backUp(place: Place, file: string): Promise<void> {
   await withDraft(file, async (draft) => {
     if (place.databaseUrl) await snapshotPostgres(place, draft);
     else snapshot(place.databaseFile, draft);
-    flush(draft);
+    seal(draft);
     renameSync(draft, file);
   });
 }

@@ -34,10 +34,12 @@ export function snapshot(source: string, target: string): MetaRow {
   }
 }
 
-/** SQLite leaves WAL mode only for a connection that is alone. A damaged file has no server. */
+/** Only a connection that is alone gets this lock. A damaged or missing file has no server. */
 export function checkNotInUse(file: string): void {
   try {
-    using(file, (sqlite) => sqlite.pragma('journal_mode = DELETE'));
+    using(file, (sqlite) =>
+      sqlite.exec('pragma locking_mode = exclusive; begin exclusive; commit'),
+    );
   } catch (error) {
     if ((error as { code?: string }).code !== 'SQLITE_BUSY') return;
     throw new OperatorError(`A server is using ${file}. Stop it first.`);
@@ -48,7 +50,9 @@ export function moveDatabase(from: string, to: string): void {
   for (const part of PARTS) if (existsSync(from + part)) renameSync(from + part, to + part);
 }
 
-export function flush(file: string): void {
+/** Makes a copy one file that is on the disk, and that opens from read-only media too. */
+export function seal(file: string): void {
+  using(file, (sqlite) => sqlite.pragma('journal_mode = delete'));
   const descriptor = openSync(file, 'r+');
   fsyncSync(descriptor);
   closeSync(descriptor);

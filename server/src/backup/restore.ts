@@ -7,7 +7,7 @@ import { hasRunningServer } from '../live/cluster';
 import { OperatorError } from '../OperatorError';
 import { backUp } from './backup';
 import { replaceRows, sqliteBatches, tablesOf } from './copyRows';
-import { checkNotInUse, flush, moveDatabase, snapshot, withDraft } from './files';
+import { checkNotInUse, moveDatabase, seal, snapshot, withDraft } from './files';
 
 export interface RestoreOptions {
   force?: boolean;
@@ -30,7 +30,7 @@ function restoreSqlite(
   const { databaseFile } = place;
   return withDraft(databaseFile, async (draft) => {
     snapshot(file, draft);
-    flush(draft);
+    seal(draft);
     const hasData = existsSync(databaseFile);
     if (hasData) {
       checkAsked(databaseFile, options);

@@ -4,6 +4,7 @@ import {
   isStaff,
   type Member,
   type MyClub,
+  shownName,
   type Sport,
   sportSchema,
 } from '@club-scoreboard/core';
@@ -114,5 +115,7 @@ export async function listMembers({ db }: Context, viewer: Membership): Promise<
     .orderBy('joinedAt')
     .$narrowType<{ status: Standing }>()
     .execute();
-  return members.sort((first, second) => BY_NAME.compare(first.name, second.name));
+  return members
+    .map((member) => ({ ...member, name: shownName(member.name) }))
+    .sort((first, second) => BY_NAME.compare(first.name, second.name));
 }
