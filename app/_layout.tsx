@@ -6,12 +6,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 
 import { AccountGate } from '@/components/account/AccountGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
 import { EmptyState, ToastHost } from '@/components/shared';
+import { GestureRoot } from '@/components/shared/drag/GestureRoot';
 import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/useNotifier';
@@ -43,7 +43,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <StatusBar style="dark" />
       <OverlayProvider>
         <Stack
@@ -55,7 +55,7 @@ export default function RootLayout(): ReactElement | null {
       </OverlayProvider>
       <ToastHost />
       <Background />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

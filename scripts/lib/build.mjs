@@ -76,8 +76,8 @@ export function buildWeb() {
       sourcemap: false,
       navigateFallback: '/index.html',
       navigateFallbackDenylist: [/^\/api\//],
-      // A new version takes over the cache at once and shows at the next launch. An open page
-      // already holds all its code, so nothing has to reload it.
+      // A new version takes over the cache at once and shows at the next launch. Nothing reloads
+      // an open page: it already holds all the code that scoring needs.
       skipWaiting: true,
       clientsClaim: true,
     });

@@ -1,0 +1,1 @@
+export { SortableList as DragList } from './SortableList';
