@@ -1,10 +1,9 @@
-import { otherSide, seatsOfSide } from '@club-scoreboard/core';
+import { seatsOfSide } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { play } from '@/hooks/board/play';
-import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { useFirstSide } from '@/hooks/board/useEnds';
+import { useScoringKeys } from '@/hooks/board/useScoringKeys';
 import { useMatch } from '@/hooks/useMatch';
 
 import { BoardFrame, type FrameProps } from './BoardFrame';
@@ -22,11 +21,17 @@ function CarromHalf({ scores, ...props }: SideProps & { scores: boolean }): Reac
   const { match, layout, side } = props;
   const { teamSize } = match.setup;
   const { names, score, foot } = halfZones(layout, true);
+  // Here the call and the pips share one row.
+  const spare = Math.round(foot * 0.35);
   const box = { width: (names.width - KEY_GAP * (teamSize - 1)) / teamSize, height: names.height };
   return (
     <Half {...props} scores={scores && teamSize === 1}>
-      <Score matchId={match.id} side={side} box={score} />
-      <HalfCall {...props} height={foot - KEY_GAP} />
+      <Score
+        matchId={match.id}
+        side={side}
+        box={{ ...score, height: score.height + spare - KEY_GAP }}
+      />
+      <HalfCall {...props} height={foot - spare} />
       <View style={{ flexDirection: 'row', gap: KEY_GAP, marginBottom: KEY_GAP }}>
         {seatsOfSide(side, teamSize).map((seat) => (
           <PlayerKey
@@ -50,14 +55,7 @@ export function AdvanceBoard(frame: FrameProps): ReactElement {
   const first = useFirstSide(match.id);
   const decided = useMatch(match.id, ({ state }) => state.winner !== null);
   const scores = match.role === 'scorer' && !decided;
-  useBoardKeys(
-    focused && scores
-      ? {
-          left: () => play(match.id, { type: 'point', side: first }),
-          right: () => play(match.id, { type: 'point', side: otherSide(first) }),
-        }
-      : {},
-  );
+  useScoringKeys(match.id, first, focused && scores);
 
   return (
     <BoardFrame

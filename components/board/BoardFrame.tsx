@@ -1,4 +1,4 @@
-import { formatLabel, progressLabel, SPORT_LABELS, type Side } from '@club-scoreboard/core';
+import { progressLabel, type Side } from '@club-scoreboard/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
-import { goBack } from '@/hooks/goBack';
 import { useFullScreen } from '@/hooks/useFullScreen';
 import { useMatch } from '@/hooks/useMatch';
 
@@ -17,6 +16,7 @@ import { BoardMenu } from './BoardMenu';
 import { BoardText } from './BoardText';
 import type { BoardProps } from './Half';
 import { MatchSwitcher } from './MatchSwitcher';
+import { leaveMatch, placeLabel } from './place';
 import { SyncBanner, SyncKey } from './SyncStatus';
 import { useIsTablet } from './useBoardLayout';
 
@@ -25,30 +25,32 @@ export interface FrameProps extends BoardProps {
   switcher: boolean;
 }
 
-export function placeLabel({ club, setup }: MatchFacts): string {
-  return `${club?.stationLabel ?? SPORT_LABELS[setup.sport]} · ${formatLabel(setup)}`;
+interface TitleProps {
+  match: MatchFacts;
+  first: Side;
+  /** There is room for one large line. */
+  roomy: boolean;
 }
 
-export function leaveMatch({ club }: MatchFacts): void {
-  goBack(club ? '/club' : '/');
-}
-
-function Title({ match, first }: { match: MatchFacts; first: Side }): ReactElement {
+function Title({ match, first, roomy }: TitleProps): ReactElement {
   const progress = useMatch(match.id, ({ setup, state }) => progressLabel(setup, state, first));
+  const size = roomy ? 22 : 17;
+  const minor = Boolean(progress) && !roomy;
   return (
-    <View style={styles.title}>
+    <View style={[styles.title, roomy && styles.oneLine]}>
       <BoardText
         role="heading"
         aria-level={1}
-        size={progress ? 14 : 17}
+        size={minor ? 13 : size}
         growth={1.2}
         color={progress ? colors.hall.muted : colors.surface}
-        numberOfLines={progress ? 1 : 2}
+        numberOfLines={minor ? 1 : 2}
       >
-        {placeLabel(match)}
+        {/* The progress gives the number of games. */}
+        {placeLabel({ ...match, setup: { ...match.setup, bestOf: 1 } })}
       </BoardText>
       {progress ? (
-        <BoardText testID="progress" size={17} growth={1.2}>
+        <BoardText testID="progress" size={size} growth={1.2}>
           {progress}
         </BoardText>
       ) : null}
@@ -106,7 +108,11 @@ export function BoardFrame({
           <Icon name="arrow-back" label="Back" color={colors.surface} />
         </BarIcon>
         {keys?.[0]}
-        <Title match={match} first={first} />
+        <Title
+          match={match}
+          first={first}
+          roomy={sideBySide && !switcher && layout.half.width > 540}
+        />
         {switcher && sideBySide && <MatchSwitcher matchId={match.id} />}
         {keys?.[1]}
         {tablet && <FullScreenKey />}
@@ -131,5 +137,6 @@ const styles = StyleSheet.create({
   barBelow: { flexDirection: 'column-reverse' },
   bar: { height: BAR, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
   title: { flex: 1, paddingHorizontal: 8 },
+  oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 20 },
   body: { flex: 1 },
 });

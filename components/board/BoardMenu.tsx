@@ -12,6 +12,7 @@ import { useFullScreen } from '@/hooks/useFullScreen';
 
 import { BarIcon } from './BarKey';
 import { ServeDialog } from './ServeDialog';
+import { useGuardOnClose } from './TapGuard';
 
 export function BoardMenu({ match }: { match: MatchFacts }): ReactElement {
   const { id, setup } = match;
@@ -19,6 +20,7 @@ export function BoardMenu({ match }: { match: MatchFacts }): ReactElement {
   const close = (): void => setOpen(null);
   const station = useStationActions(id);
   const fullScreen = useFullScreen();
+  useGuardOnClose(open !== null);
   const scoring = match.role === 'scorer';
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
@@ -24,11 +24,10 @@ export function BoardText({
     <Text
       numberOfLines={1}
       maxFontSizeMultiplier={growth}
-      style={[
-        { color, fontSize: size, lineHeight: size * LINE_HEIGHT, fontWeight: '700', flexShrink: 1 },
-        style,
-      ]}
+      style={[styles.text, { color, fontSize: size, lineHeight: size * LINE_HEIGHT }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ text: { fontWeight: '700', flexShrink: 1, minWidth: 0 } });

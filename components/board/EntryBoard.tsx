@@ -1,8 +1,16 @@
-import { bestOf, currentGame, sideName, SIDES, type MatchState } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import {
+  bestOf,
+  currentGame,
+  scoreOf,
+  scoreSchema,
+  sideName,
+  SIDES,
+  type MatchState,
+} from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
-import { QuickScoreForm, SimpleBoardForm, type BoardEntry } from '@/components/entry';
+import { QuickScoreForm, SimpleBoardForm, type BoardEntry, type Scores } from '@/components/entry';
 import { Card } from '@/components/layout';
 import { GameList } from '@/components/result/GameList';
 import { Heading } from '@/components/ui';
@@ -15,14 +23,16 @@ import { BoardFrame, type FrameProps } from './BoardFrame';
 import { BoardText } from './BoardText';
 import { fitText, linesIn } from './fitText';
 import { Half, Halves, type BoardProps } from './Half';
-import { Score } from './Score';
+import { Digits, Score } from './Score';
 import { ScorerKey } from './ScorerKey';
 
-function MatchScore({ match, layout }: BoardProps): ReactElement {
+/** Shows the match score, or with a `draft` the numbers being entered. */
+function MatchScore({ match, layout, draft }: BoardProps & { draft?: Scores }): ReactElement {
   const { half, sideBySide, banner, callSize } = layout;
   const width = half.width / 2;
   const names = { width: width - 16, height: callSize * 2.6 };
   const score = { width, height: Math.min(half.height * 0.34, width * 0.9) };
+  const box = sideBySide ? { width, height: half.height * 0.6 } : score;
   const size = fitText(
     SIDES.map((side) => sideName(match.players, side)),
     names,
@@ -33,7 +43,15 @@ function MatchScore({ match, layout }: BoardProps): ReactElement {
       <Halves sideBySide first="A">
         {SIDES.map((side) => (
           <Half key={side} match={match} layout={layout} side={side} scores={false}>
-            <Score matchId={match.id} side={side} box={sideBySide ? { ...half, width } : score} />
+            {draft ? (
+              <Digits
+                side={side}
+                box={box}
+                score={scoreSchema.catch(0).parse(scoreOf(draft, side))}
+              />
+            ) : (
+              <Score matchId={match.id} side={side} box={box} />
+            )}
             <View style={[names, { marginBottom: sideBySide ? half.height * 0.2 : 0 }]}>
               <BoardText
                 size={size}
@@ -50,7 +68,13 @@ function MatchScore({ match, layout }: BoardProps): ReactElement {
   );
 }
 
-function GameForm({ match, state }: { match: MatchFacts; state: MatchState }): ReactElement {
+interface GameFormProps {
+  match: MatchFacts;
+  state: MatchState;
+  onDraft: (scores: Scores) => void;
+}
+
+function GameForm({ match, state, onDraft }: GameFormProps): ReactElement {
   const { id, setup, players } = match;
   // A saved game that Undo just took back comes up again, to be put right.
   const undone = useMatch(id, ({ events }) =>
@@ -62,6 +86,7 @@ function GameForm({ match, state }: { match: MatchFacts; state: MatchState }): R
         setup={setup}
         players={players}
         initial={undone?.type === 'final' ? undone : undefined}
+        onDraft={onDraft}
         onSave={(action) => playOrThrow(id, action)}
       />
     );
@@ -88,6 +113,7 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
   const { match, layout } = frame;
   const state = useMatch(match.id, (held) => held.state);
   const logLength = useMatch(match.id, (held) => held.events.length);
+  const [draft, setDraft] = useState<Scores>({ scoreA: 0, scoreB: 0 });
   if (!state) return null;
 
   const scoring = match.role === 'scorer';
@@ -98,16 +124,26 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
         behavior="padding"
         style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}
       >
-        {layout.sideBySide && !oneQuickGame && <MatchScore match={match} layout={layout} />}
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+        {layout.sideBySide && (
+          <MatchScore match={match} layout={layout} draft={oneQuickGame ? draft : undefined} />
+        )}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
           {layout.sideBySide || oneQuickGame ? (
             <View style={{ height: layout.banner - 8 }} />
           ) : (
             <MatchScore match={match} layout={layout} />
           )}
-          <View className="w-full max-w-column gap-3 self-center p-4">
+          <View
+            className="w-full max-w-column gap-3 self-center p-4"
+            style={layout.sideBySide && { marginVertical: 'auto' }}
+          >
             {oneQuickGame && <Heading>Final score</Heading>}
-            {scoring && <GameForm key={logLength} match={match} state={state} />}
+            {scoring && <GameForm key={logLength} match={match} state={state} onDraft={setDraft} />}
             <View className="flex-row">
               <ScorerKey match={match} tone="light" grow />
             </View>

@@ -40,7 +40,7 @@ function GamesWon({ match, layout, side }: SideProps): ReactElement | null {
   const won = useMatch(match.id, ({ state }) => gamesWon(state.games, side)) ?? 0;
   const needed = Math.ceil((bestOf(match.setup) ?? 1) / 2);
   if (needed === 1) return null;
-  const size = Math.round(layout.callSize * 0.55);
+  const size = Math.round(layout.callSize * 0.5);
   return (
     <View aria-hidden style={[styles.row, { gap: size * 0.4 }]}>
       {Array.from({ length: needed }, (_, game) => (
@@ -58,20 +58,25 @@ export function HalfCall({ height, ...props }: SideProps & { height: number }): 
   const { match, layout, side } = props;
   const call = useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
   const size = Math.round(layout.callSize * 0.85);
+  // In table tennis the pips have a row of their own, which leaves the net's side free for "Deuce".
+  const direction = match.setup.sport === 'tt' ? styles.column : styles.row;
   return (
-    <View style={[styles.row, { height, gap: size * 0.5, paddingBottom: size * 0.5 }]}>
+    <View style={[direction, { height, columnGap: size * 0.5 }]}>
+      <View style={{ height: size * 1.4, justifyContent: 'center' }}>
+        {call ? (
+          <BoardText size={size} style={styles.call}>
+            {call}
+          </BoardText>
+        ) : null}
+      </View>
       <GamesWon {...props} />
-      {call ? (
-        <BoardText size={size} style={styles.call}>
-          {call}
-        </BoardText>
-      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'center' },
   pip: { borderRadius: 99, borderWidth: 2, borderColor: colors.surface },
   won: { backgroundColor: colors.surface },
   call: { textTransform: 'uppercase', letterSpacing: 1 },

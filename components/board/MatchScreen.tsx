@@ -16,7 +16,7 @@ import { messageOf } from '@/hooks/useTask';
 
 import { Board } from './Board';
 import { LiveText } from './LiveText';
-import { TapGuard } from './TapGuard';
+import { ClosedDialogGuard, TapGuard } from './TapGuard';
 import { useIsTablet } from './useBoardLayout';
 
 /** Where the button that led to the board was: the second half of a double tap must not score. */
@@ -43,10 +43,11 @@ function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }):
     <View style={{ flex: 1 }}>
       {match.over ? <MatchResult match={match} /> : <Board match={match} focused={focused} />}
       {match.over ? (
-        <TapGuard key="result" />
+        <TapGuard key="result" outlastsTaps />
       ) : (
         <TapGuard key="board" area={hadResult ? UNDER_UNDO : UNDER_START} />
       )}
+      <ClosedDialogGuard />
       {focused && <ScoreCall matchId={match.id} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { nameAt, seatsOfSide, type Seat } from '@club-scoreboard/core';
+import { nameAt, seatsOfSide, sideName, SIDES, type Seat } from '@club-scoreboard/core';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import { useMatch } from '@/hooks/useMatch';
 
 import { BoardText } from './BoardText';
-import { fitText, linesIn, type Box } from './fitText';
+import { fitLine, fitText, linesIn, type Box } from './fitText';
 import type { SideProps } from './Half';
 
 interface TagFit {
@@ -21,20 +21,30 @@ interface TagFit {
 
 const BORDER = 2;
 
-/** One size for every tag, whoever serves: partners stand side by side unless stacking reads larger. */
+/**
+ * One size for every tag, whoever serves. Partners share a line if it reads nearly as large as
+ * any other way; otherwise each gets half of the zone, across or down.
+ */
 function fitTags(players: Players, zone: Box, largest: number): TagFit {
-  const doubles = players.length > 2;
   const padding = Math.round(largest * 0.4);
-  // The wide character stands for the server's icon.
-  const texts = players.map(({ name }) => `${name} ${doubles ? 'receives' : 'serves'} 〇`);
-  const fit = (stacked: boolean): TagFit => {
-    const [columns, rows] = !doubles ? [1, 1] : stacked ? [1, 2] : [2, 1];
+  const edges = 2 * (padding + BORDER);
+  // "serves" with its icon is about as wide as this.
+  const duty = 'receives.';
+  const texts = players.map(({ name }) => `${name} ${duty}`);
+  const fit = (columns: number, rows: number): TagFit => {
     const cell = { width: zone.width / columns, height: zone.height / rows };
-    const inner = { width: cell.width - 2 * (padding + BORDER), height: cell.height - 2 * BORDER };
-    return { stacked, cell, padding, size: fitText(texts, inner, largest) };
+    const inner = { width: cell.width - edges, height: cell.height - 2 * BORDER };
+    return { stacked: rows > 1, cell, padding, size: fitText(texts, inner, largest) };
   };
-  const [beside, stacked] = [fit(false), fit(true)];
-  return stacked.size > beside.size ? stacked : beside;
+  if (players.length <= 2) return fit(1, 1);
+
+  const [beside, stacked] = [fit(2, 1), fit(1, 2)];
+  const halved = stacked.size > beside.size ? stacked : beside;
+  const lineSizes = SIDES.map((side) =>
+    fitLine(`${sideName(players, side).replace(' & ', ' ')} ${duty}`, zone.width - 2 * edges),
+  );
+  const size = Math.min(Math.floor(largest), ...lineSizes);
+  return size >= halved.size * 0.85 ? { stacked: false, cell: zone, padding, size } : halved;
 }
 
 interface TagProps {
@@ -95,6 +105,7 @@ export function NameTags({ match, layout, side, zone }: SideProps & { zone: Box 
 const styles = StyleSheet.create({
   zone: { alignItems: 'center', justifyContent: 'center' },
   tag: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: BORDER,

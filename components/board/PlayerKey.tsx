@@ -46,12 +46,16 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
   const name = nameAt(match.players, seat);
   const side = sideOf(seat);
   const mark = Math.round(Math.min(largest, box.width / 8));
-  const room = { width: box.width - mark * 4, height: box.height - 8 };
+  const room = { width: box.width - mark * 4.2, height: box.height - 8 };
   const size = fitText([name], room, largest);
   const style = [styles.key, box, { paddingHorizontal: mark * 0.35, gap: mark * 0.15 }];
   const content = (
     <>
-      {scores && <Icon name="add" size={Math.round(mark * 1.15)} color={SIDE_COLORS[side]} />}
+      {scores && (
+        <View style={[styles.plus, { backgroundColor: SIDE_COLORS[side], padding: mark * 0.15 }]}>
+          <Icon name="add" size={mark} color={colors.surface} />
+        </View>
+      )}
       <BoardText
         size={size}
         color={colors.ink}
@@ -84,6 +88,7 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
 
 const styles = StyleSheet.create({
   key: { flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
+  plus: { borderRadius: 999 },
   name: { flex: 1, textAlign: 'center' },
   total: { fontFamily: fonts.score, fontWeight: 'normal', flexShrink: 0 },
 });

@@ -14,14 +14,16 @@ import { BoardText } from './BoardText';
 import { EndGameDialog } from './EndGameDialog';
 import type { BoardProps } from './Half';
 import { ScorerKey } from './ScorerKey';
+import { useGuardOnClose } from './TapGuard';
 
 interface QueenChipsProps {
   match: MatchFacts;
   queen: Queen | null;
+  size: number;
   onAnswer: (queen: Queen) => void;
 }
 
-function QueenChips({ match, queen, onAnswer }: QueenChipsProps): ReactElement {
+function QueenChips({ match, queen, size, onAnswer }: QueenChipsProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={QUEEN_LABEL} style={styles.row}>
       {queenOptions(match.setup, match.players).map(({ value, label }) => {
@@ -36,7 +38,7 @@ function QueenChips({ match, queen, onAnswer }: QueenChipsProps): ReactElement {
             className={`h-[48px] flex-1 items-center justify-center rounded-[24px] px-[4px] active:opacity-70 ${checked ? 'bg-queen' : 'bg-chip'}`}
           >
             <BoardText
-              size={13}
+              size={size}
               growth={1.15}
               numberOfLines={2}
               color={checked ? colors.surface : colors.chip.ink}
@@ -58,6 +60,7 @@ export function QueenPanel({ match, layout }: BoardProps): ReactElement {
   const winner = useMatch(id, ({ state }) => state.winner);
   const [asked, setAsked] = useState(false);
   const [ending, setEnding] = useState(false);
+  useGuardOnClose(ending);
 
   const answer = (by: Queen): void => {
     setAsked(false);
@@ -93,7 +96,12 @@ export function QueenPanel({ match, layout }: BoardProps): ReactElement {
   return (
     <View style={layout.sideBySide ? styles.strip : styles.panel}>
       {prompt}
-      <QueenChips match={match} queen={queen} onAnswer={answer} />
+      <QueenChips
+        match={match}
+        queen={queen}
+        size={layout.callSize > 32 ? 16 : 13}
+        onAnswer={answer}
+      />
       {layout.sideBySide ? (
         endKey
       ) : (

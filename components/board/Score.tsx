@@ -17,6 +17,14 @@ interface ScoreProps {
 
 export function Score({ matchId, side, box }: ScoreProps): ReactElement {
   const score = useMatch(matchId, ({ setup, state }) => boardScore(setup, state)[side]) ?? 0;
+  return <Digits side={side} box={box} score={score} />;
+}
+
+export function Digits({
+  side,
+  box,
+  score,
+}: Omit<ScoreProps, 'matchId'> & { score: number }): ReactElement {
   const fontSize = scoreSize(box, score);
   return (
     <View style={styles.box}>

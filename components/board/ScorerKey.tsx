@@ -12,12 +12,14 @@ import { scoreInThisTab, takeOver } from '@/stores/matches';
 import { showFailure } from '@/stores/toast';
 
 import { BarKey, type KeyLook } from './BarKey';
+import { useGuardOnClose } from './TapGuard';
 import { UndoKey } from './UndoKey';
 
 type Props = KeyLook & { match: MatchFacts };
 
 function TakeOverKey({ match, ...look }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
+  useGuardOnClose(asking);
   const scorer = useMatch(match.id, (held) => held.scorer?.name) ?? 'the scorer';
   const station = useStationActions(match.id);
   const free = station.items.find((item) => item.icon === 'lock-open');

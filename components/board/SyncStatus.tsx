@@ -15,6 +15,7 @@ import { BoardText } from './BoardText';
 import type { MatchDialogProps } from './EndGameDialog';
 import type { BoardProps } from './Half';
 import { syncLook } from './syncLooks';
+import { useGuardOnClose } from './TapGuard';
 
 const TONES = {
   warning: { ground: colors.warning.soft, ink: colors.warning.DEFAULT },
@@ -32,6 +33,7 @@ export function lostScore({ setup, lostState }: DeviceMatch): string | null {
 export function SyncDialog({ match, onClose }: MatchDialogProps): ReactElement | null {
   const online = useConnection((connection) => connection.online);
   const held = useMatch(match.id, (whole) => whole);
+  useGuardOnClose();
   if (!held) return null;
   const { label, explanation } = syncLook(held, online);
   if (held.sync === 'refused') {

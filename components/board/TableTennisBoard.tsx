@@ -1,10 +1,8 @@
-import { otherSide } from '@club-scoreboard/core';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { play } from '@/hooks/board/play';
-import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { swapEnds, useFirstSide } from '@/hooks/board/useEnds';
+import { useScoringKeys } from '@/hooks/board/useScoringKeys';
 
 import { BarKey } from './BarKey';
 import { BoardFrame, type FrameProps } from './BoardFrame';
@@ -34,14 +32,7 @@ export function TableTennisBoard(frame: FrameProps): ReactElement {
   const { match, layout, focused } = frame;
   const { sideBySide, callSize } = layout;
   const first = useFirstSide(match.id);
-  useBoardKeys(
-    focused && match.role === 'scorer'
-      ? {
-          left: () => play(match.id, { type: 'point', side: first }),
-          right: () => play(match.id, { type: 'point', side: otherSide(first) }),
-        }
-      : {},
-  );
+  useScoringKeys(match.id, first, focused && match.role === 'scorer');
 
   const scorerKey = <ScorerKey match={match} />;
   const endsKey = (
@@ -65,7 +56,7 @@ export function TableTennisBoard(frame: FrameProps): ReactElement {
         <PlayerHalf match={match} layout={layout} side="B" />
       </Halves>
       {sideBySide && (
-        <View style={[styles.overNet, { bottom: callSize * 0.2 }]}>
+        <View style={[styles.overNet, { bottom: callSize * 0.65 }]}>
           <NetCall matchId={match.id} size={Math.round(callSize * 0.9)} />
         </View>
       )}

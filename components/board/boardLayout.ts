@@ -61,7 +61,7 @@ export interface HalfZones {
 export function halfZones({ half, banner, callSize }: BoardLayout, longNames: boolean): HalfZones {
   const margin = callSize * 0.5;
   const names = Math.round(longNames ? Math.max(72, callSize * 3.4) : Math.max(56, callSize * 2.4));
-  const foot = Math.round(callSize * 1.8);
+  const foot = Math.round(callSize * 2.05);
   return {
     names: { width: half.width - 2 * margin, height: names },
     score: { width: half.width, height: half.height - banner - names - foot },

@@ -49,6 +49,11 @@ export function fitText(texts: readonly string[], box: Box, largest: number): nu
   return size;
 }
 
+/** The largest font size at which the text stays on one line. */
+export function fitLine(text: string, width: number): number {
+  return Math.floor(width / wordWidths(text).reduce((sum, word) => sum + word + SPACE, 0));
+}
+
 export function linesIn(height: number, size: number): number {
   return Math.max(1, Math.floor(height / (size * LINE_HEIGHT)));
 }

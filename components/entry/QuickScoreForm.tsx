@@ -7,7 +7,7 @@ import {
   type MatchAction,
   type Setup,
 } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -18,13 +18,15 @@ import { Button, Text } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const scoresSchema = z.object({ scoreA: scoreSchema, scoreB: scoreSchema });
-type Scores = z.infer<typeof scoresSchema>;
+export type Scores = z.infer<typeof scoresSchema>;
 
 interface QuickScoreFormProps {
   setup: Setup;
   players: Players;
   initial?: Scores;
   submitLabel?: string;
+  /** Hears the numbers as they are entered, possible or not. */
+  onDraft?: (scores: Scores) => void;
   onSave: (action: Extract<MatchAction, { type: 'final' }>) => unknown;
 }
 
@@ -34,6 +36,7 @@ export function QuickScoreForm({
   players,
   initial,
   submitLabel = 'Save',
+  onDraft,
   onSave,
 }: QuickScoreFormProps): ReactElement {
   const form = useSchemaForm({
@@ -44,6 +47,7 @@ export function QuickScoreForm({
   });
   const { isSubmitted, errors } = form.formState;
   const { scoreA, scoreB } = form.watch();
+  useEffect(() => onDraft?.({ scoreA, scoreB }), [onDraft, scoreA, scoreB]);
   const checked = isSubmitted && !errors.scoreA && !errors.scoreB;
   const problem = checked ? checkFinalScore(setup.format, scoreA, scoreB) : null;
   const target = targetOf(setup.format);

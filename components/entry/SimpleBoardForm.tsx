@@ -1,7 +1,7 @@
 import {
   QUEEN_NEEDED,
-  queenSchema,
   scoreSchema,
+  SEATS,
   SIDES,
   type Queen,
   type Setup,
@@ -25,7 +25,7 @@ export const WINNER_NEEDED = 'Choose the winner';
 const boardSchema = z.object({
   winner: z.enum(SIDES, WINNER_NEEDED),
   points: scoreSchema,
-  queen: z.union(queenSchema.options, QUEEN_NEEDED),
+  queen: z.enum([...SEATS, 'none'], QUEEN_NEEDED),
 });
 export type BoardEntry = z.infer<typeof boardSchema>;
 
@@ -77,7 +77,7 @@ export function SimpleBoardForm({
         render={({ field, fieldState }) => (
           <Stepper
             label="Board points, queen included"
-            hint="As the players count them. The app adds nothing."
+            hint="As the players count them."
             testID="entry-points"
             value={field.value}
             onChange={field.onChange}

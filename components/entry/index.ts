@@ -1,3 +1,3 @@
 export { QUEEN_LABEL, queenOptions } from './queenOptions';
-export { QuickScoreForm } from './QuickScoreForm';
+export { QuickScoreForm, type Scores } from './QuickScoreForm';
 export { SimpleBoardForm, WINNER_NEEDED, type BoardEntry } from './SimpleBoardForm';

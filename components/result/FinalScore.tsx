@@ -2,6 +2,8 @@ import { sideName, SIDES, type Side } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SCORE_LINE, scoreSize } from '@/components/board/boardLayout';
+import type { Box } from '@/components/board/fitText';
 import { Card } from '@/components/layout';
 import { SIDE_COLORS, type Players } from '@/components/setup';
 import { Icon, Text } from '@/components/ui';
@@ -11,11 +13,13 @@ interface FinalScoreProps {
   players: Players;
   score: Record<Side, number>;
   winner: Side | null;
+  /** The room for each side's number. */
+  box: Box;
 }
 
 /** The board in small: each side's colour and final number, with a cup for the winner. */
-export function FinalScore({ players, score, winner }: FinalScoreProps): ReactElement {
-  const fontSize = Math.max(score.A, score.B) > 99 ? 72 : 96;
+export function FinalScore({ players, score, winner, box }: FinalScoreProps): ReactElement {
+  const fontSize = scoreSize(box, Math.max(score.A, score.B));
   return (
     <Card className="flex-row gap-[3px] overflow-hidden border-0 p-0">
       {SIDES.map((side) => (
@@ -34,11 +38,14 @@ export function FinalScore({ players, score, winner }: FinalScoreProps): ReactEl
             variant="score"
             allowFontScaling={false}
             className="text-white"
-            style={{ fontSize, lineHeight: fontSize * 1.15 }}
+            style={{ fontSize, lineHeight: fontSize * SCORE_LINE }}
           >
             {score[side]}
           </Text>
-          <Text variant="strong" className="max-w-full text-center text-lg text-white">
+          <Text
+            variant="strong"
+            className={`max-w-full text-center text-white ${box.height > 200 ? 'text-3xl' : 'text-lg'}`}
+          >
             {sideName(players, side)}
           </Text>
         </View>

@@ -72,10 +72,17 @@ interface LeadChartProps {
   setup: Setup;
   state: MatchState;
   players: Players;
+  /** Of a single game's bars. Several games get half as much each. */
+  height?: number;
 }
 
 /** The lead after each point, game by game. Nothing, where no point was tapped. */
-export function LeadChart({ setup, state, players }: LeadChartProps): ReactElement | null {
+export function LeadChart({
+  setup,
+  state,
+  players,
+  height = 112,
+}: LeadChartProps): ReactElement | null {
   const games = leadsByGame(setup, state);
   if (games.length === 0) return null;
   const several = games.length > 1;
@@ -88,7 +95,11 @@ export function LeadChart({ setup, state, players }: LeadChartProps): ReactEleme
       {games.map(({ game, leads }) => (
         <View key={game}>
           {several && <Text variant="caption">Game {game}</Text>}
-          <Bars leads={leads} label={describeLeads(players, leads)} height={several ? 56 : 112} />
+          <Bars
+            leads={leads}
+            label={describeLeads(players, leads)}
+            height={several ? height / 2 : height}
+          />
         </View>
       ))}
       <View aria-hidden className="flex-row flex-wrap gap-x-4">

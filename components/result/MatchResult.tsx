@@ -10,10 +10,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { leaveMatch, placeLabel } from '@/components/board/BoardFrame';
+import { leaveMatch, placeLabel } from '@/components/board/place';
 import { Screen } from '@/components/layout';
 import { NextMatchChoices } from '@/components/night/NextMatchChoices';
 import { Button } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { play } from '@/hooks/board/play';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
@@ -55,7 +56,10 @@ function CasualChoices({ match }: { match: MatchFacts }): ReactElement {
 export function MatchResult({ match }: { match: MatchFacts }): ReactElement | null {
   const { id, setup, players, club, role } = match;
   const held = useMatch(id, (whole) => whole);
-  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS;
+  const { width, height } = useWindowDimensions();
+  const twoColumns = width > height && width >= TWO_COLUMNS;
+  const column = twoColumns ? Math.min(width, sizes.wide) / 2 : Math.min(width, sizes.column);
+  const scoreBox = { width: column / 2 - 48, height: height * (twoColumns ? 0.32 : 0.18) };
   if (!held) return null;
 
   const { games, state, status } = held;
@@ -71,7 +75,12 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
       ? { label: 'Score here', onPress: () => scoreInThisTab(id) }
       : role === 'scorer' && ownResult && { label: 'Undo', icon: 'undo' as const, onPress: undo };
   const chart = status !== 'corrected' && (
-    <LeadChart setup={setup} state={state} players={players} />
+    <LeadChart
+      setup={setup}
+      state={state}
+      players={players}
+      height={twoColumns ? scoreBox.height : undefined}
+    />
   );
 
   return (
@@ -90,7 +99,12 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
     >
       <View className={twoColumns ? 'flex-row items-start gap-3' : 'gap-3'}>
         <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
-          <FinalScore players={players} score={headlineScore(setup, games)} winner={winner} />
+          <FinalScore
+            players={players}
+            score={headlineScore(setup, games)}
+            winner={winner}
+            box={scoreBox}
+          />
           <ResultSync match={match} />
         </View>
         <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
