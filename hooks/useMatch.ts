@@ -43,9 +43,14 @@ export function useOpenMatch(id: string, { board = false } = {}): OpenMatch {
   return { phase: error.temporary ? 'error' : 'missing', error, retry };
 }
 
+const LOST_SHOWN_MS = 12 * 3_600_000;
+
 const LISTS = {
   unfinished: ({ status, role }: DeviceMatch) =>
     status === 'live' && (role === 'scorer' || role === 'otherTab'),
+  /** Taken over with points unsent, perhaps while nobody was looking at the board. */
+  lost: ({ droppedAt }: DeviceMatch) =>
+    droppedAt !== null && Date.now() - droppedAt < LOST_SHOWN_MS,
   unsynced: ({ unsent }: DeviceMatch) => unsent,
 };
 

@@ -7,7 +7,7 @@ import {
 } from '@club-scoreboard/core';
 
 import { scoringLog, type Entry } from './entry';
-import { isUnsent, lastActiveAt } from './log';
+import { droppedAt, isUnsent, lastActiveAt } from './log';
 
 /** Only a `scorer` may score. `open` waits for a claim; `lost` was this device's until taken. */
 export type MatchRole = 'scorer' | 'watcher' | 'open' | 'lost' | 'otherTab';
@@ -35,6 +35,8 @@ export interface DeviceMatch extends Omit<MatchSummary, 'version' | 'games' | 's
   refusal: string | null;
   /** The score that this device had when it lost the match. */
   lostState: MatchState | null;
+  /** When that dropped events which the server had not acknowledged. */
+  droppedAt: number | null;
   unsent: boolean;
 }
 
@@ -62,6 +64,7 @@ function watched({ match, state }: NonNullable<Entry['seen']>, { own }: Entry): 
     sync: 'elsewhere',
     refusal: null,
     lostState: own?.state ?? null,
+    droppedAt: own && droppedAt(own.log),
     unsent: false,
   };
 }
@@ -94,5 +97,6 @@ export function present(entry: Entry, now: Circumstances): DeviceMatch | null {
     role: scoring ? (now.inOtherTab ? 'otherTab' : 'scorer') : 'lost',
     sync: scoring ? syncOf(entry, unsent, now) : 'elsewhere',
     lostState: scoring ? null : state,
+    droppedAt: droppedAt(log),
   };
 }

@@ -59,7 +59,12 @@ test('the device that lost a match drops its queue and keeps its score, also aft
   phone.fate = 'delivered';
   await wait();
 
-  const lost = { role: 'lost', unsent: false, lostState: { games: [{ scoreA: 5, scoreB: 0 }] } };
+  const lost = {
+    role: 'lost',
+    unsent: false,
+    droppedAt: expect.any(Number),
+    lostState: { games: [{ scoreA: 5, scoreB: 0 }] },
+  };
   expect(phone.match(id)).toMatchObject({ ...lost, games: [{ scoreA: 2, scoreB: 1 }] });
   expect(() => phone.tap(id, 'A')).toThrow('Scored elsewhere');
   expect((await phone.launch()).match(id)).toMatchObject(lost);

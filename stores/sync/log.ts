@@ -45,6 +45,10 @@ export function isUnsent(log: MatchLog): boolean {
   return log.lostAt === null && (!log.created || log.ackedSeq < log.events.length);
 }
 
+export function droppedAt({ lostAt, ackedSeq, events }: MatchLog): number | null {
+  return ackedSeq < events.length ? lostAt : null;
+}
+
 export function lastActiveAt({ events, startedAt }: Pick<Match, 'events' | 'startedAt'>): number {
   return events[events.length - 1]?.at ?? startedAt;
 }
