@@ -73,11 +73,14 @@ test.describe('on two devices of one account', () => {
   });
 
   test('acceptance 11: with an app restart before reconnecting', async ({ page, context }) => {
-    await context.route('**/api/**', (route) => route.abort());
-    await context.routeWebSocket('**/api/**', (socket) => socket.close());
+    await context.setOffline(true);
     await score(page, 'ABBA');
     await page.close();
 
+    // The app itself can load again, as it would on a phone. The API stays out of reach.
+    await context.route('**/api/**', (route) => route.abort());
+    await context.routeWebSocket('**/api/**', (socket) => socket.close());
+    await context.setOffline(false);
     const restarted = await context.newPage();
     await restarted.goto('/');
     await restarted.getByTestId('unfinished-games').getByText('2–2').click();
@@ -243,12 +246,12 @@ test('a tab sends what another tab scored offline before it was closed', async (
   await signIn(page, asha);
   const scoring = await context.newPage();
   await scoring.goto('/');
-  await context.route(EVENTS, (route) => route.abort());
   await startCasualGame(scoring);
+  await context.setOffline(true);
   await score(scoring, 'ABA');
   const params = { id: idOf(scoring) };
   await scoring.close();
-  await context.unrouteAll();
+  await context.setOffline(false);
   await expect
     .poll(async () => (await asha.send(api.getMatch, { params })).body)
     .toMatchObject({ games: [{ scoreA: 2, scoreB: 1 }] });
