@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Signer } from './accounts/signer';
 import type { Database } from './database/open';
+import { inSharedCommit } from './database/sharedCommit';
 import type { Live } from './live/rooms';
 import type { Settings } from './settings';
 
@@ -36,9 +37,13 @@ export async function write<Result>(
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const afterCommit = (effect: () => void): void => void effects.push(effect);
+  const run = (db: Database): Promise<Result> => work({ ...context, db, afterCommit });
   let result: Result;
   try {
-    result = await context.db.transaction().execute((db) => work({ ...context, db, afterCommit }));
+    // PostgreSQL groups concurrent commits by itself.
+    result = await (context.settings.databaseUrl
+      ? context.db.transaction().execute(run)
+      : inSharedCommit(context.db, run));
   } catch (error) {
     if (retries === 0 || (error as { code?: string }).code !== POSTGRES_DEADLOCK) throw error;
     return write(context, work, retries - 1);
