@@ -1,9 +1,9 @@
 import { api, LIMITS } from '@club-scoreboard/core';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 
 import type { Context } from '../context';
 import { Refusal } from '../Refusal';
@@ -51,7 +51,8 @@ export function createApp(settings: Settings, stream?: LogStream): FastifyInstan
 
 async function addHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
   const secure = settings.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Fastify's plugin for it works the headers out again at every request.
+  const setHeaders = helmet({
     // A club's own Wi-Fi is plain HTTP, where these break the page or fill the console.
     strictTransportSecurity: secure && { includeSubDomains: false },
     crossOriginOpenerPolicy: secure,
@@ -64,6 +65,9 @@ async function addHeaders(app: FastifyInstance, settings: Settings): Promise<voi
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: there are no cookies, so a page has only the token that it was given.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -41,6 +41,8 @@ export async function readMatch(db: Database, id: string): Promise<MatchRow> {
 
 /** Locks the match's club first, as seating does, so that the two cannot deadlock. */
 export async function lockMatch(tx: Transaction, id: string): Promise<MatchRow> {
+  // A transaction on SQLite holds the whole database already.
+  if (!tx.settings.databaseUrl) return readMatch(tx.db, id);
   await lockClubOfMatch(tx.db, { id });
   return found((await lockRow(tx.db, { id }))[0]);
 }
