@@ -53,6 +53,7 @@ export async function lockOrOpenNight(
 ): Promise<SessionRow> {
   const open = await lockNight(tx, clubId);
   if (open) return open;
+  tellClub(tx, clubId, 'records');
   return tx.db
     .insertInto('sessions')
     .values({ id: randomUUID(), clubId, date, openedBy: userId, openedAt: tx.now() })

@@ -1,5 +1,6 @@
 import { hasStarted, isStaff } from '@club-scoreboard/core';
 
+import { tellClub } from '../clubs/changes';
 import type { Transaction } from '../context';
 import type { MatchRow, SeatingRow } from '../database/tables';
 import type { Membership } from '../http/access';
@@ -65,6 +66,7 @@ export async function cancelSeating(
   await requireCancellable(tx, actor, match);
   await tx.db.deleteFrom('matches').where('id', '=', matchId).execute();
   announceChange(tx, { ...match, version: match.version + 1 });
+  tellClub(tx, clubId, 'records');
   await refillSeats(tx, session.id);
   await giveBackPlaces(tx, session.id, JSON.parse(seating.takenPlaces) as PlacedEntry[]);
   if (seating.afterMatchId) await returnStation(tx, clubId, seating.afterMatchId);

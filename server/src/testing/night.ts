@@ -20,7 +20,7 @@ export const localDate = '2027-01-06';
 export const CARROM: Setup = { sport: 'carrom', format: 'bo1', mode: 'simple', teamSize: 1 };
 export const WIN_FOR_A: MatchAction[] = Array(10).fill({ type: 'point', side: 'A' });
 
-const NAMES = ['Asha', 'Ben', 'Chen', 'Dev', 'Elif', 'Farhan'] as const;
+export const NAMES = ['Asha', 'Ben', 'Chen', 'Dev', 'Elif', 'Farhan'] as const;
 export type Name = (typeof NAMES)[number];
 
 type SeatOptions = Partial<Seating> & { by?: TestUser; id?: string };
