@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { HOUR_MS } from '@/services/clock';
 import { watchClub } from '@/services/live';
 import { useAccount } from '@/stores/account';
 import { device } from '@/stores/device';
@@ -43,7 +44,7 @@ export function useOpenMatch(id: string, { board = false } = {}): OpenMatch {
   return { phase: error.temporary ? 'error' : 'missing', error, retry };
 }
 
-const LOST_SHOWN_MS = 12 * 3_600_000;
+const LOST_SHOWN_MS = 12 * HOUR_MS;
 
 const LISTS = {
   unfinished: ({ status, role }: DeviceMatch) =>

@@ -1,8 +1,9 @@
+import { HOUR_MS } from './clock';
 import type { TabLocks } from './tabLocks';
 
 const LOCK_PREFIX = 'tab:';
 /** A tab that crashed releases nothing, so its locks run out. */
-const LOCK_MS = 12 * 3_600_000;
+const LOCK_MS = 12 * HOUR_MS;
 
 /** Plain HTTP has no Web Locks. A lock is a stamp in localStorage, which a tap can read at once. */
 export function browserTabLocks(tabId: string): TabLocks {

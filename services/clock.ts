@@ -15,6 +15,8 @@ export const systemClock: Clock = {
   },
 };
 
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 export const FIRST_RETRY_MS = 250;
 export const LONGEST_RETRY_MS = 4000;
 

@@ -1,6 +1,7 @@
 import { api } from '@club-scoreboard/core';
 
 import { call } from '@/services/api';
+import { HOUR_MS } from '@/services/clock';
 import * as live from '@/services/live';
 import { keepQueriesOnDevice, switchQueryCache } from '@/services/queryCache';
 import { refreshQueriesLive } from '@/services/queryRefresh';
@@ -10,7 +11,7 @@ import { device } from './device';
 import { loadPreferences } from './preference';
 import type { AccountState } from './sync/account';
 
-const RENEWAL_CHECK_MS = 6 * 3_600_000;
+const RENEWAL_CHECK_MS = 6 * HOUR_MS;
 
 const { account, connection } = device;
 

@@ -2,11 +2,11 @@ import { api } from '@club-scoreboard/core';
 import { expect, test } from 'vitest';
 
 import { TestClient } from '@/server/src/testing';
+import { DAY_MS } from '@/services/clock';
 
 import { Phone } from './testing/Phone';
 import { setUp } from './testing/setUp';
 
-const DAY_MS = 86_400_000;
 const accountOf = (phone) => phone.device.account.store.getState();
 
 test('an expired token stops no scoring, and the next sign-in sends it all', async () => {

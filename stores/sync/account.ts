@@ -4,16 +4,15 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiError } from '@/services/ApiError';
-import { createRetry } from '@/services/clock';
+import { createRetry, DAY_MS, HOUR_MS } from '@/services/clock';
 import { inTurn } from '@/services/inTurn';
 import { serverUrlFrom } from '@/services/serverAddress';
 
 import type { Platform } from './platform';
 
 export const ACCOUNT_KEY = 'account';
-const HOUR_MS = 3_600_000;
 /** A token lasts 30 days, so one that is in use is renewed about daily. */
-const RENEW_WITHIN_MS = 29 * 24 * HOUR_MS;
+const RENEW_WITHIN_MS = 29 * DAY_MS;
 
 const grantSchema = z.object({ serverUrl: z.string(), token: z.string() });
 

@@ -1,6 +1,7 @@
 import { matchStatus, type MatchScored } from '@club-scoreboard/core';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { DAY_MS } from '@/services/clock';
 import { inTurn } from '@/services/inTurn';
 
 import { ACCOUNT_KEY, createAccount, type Account } from './account';
@@ -8,7 +9,7 @@ import { createConnection, type Connection } from './connection';
 import { replaceLog, scoringLog, type Entry } from './entry';
 import { createFollower } from './follower';
 import { createLedger, type MatchesState } from './ledger';
-import { isUnsent, logPrefix } from './log';
+import { isUnsent, lastActiveAt, logPrefix } from './log';
 import type { Platform } from './platform';
 import { createQueue } from './queue';
 import { createScoring, type Scoring } from './scoring';
@@ -20,7 +21,7 @@ export interface Device extends Scoring, SignedOutGames {
   account: Account;
   connection: Connection;
   matches: StoreApi<MatchesState>;
-  /** Reads the stored matches again, and sends and fetches whatever may be behind. */
+  /** Reads, sends and fetches whatever may be behind. */
   resync: () => Promise<void>;
   /** Reads the stored matches of the device and the account. */
   loadMatches: () => Promise<void>;
@@ -39,7 +40,7 @@ export interface Device extends Scoring, SignedOutGames {
 }
 
 export function createDevice(platform: Platform): Device {
-  const { tabLocks } = platform;
+  const { clock, tabLocks } = platform;
   const screens = new Set<{ id: string; board: boolean }>();
   const isOpen = (id: string): boolean => [...screens].some((screen) => screen.id === id);
   const hasBoard = (id: string): boolean =>
@@ -59,15 +60,18 @@ export function createDevice(platform: Platform): Device {
     for (const ownerId of new Set([ledger.userId(), null])) await shelf.loadAll(ownerId);
   });
 
-  /** On screen, or live on this device, where a take-over or a closed night should show. */
-  function isFollowed(entry: Entry): boolean {
-    if (isOpen(entry.id)) return true;
-    const log = scoringLog(entry);
-    return log !== null && entry.own !== null && matchStatus(entry.own.state, log.marks) === 'live';
+  /** On screen, or in play here, where a take-over or a closed night should show. */
+  function isFollowed({ id, own }: Entry): boolean {
+    if (isOpen(id)) return true;
+    if (own?.log.lostAt !== null || matchStatus(own.state, own.log.marks) !== 'live') return false;
+    // Casual games that were left unfinished pile up; a club's end with its night.
+    return own.log.club !== null || clock.now() - lastActiveAt(own.log) < DAY_MS;
   }
 
   const resync = inTurn(async () => {
     await loadMatches();
+    // A tab that was frozen has not heard what other tabs wrote.
+    await shelf.load(...ledger.all().filter((entry) => entry.own && isOpen(entry.id)));
     await Promise.all([
       queue.sendAll(),
       account.maintain(),

@@ -1,12 +1,13 @@
-import { expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
 
 import { STORAGE_FORMAT } from '@/services/storage';
+import { DAY_MS } from '@/services/clock';
 
 import format1 from './fixtures/format-1.json';
 import { Phone } from './testing/Phone';
 import { setUp } from './testing/setUp';
 
-const DAY_MS = 86_400_000;
 const FINISH = 'A'.repeat(10);
 const keyOf = (phone, id) => [...phone.files.keys()].find((key) => key.endsWith(id));
 const problemOf = (phone) => phone.device.matches.getState().storageProblem;
@@ -112,4 +113,27 @@ test('a device store of a newer format is refused untouched', async () => {
   expect(phone.match(id).sync).toBe('storageFailed');
   await world.time.until(phone.device.signOut());
   expect(phone.files).toEqual(newer);
+});
+
+test('with 500 stored matches, a tap writes one key and a resync reads and fetches none', async () => {
+  const { world, phone, wait } = await setUp();
+  const first = phone.play('AB');
+  await wait();
+  const key = keyOf(phone, first);
+  for (let copy = 1; copy < 500; copy++) {
+    phone.files.set(key.replace(first, randomUUID()), phone.files.get(key));
+  }
+  world.clock.advance(2 * DAY_MS);
+  expect((await phone.launch()).matches.size).toBe(500);
+
+  const [read, write] = [vi.spyOn(phone.files, 'get'), vi.spyOn(phone.files, 'set')];
+  phone.requests.length = 0;
+  await world.time.until(phone.device.resync());
+  expect(read).not.toHaveBeenCalled();
+  expect(phone.requests.filter(({ path }) => path.includes('matches'))).toEqual([]);
+
+  write.mockClear();
+  phone.tap(first, 'A');
+  await wait();
+  expect(new Set(write.mock.calls.map(([written]) => written))).toEqual(new Set([key]));
 });

@@ -1,7 +1,7 @@
 import { matchStatus } from '@club-scoreboard/core';
 import { z } from 'zod';
 
-import { createRetry } from '@/services/clock';
+import { createRetry, DAY_MS } from '@/services/clock';
 import { inTurnPer } from '@/services/inTurn';
 import { createSignal, type Signal } from '@/services/signal';
 
@@ -11,7 +11,6 @@ import type { Ledger } from './ledger';
 import { isUnsent, lastActiveAt, logPrefix, matchLogSchema } from './log';
 import type { Platform } from './platform';
 
-const DAY_MS = 86_400_000;
 /** Staff may need a lost match's score for a correction, at the next club night. */
 const KEEP_LOST_MS = 8 * DAY_MS;
 const READS_AT_ONCE = 25;
@@ -24,7 +23,8 @@ export interface Shelf {
   /** Shows a change now, and brings the disk up to it. A failure is shown and retried. */
   save: (entry: Entry) => Promise<void>;
   /** Takes the stored log if this tab has neither written nor read it. */
-  load: (entry: Entry) => Promise<void>;
+  load: (...entries: Entry[]) => Promise<void>;
+  /** Reads that owner's logs which are not in memory yet. */
   loadAll: (ownerId: string | null) => Promise<void>;
   /** Drops logs that the server has in full and that ended at least this long ago. */
   prune: (ageMs?: number) => Promise<void>;
@@ -97,12 +97,13 @@ export function createShelf(
 
   async function loadAll(ownerId: string | null): Promise<void> {
     const prefix = logPrefix(ownerId);
-    const keys = await storage.keys(prefix);
-    for (let from = 0; from < keys.length; from += READS_AT_ONCE) {
+    const unread = (await storage.keys(prefix))
+      .map((key) => ledger.entry(ownerId, key.slice(prefix.length)))
+      .filter(({ own }) => !own);
+    for (let from = 0; from < unread.length; from += READS_AT_ONCE) {
       // Pausing between slices keeps a board responsive while hundreds of matches are read.
       if (from > 0) await new Promise<void>((resume) => clock.after(0, resume));
-      const ids = keys.slice(from, from + READS_AT_ONCE).map((key) => key.slice(prefix.length));
-      await load(...ids.map((id) => ledger.entry(ownerId, id)));
+      await load(...unread.slice(from, from + READS_AT_ONCE));
     }
   }
 

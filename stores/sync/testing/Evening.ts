@@ -14,6 +14,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createTestClub } from '@/server/src/testing/club';
 import type { ApiError } from '@/services/ApiError';
 import type { Call } from '@/services/client';
+import { DAY_MS } from '@/services/clock';
 
 import { FAULTS, LATE_MS, type Fate } from './network';
 import { Phone, type PhoneOptions } from './Phone';
@@ -21,7 +22,6 @@ import { Referee } from './Referee';
 import type { World } from './World';
 
 const STEPS = 50;
-const DAY_MS = 86_400_000;
 const LOCAL_DATE = '2030-01-01';
 
 const SETUPS: Setup[] = [
