@@ -12,7 +12,7 @@ import { AccountGate } from '@/components/account/AccountGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
 import { EmptyState, ToastHost } from '@/components/shared';
 import { GestureRoot } from '@/components/shared/drag/GestureRoot';
-import { Button } from '@/components/ui';
+import { BehindDialogs, Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/useNotifier';
 import { useOfflineApp } from '@/hooks/useOfflineApp';
@@ -46,12 +46,14 @@ export default function RootLayout(): ReactElement | null {
     <GestureRoot style={{ flex: 1 }}>
       <StatusBar style="dark" />
       <OverlayProvider>
-        <Stack
-          screenLayout={({ route, children }) =>
-            NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
-          }
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-        />
+        <BehindDialogs>
+          <Stack
+            screenLayout={({ route, children }) =>
+              NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
+            }
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+          />
+        </BehindDialogs>
       </OverlayProvider>
       <ToastHost />
       <Background />

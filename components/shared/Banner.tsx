@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button, Icon, Text, type ButtonProps, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
 
+import { useSpoken } from './useSpoken';
+
 const TONES = {
   info: { ground: colors.primary.wash, ink: colors.primary.dark, icon: 'info-outline' },
   warning: { ground: colors.warning.soft, ink: colors.warning.DEFAULT, icon: 'warning-amber' },
@@ -19,12 +21,12 @@ interface BannerProps {
 }
 
 export function Banner({ text, tone = 'info', icon, action }: BannerProps): ReactElement | null {
+  useSpoken(tone === 'error' ? text : null);
   if (!text) return null;
   const { ground, ink, icon: toneIcon } = TONES[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       className="min-h-12 flex-row items-center gap-2.5 rounded-xl px-3"
       style={{ backgroundColor: ground }}
     >

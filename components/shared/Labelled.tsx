@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 
+import { useSpoken } from './useSpoken';
+
 export interface LabelledProps {
   label: string;
   /** The label is then for screen readers only. */
@@ -19,12 +21,13 @@ export function Labelled({
   error,
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
+  useSpoken(error);
   return (
     <View className="gap-1.5">
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="label" className="text-danger">
+        <Text role="alert" variant="label" className="text-danger">
           {error}
         </Text>
       ) : null}

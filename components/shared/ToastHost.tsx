@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components/ui';
 import { colors, shadows } from '@/constants/theme';
 import { hideToast, useToastStore } from '@/stores/toast';
+
+import { useSpoken } from './useSpoken';
 
 const TONES = {
   done: { icon: 'check-circle', ground: colors.hall.panel, shownMs: 3000 },
@@ -16,10 +18,10 @@ const TONES = {
 export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const { top } = useSafeAreaInsets();
+  useSpoken(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, TONES[toast.tone].shownMs);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,8 +1,10 @@
 import { personNameSchema } from '@club-scoreboard/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Text } from 'react-native';
 import { z } from 'zod';
 
+import { BehindDialogs } from '@/components/ui';
 import { press, renderWithOverlay, type } from '@/test/render';
 
 import { ConfirmDialog, FormDialog, FormField, Stepper } from '.';
@@ -67,6 +69,28 @@ test('a confirmation that fails stays open and can be tried again', async () => 
   expect(onClose).not.toHaveBeenCalled();
   await press('Yes');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader cannot reach the screen behind an open dialog', async () => {
+  function Page() {
+    const [open, setOpen] = useState(true);
+    return (
+      <BehindDialogs>
+        <Text>The screen</Text>
+        <ConfirmDialog
+          open={open}
+          title="Sure?"
+          confirmLabel="Yes"
+          onConfirm={() => {}}
+          onClose={() => setOpen(false)}
+        />
+      </BehindDialogs>
+    );
+  }
+  renderWithOverlay(<Page />);
+  expect(screen.queryByText('The screen')).toBeNull();
+  await press('Cancel');
+  expect(screen.getByText('The screen')).toBeOnTheScreen();
 });
 
 test('a stepper takes a typed number as typed, and steps within its range', async () => {

@@ -1,10 +1,12 @@
 import { createModal } from '@gluestack-ui/core/modal/creator';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/constants/theme';
 
+import { useCountAsOpen } from './BehindDialogs';
 import { Heading } from './Text';
 
 const Modal = createModal({
@@ -43,6 +45,11 @@ function OpenDialog({
   children,
 }: Omit<DialogProps, 'open'>): ReactElement {
   const insets = useSafeAreaInsets();
+  useCountAsOpen();
+  // It is drawn above all screens, so it would outlast its own after a link or the browser's Back.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   const [openedAt] = useState(Date.now);
   // The second tap of a double tap on the opening button lands on the backdrop.
   const closeFromBackdrop = (): void => {

@@ -1,3 +1,4 @@
+export { BehindDialogs } from './BehindDialogs';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Dialog } from './Dialog';
 export { Icon, iconFont, type IconName } from './Icon';
