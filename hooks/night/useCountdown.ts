@@ -1,28 +1,31 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 /**
- * The seconds left, or null while it is not running. It starts from the top each time, so nobody
- * comes back to a screen that is about to act.
+ * The seconds left until `onDone`, or null while there is no `subject` to count down to. It starts
+ * from the top after a pause or a change of subject, so nobody is surprised by what it does.
  */
-export function useCountdown(seconds: number, running: boolean, onDone: () => void): number | null {
+export function useCountdown(seconds: number, subject: string | null, onDone: () => void): number | null {
   const [elapsed, setElapsed] = useState(0);
-  const finish = useEffectEvent(onDone);
+  const finish = useRef(onDone);
+  useEffect(() => {
+    finish.current = onDone;
+  });
 
   useEffect(() => {
-    if (!running) return;
+    if (subject === null) return;
     let ticks = 0;
     const timer = setInterval(() => {
       ticks += 1;
       setElapsed(ticks);
       if (ticks < seconds) return;
       clearInterval(timer);
-      finish();
+      finish.current();
     }, 1000);
     return () => {
       clearInterval(timer);
       setElapsed(0);
     };
-  }, [running, seconds]);
+  }, [subject, seconds]);
 
-  return running ? seconds - elapsed : null;
+  return subject === null ? null : seconds - elapsed;
 }

@@ -83,7 +83,8 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
   const losers = loserIds(match);
   const newOpponents = full && !lineUp.players.some(({ checkInId }) => losers.includes(checkInId));
   const due = useCountdownDue(night, match, station) && newOpponents;
-  const secondsLeft = useCountdown(WINNER_STAYS_SECONDS, due, () => choose('winnerStays'));
+  const subject = due ? lineUp.queueEntryIds.join() : null;
+  const secondsLeft = useCountdown(WINNER_STAYS_SECONDS, subject, () => choose('winnerStays'));
 
   const pending = seating.busy && chosen ? chosen.choice : null;
   return { lineUp, secondsLeft, pending, choose, stopCountdown: stop };

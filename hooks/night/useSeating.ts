@@ -1,6 +1,6 @@
 import type { Seating } from '@club-scoreboard/core';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useTask, type Task } from '@/hooks/useTask';
 import { seatPlayers } from '@/stores/nightActions';
@@ -28,13 +28,11 @@ export function useSeating(clubId: string, onFailure?: (message: string) => void
   );
   const seated = answered || (onPanel && !task.busy);
   const inForeground = useInForeground();
-  const moveOn = useEffectEvent(() => {
-    if (attempt?.openScoring) returnToClub();
-    else router.replace(`/match/${attempt?.id}`);
-  });
   useEffect(() => {
-    if (seated && inForeground) moveOn();
-  }, [seated, inForeground]);
+    if (!attempt || !seated || !inForeground) return;
+    if (attempt.openScoring) returnToClub();
+    else router.replace(`/match/${attempt.id}`);
+  }, [attempt, seated, inForeground]);
 
   return { ...task, busy: task.busy || seated };
 }
