@@ -1,23 +1,18 @@
-import { api, type QueueEntry, type Seating } from '@club-scoreboard/core';
-import { formatISO } from 'date-fns';
+import { api, localDateOf, type QueueEntry, type Seating } from '@club-scoreboard/core';
 
 import { call } from '@/services/api';
 
 import { adoptMatch, forgetMatch, sendPending } from './matches';
 import { receiveTonight } from './tonight';
 
-function localDate(): string {
-  return formatISO(Date.now(), { representation: 'date' });
-}
-
 /** Without `userIds`, checks in the account itself. */
 export async function checkIn(clubId: string, userIds?: string[]): Promise<void> {
-  const body = { localDate: localDate(), userIds };
+  const body = { localDate: localDateOf(Date.now()), userIds };
   receiveTonight(await call(api.checkIn, { params: { clubId }, body }));
 }
 
 export async function checkInGuest(clubId: string, checkInId: string, name: string): Promise<void> {
-  const body = { localDate: localDate(), checkInId, name };
+  const body = { localDate: localDateOf(Date.now()), checkInId, name };
   receiveTonight(await call(api.checkInGuest, { params: { clubId }, body }));
 }
 

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { CLUB_ID, EVENING, matchAt, tonightWith } from '@/core/src/testing/tonight';
+import { CLUB_ID, EVENING, matchAt, scoreMessage, tonightWith } from '@/core/src/testing/tonight';
 import { ApiError } from '@/services/ApiError';
 import { queryClient } from '@/services/queries';
 
@@ -25,10 +25,7 @@ const feed = () => useTonight.getState().feeds[CLUB_ID];
 const points = () => feed().tonight.matches[0].score.points;
 const panel = (sides, version = 1) => ({ ...tonightWith(matchAt(sides)), version });
 
-function hearScore(sides) {
-  const { id, version, score, status } = matchAt(sides);
-  listeners['match:scored']({ matchId: id, clubId: CLUB_ID, version, score, status, events: [] });
-}
+const hearScore = (sides) => listeners['match:scored'](scoreMessage(sides));
 
 /** Starts a fetch, and gives the way to answer it later. */
 function slowFetch() {

@@ -71,6 +71,13 @@ export function receiveTonight(incoming: Tonight): void {
   if (feed) show(mergeTonight(feed.tonight, incoming), incoming.serverTime);
 }
 
+export function receiveScore(message: MatchScored): void {
+  if (!message.clubId) return;
+  fetches.get(message.clubId)?.push(message);
+  const tonight = feedOf(message.clubId)?.tonight;
+  if (tonight) updateFeed(message.clubId, { tonight: applyScored(tonight, message) });
+}
+
 function markOld(clubId: string, error: ApiError): void {
   const feed = feedOf(clubId);
   if (!feed) return;
@@ -133,12 +140,7 @@ function markAllOld(): void {
 }
 
 onLive('club:tonight', receiveTonight);
-onLive('match:scored', (message) => {
-  if (!message.clubId) return;
-  fetches.get(message.clubId)?.push(message);
-  const tonight = feedOf(message.clubId)?.tonight;
-  if (tonight) updateFeed(message.clubId, { tonight: applyScored(tonight, message) });
-});
+onLive('match:scored', receiveScore);
 onResync(refreshAll);
 onInterruption(markAllOld);
 device.connection.store.subscribe(({ online }, before) => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ClubScreen, NoClubScreen } from '@/components/night/ClubScreen';
-import { useSelectedClubId } from '@/stores/selectedClub';
+import { useCurrentClubId } from '@/hooks/useClubs';
 
 export default function ClubTab(): ReactElement {
-  const clubId = useSelectedClubId();
+  const clubId = useCurrentClubId();
   return clubId ? <ClubScreen key={clubId} clubId={clubId} /> : <NoClubScreen />;
 }

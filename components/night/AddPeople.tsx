@@ -1,5 +1,5 @@
-import { api, isHere, personNameSchema, type Member, type Person } from '@club-scoreboard/core';
-import { format } from 'date-fns';
+import { isHere, personNameSchema, type Member, type Person } from '@club-scoreboard/core';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { FormDialog, FormField, QueryState } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMembers } from '@/hooks/useClubs';
 import { useTask } from '@/hooks/useTask';
 import { checkIn, checkInGuest } from '@/stores/nightActions';
 
@@ -61,7 +61,7 @@ function absentMembers(members: readonly Member[], people: readonly Person[]): C
 
 function MembersDialog({ night, onClose }: AddDialogProps): ReactElement {
   const clubId = night.club.id;
-  const members = useApiQuery(api.listMembers, { params: { clubId } });
+  const members = useMembers(clubId);
   const [picked, setPicked] = useState<string[]>([]);
   const goneGuests = night.people.filter((person) => !person.userId && !isHere(person));
 

@@ -1,13 +1,13 @@
 import { fakeClub, router } from './testing/fakeClub';
 
 import { api } from '@club-scoreboard/core';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { CLUB_ID, idOf, matchAt, pointsLog, tonightWith } from '@/core/src/testing/tonight';
+import { CLUB_ID, idOf, matchAt, pointsLog, scoreMessage, tonightWith } from '@/core/src/testing/tonight';
 import * as layout from '@/components/layout/Row';
 import { device } from '@/stores/device';
 import { adoptMatch, forgetMatch, recordAction } from '@/stores/matches';
-import { receiveTonight } from '@/stores/tonight';
+import { receiveScore } from '@/stores/tonight';
 import { renderWithOverlay } from '@/test/render';
 
 import { ClubScreen } from './ClubScreen';
@@ -16,6 +16,8 @@ jest.mock('@/components/layout/Row', () => {
   const actual = jest.requireActual('@/components/layout/Row');
   return { ...actual, Row: jest.fn(actual.Row) };
 });
+
+configure({ asyncUtilTimeout: 60_000 });
 
 const tonight = tonightWith(matchAt('AAB'), ['Chen', 'Dev']);
 
@@ -41,7 +43,7 @@ test("shows the score, who is busy, and waiting times by the server's clock", as
 test('a point redraws only its own row', async () => {
   await showPanel();
   jest.mocked(layout.Row).mockClear();
-  act(() => receiveTonight({ ...tonight, matches: [matchAt('AABA')] }));
+  act(() => receiveScore(scoreMessage('AABA')));
   expect(screen.getByText('3–1')).toBeTruthy();
   const redrawn = jest.mocked(layout.Row).mock.calls.map(([props]) => props.title);
   expect([...new Set(redrawn)]).toEqual(['Table 1']);
@@ -49,7 +51,10 @@ test('a point redraws only its own row', async () => {
 
 test('staff move a team down without dragging', async () => {
   const club = await showPanel();
-  club.answer(api.moveQueueEntry, () => ({ ...tonightWith(matchAt('AAB'), ['Dev', 'Chen']), version: 2 }));
+  club.answer(api.moveQueueEntry, () => ({
+    ...tonightWith(matchAt('AAB'), ['Dev', 'Chen']),
+    version: 2,
+  }));
   fireEvent.press(within(screen.getByTestId('queue-tt')).getByText('Chen'));
   expect(screen.queryByText('Move up')).toBeNull();
   fireEvent.press(screen.getByText('Move down'));

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout';
 import { EmptyState, QueryState } from '@/components/shared';
 import { Button, IconButton, type ButtonProps } from '@/components/ui';
 import { useNight } from '@/hooks/night/useNight';
+import { useMyClubs } from '@/hooks/useClubs';
 import { useTask } from '@/hooks/useTask';
 import { checkIn } from '@/stores/nightActions';
 import { showFailure } from '@/stores/toast';
@@ -54,15 +55,20 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
 }
 
 export function NoClubScreen(): ReactElement {
+  const myClubs = useMyClubs();
   return (
     <Screen title="Club">
-      <EmptyState
-        icon="groups"
-        title="No club yet"
-        message="Create a club or join one, and its night shows here."
-      >
-        <Button label="Go to Home" onPress={() => router.navigate('/')} />
-      </EmptyState>
+      <QueryState query={myClubs}>
+        {() => (
+          <EmptyState
+            icon="groups"
+            title="No club yet"
+            message="Create a club or join one, and its night shows here."
+          >
+            <Button label="Go to Home" onPress={() => router.navigate('/')} />
+          </EmptyState>
+        )}
+      </QueryState>
     </Screen>
   );
 }

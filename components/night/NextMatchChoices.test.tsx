@@ -16,19 +16,28 @@ const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(async () => {
-  screen.unmount();
   forgetMatch(matchId);
   await pass(1);
   jest.useRealTimers();
 });
 
-async function showResult({ waiting = ['Chen'], settings = {}, synced = WON, scoredHere = true } = {}) {
+async function showResult({
+  waiting = ['Chen'],
+  settings = {},
+  synced = WON,
+  scoredHere = true,
+} = {}) {
   const club = fakeClub(tonightWith(matchAt(synced), waiting), settings);
-  club.answer(api.seatPlayers, ({ params }) => ({ ...matchAt(''), id: params.matchId, events: [], scoredHere }));
+  club.answer(api.seatPlayers, ({ params }) => ({
+    ...matchAt(''),
+    id: params.matchId,
+    events: [],
+    scoredHere,
+  }));
   adoptMatch({ ...matchAt(synced), events: pointsLog(synced), scoredHere });
   if (synced !== WON) recordAction(matchId, { type: 'point', side: 'A' });
   renderWithOverlay(<NextMatchChoices matchId={matchId} />);
-  await screen.findByText('Rematch');
+  await pass(0.1);
   return { ...club, seatings: () => club.requestsTo(api.seatPlayers) };
 }
 
@@ -110,6 +119,7 @@ test('with nobody waiting it opens seating, and the loser rejoins in one tap', a
 
   club.answer(api.joinQueue, () => ({ ...tonightWith(matchAt(WON), ['Ben']), version: 2 }));
   fireEvent.press(screen.getByText('Add Ben to Up Next'));
-  expect(await screen.findByText('In Up Next: Ben')).toBeTruthy();
+  await pass(0.1);
+  expect(screen.getByText('In Up Next: Ben')).toBeTruthy();
   expect(club.requestsTo(api.joinQueue)[0].body.checkInIds).toEqual([idOf('Ben')]);
 });

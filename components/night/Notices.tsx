@@ -1,4 +1,4 @@
-import { api, type Club } from '@club-scoreboard/core';
+import type { Club } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
@@ -6,7 +6,7 @@ import { Pressable } from 'react-native';
 import { Card } from '@/components/layout';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAnnouncements } from '@/hooks/useClubs';
 
 interface Notice {
   icon: IconName;
@@ -33,7 +33,7 @@ const ICON_LABELS: Partial<Record<IconName, string>> = {
 
 /** The pinned announcement, the rules and requests to join, each leading to its page. */
 export function Notices({ club }: { club: Club }): ReactElement | null {
-  const { data: posts } = useApiQuery(api.listAnnouncements, { params: { clubId: club.id } });
+  const { data: posts } = useAnnouncements(club.id);
   const notices = noticesOf(club, posts?.find((post) => post.pinned)?.body);
   if (notices.length === 0) return null;
 

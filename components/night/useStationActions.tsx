@@ -1,5 +1,4 @@
 import {
-  api,
   hasStarted,
   isStaff,
   matchTitle,
@@ -11,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog, type MenuItem } from '@/components/shared';
 import { returnToClub } from '@/hooks/night/navigation';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useClub } from '@/hooks/useClubs';
 import { useMatch } from '@/hooks/useMatch';
 import { stopCountdown } from '@/stores/countdowns';
 import { getMatch } from '@/stores/matches';
@@ -21,6 +20,8 @@ import { toastFailure } from './toastFailure';
 
 export interface StationActions {
   items: MenuItem[];
+  /** The item that frees the station, for those who may. */
+  free: MenuItem | null;
   /** To render outside the menu, which closes first. */
   dialogs: ReactNode;
 }
@@ -38,12 +39,12 @@ interface Release {
 export function useReleaseActions(release: Release): StationActions {
   const { match, started, staff, scoredHere, onReleased } = release;
   const [confirming, setConfirming] = useState(false);
-  if (!match?.club) return { items: [], dialogs: null };
+  if (!match?.club) return { items: [], free: null, dialogs: null };
   const clubId = match.club.id;
   const live = match.status === 'live';
   const freeLabel = `Free the ${STATION_NOUNS[match.setup.sport].toLowerCase()}`;
 
-  const free = async (): Promise<void> => {
+  const freeNow = async (): Promise<void> => {
     await freeStation(clubId, match.id);
     onReleased?.(null);
   };
@@ -61,14 +62,15 @@ export function useReleaseActions(release: Release): StationActions {
       onPress: () => toastFailure(cancel()),
     });
   }
-  if (staff) {
-    items.push({
-      label: freeLabel,
-      icon: 'lock-open',
-      hint: live ? 'When its scorer has gone quiet' : undefined,
-      onPress: () => (live ? setConfirming(true) : toastFailure(free())),
-    });
-  }
+  const free: MenuItem | null = staff
+    ? {
+        label: freeLabel,
+        icon: 'lock-open',
+        hint: live ? 'When its scorer has gone quiet' : undefined,
+        onPress: () => (live ? setConfirming(true) : toastFailure(freeNow())),
+      }
+    : null;
+  if (free) items.push(free);
 
   const dialogs = (
     <ConfirmDialog
@@ -77,11 +79,11 @@ export function useReleaseActions(release: Release): StationActions {
       title={`${freeLabel}?`}
       message={`${matchTitle(match.players)} becomes abandoned, and its players are free again. If its scorer finishes it later, the result still counts.`}
       confirmLabel={freeLabel}
-      onConfirm={free}
+      onConfirm={freeNow}
       onClose={() => setConfirming(false)}
     />
   );
-  return { items, dialogs };
+  return { items, free, dialogs };
 }
 
 function leaveBoard(previousMatchId: string | null): void {
@@ -103,8 +105,7 @@ export function useStationActions(matchId: string): StationActions {
     scoredHere: role === 'scorer',
     started: hasStarted(state),
   }));
-  const clubId = match?.club?.id;
-  const { data: club } = useApiQuery(api.getClub, clubId ? { params: { clubId } } : null);
+  const { data: club } = useClub(match?.club?.id ?? null);
   return useReleaseActions({
     match: match?.status === 'live' ? match : undefined,
     started: match?.started ?? true,

@@ -8,7 +8,8 @@ import {
   type Setup,
   type Tonight,
 } from '@club-scoreboard/core';
-import { differenceInMinutes, format } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 
 import type { Night } from '@/hooks/night/useNight';
 

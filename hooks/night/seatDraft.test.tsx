@@ -2,7 +2,9 @@ import { drawDoubles, stillSeated } from './seatDraft';
 
 test('random doubles keeps those already picked and seats four different people', () => {
   for (const chance of [0, 0.3, 0.6, 0.99]) {
-    const ids = drawDoubles(['e', 'f'], [...'abcdef'], () => chance).map((player) => player.checkInId);
+    const ids = drawDoubles(['e', 'f'], [...'abcdef'], () => chance).map(
+      (player) => player.checkInId,
+    );
     expect(new Set(ids).size).toBe(4);
     expect(ids).toEqual(expect.arrayContaining(['e', 'f']));
   }

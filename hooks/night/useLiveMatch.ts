@@ -1,4 +1,5 @@
 import { liveScore, type MatchSummary } from '@club-scoreboard/core';
+import { useIsFocused } from '@react-navigation/native';
 
 import { useMatch } from '@/hooks/useMatch';
 import { matchesTonight, useTonight } from '@/stores/tonight';
@@ -12,7 +13,9 @@ export function useLiveMatch(clubId: string, matchId: string | null): LiveMatch 
   const summary = useTonight((state) =>
     matchesTonight(state, clubId).find((match) => match.id === matchId),
   );
-  const own = useMatch(matchId ?? '', ({ role, state, status }) =>
+  // Under an open board this stays out of the way, so that a tap there draws nothing here.
+  const focused = useIsFocused();
+  const own = useMatch((focused && matchId) || '', ({ role, state, status }) =>
     role === 'scorer' ? { state, status } : null,
   );
   if (!summary) return undefined;

@@ -1,8 +1,8 @@
-import { api, isHere, isStaff, type Club, type Person, type Tonight } from '@club-scoreboard/core';
+import { isHere, isStaff, type Club, type Person, type Tonight } from '@club-scoreboard/core';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useClub } from '@/hooks/useClubs';
 import { useAccount } from '@/stores/account';
 import { followTonight, refreshTonight, useTonight } from '@/stores/tonight';
 
@@ -29,7 +29,7 @@ export interface NightQuery {
 /** A club's night, kept live for as long as the caller is mounted. */
 export function useNight(clubId: string | null): NightQuery {
   const userId = useAccount((account) => account.user?.id);
-  const clubQuery = useApiQuery(api.getClub, clubId ? { params: { clubId } } : null);
+  const clubQuery = useClub(clubId);
   const { session, people, stations, queue, heardAt, error, fetching } = useTonight(
     useShallow((state) => {
       const { tonight, heardAt, error, fetching } = state.feeds[clubId ?? ''] ?? {};

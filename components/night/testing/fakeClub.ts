@@ -54,11 +54,14 @@ export function fakeClub(tonight, settings = {}) {
   useTonight.setState({ feeds: {} });
   useStoppedCountdowns.setState({}, true);
   device.account.store.setState({
+    status: 'signedIn',
+    token: 'token',
     user: { id: idOf('user Asha'), displayName: 'Asha', avatarUrl: null, createdAt: EVENING },
   });
   return {
     answer: (endpoint, answer) => answers.set(endpoint, answer),
-    requestsTo: (endpoint) => call.mock.calls.filter(([to]) => to === endpoint).map(([, sent]) => sent),
+    requestsTo: (endpoint) =>
+      call.mock.calls.filter(([to]) => to === endpoint).map(([, sent]) => sent),
   };
 }
 

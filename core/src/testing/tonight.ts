@@ -1,4 +1,4 @@
-import type { MatchSummary, Person, Tonight } from '../api';
+import type { MatchScored, MatchSummary, Person, Tonight } from '../api';
 import { replay } from '../match/replay';
 import { liveScore } from '../match/score';
 import type { Side } from '../match/seats';
@@ -36,7 +36,12 @@ export function matchAt(sides: string): MatchSummary {
       const name = seat === 'A1' ? 'Asha' : 'Ben';
       return { seat, name, userId: idOf(`user ${name}`), checkInId: idOf(name) };
     }),
-    club: { id: CLUB_ID, sessionId: idOf('night'), stationId: idOf('Table 1'), stationLabel: 'Table 1' },
+    club: {
+      id: CLUB_ID,
+      sessionId: idOf('night'),
+      stationId: idOf('Table 1'),
+      stationLabel: 'Table 1',
+    },
     status: state.finished ? 'finished' : 'live',
     games: [...state.games],
     score: liveScore(SINGLES, state),
@@ -45,6 +50,11 @@ export function matchAt(sides: string): MatchSummary {
     scorer: { userId: idOf('user Asha'), name: 'Asha' },
     scorerTurn: 0,
   };
+}
+
+export function scoreMessage(sides: string): MatchScored {
+  const { id, version, score, status } = matchAt(sides);
+  return { matchId: id, clubId: CLUB_ID, version, score, status, events: [] };
 }
 
 /** Asha, Ben, Chen and Dev at two tables, with `match` on the first and `waiting` in the queue. */
@@ -59,7 +69,12 @@ export function tonightWith(match: MatchSummary, waiting: string[] = []): Tonigh
     checkedOutAt: null,
     matchId: live && match.players.some((player) => player.name === name) ? match.id : null,
   });
-  const table = (label: string) => ({ id: idOf(label), sport: 'tt' as const, label, lastSetup: null });
+  const table = (label: string) => ({
+    id: idOf(label),
+    sport: 'tt' as const,
+    label,
+    lastSetup: null,
+  });
   return {
     clubId: CLUB_ID,
     version: 1,
