@@ -5,10 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Banner, ConfirmDialog, Menu } from '@/components/shared';
 import type { Night } from '@/hooks/night/useNight';
-import { checkOut, closeNight } from '@/stores/nightActions';
+import { closeNight } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
-
-import { toastFailure } from './toastFailure';
 
 interface ClubMenuProps {
   night: Night;
@@ -17,7 +15,7 @@ interface ClubMenuProps {
 }
 
 export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement {
-  const { club, session, me, staff } = night;
+  const { club, session, staff } = night;
   const [closingId, setClosingId] = useState<string | null>(null);
   const page = (name: string) => (): void => router.push(`/clubs/${club.id}/${name}`);
 
@@ -28,11 +26,6 @@ export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement 
         title={club.name}
         onClose={onClose}
         items={[
-          me && {
-            label: 'Check out',
-            icon: 'logout',
-            onPress: () => toastFailure(checkOut(club.id, me.checkInId)),
-          },
           session && {
             label: "Tonight's results",
             icon: 'format-list-numbered',

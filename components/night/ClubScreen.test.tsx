@@ -3,7 +3,14 @@ import { fakeClub, router } from './testing/fakeClub';
 import { api } from '@club-scoreboard/core';
 import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { CLUB_ID, idOf, matchAt, pointsLog, scoreMessage, tonightWith } from '@/core/src/testing/tonight';
+import {
+  CLUB_ID,
+  idOf,
+  matchAt,
+  pointsLog,
+  scoreMessage,
+  tonightWith,
+} from '@/core/src/testing/tonight';
 import * as layout from '@/components/layout/Row';
 import { device } from '@/stores/device';
 import { adoptMatch, forgetMatch, recordAction } from '@/stores/matches';

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
-import { EmptyState, QueryState } from '@/components/shared';
+import { ConfirmDialog, EmptyState, QueryState } from '@/components/shared';
 import { Button, IconButton, type ButtonProps } from '@/components/ui';
 import { useNight } from '@/hooks/night/useNight';
 import { useMyClubs } from '@/hooks/useClubs';
 import { useTask } from '@/hooks/useTask';
-import { checkIn } from '@/stores/nightActions';
+import { checkIn, checkOut } from '@/stores/nightActions';
 import { showFailure } from '@/stores/toast';
 
 import { ClubMenu } from './ClubMenu';
@@ -17,12 +17,14 @@ import { nightSummary } from './wording';
 export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
   const query = useNight(clubId);
   const night = query.data;
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [open, setOpen] = useState<'menu' | 'checkOut' | null>(null);
+  const close = (): void => setOpen(null);
   const arrive = useTask(() => checkIn(clubId), showFailure);
 
-  // Checking out is in the menu, so a double tap on Check in cannot undo itself.
-  const action: ButtonProps | undefined =
-    night && !night.me ? { label: 'Check in', busy: arrive.busy, onPress: arrive.run } : undefined;
+  const me = night?.me;
+  const action: ButtonProps = me
+    ? { label: 'Check out', variant: 'outline', onPress: () => setOpen('checkOut') }
+    : { label: 'Check in', busy: arrive.busy, onPress: arrive.run };
 
   return (
     <Screen
@@ -30,14 +32,14 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
       testID="club-screen"
       title={night?.club.name ?? 'Club'}
       subtitle={night && nightSummary(night)}
-      action={action}
+      action={night && action}
       right={
         night && (
           <IconButton
             icon="more-vert"
             label="Club menu"
             className="-mx-2"
-            onPress={() => setMenuOpen(true)}
+            onPress={() => setOpen('menu')}
           />
         )
       }
@@ -46,7 +48,17 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
         {(loaded) => (
           <>
             <TonightPanel night={loaded} />
-            <ClubMenu night={loaded} open={menuOpen} onClose={() => setMenuOpen(false)} />
+            <ClubMenu night={loaded} open={open === 'menu'} onClose={close} />
+            {me && open === 'checkOut' && (
+              <ConfirmDialog
+                open
+                title="Check out?"
+                message="You also give up any place in Up Next."
+                confirmLabel="Check out"
+                onConfirm={() => checkOut(clubId, me.checkInId)}
+                onClose={close}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -20,16 +20,16 @@ function noticesOf(club: Club, pinned: string | undefined): Notice[] {
   const asking = requests === 1 ? '1 person asks to join' : `${requests} people ask to join`;
   const notices: Notice[] = [
     { icon: 'push-pin', text: pinned ?? '', lines: 3, page: 'announcements' },
-    { icon: 'gavel', text: club.rulesText, lines: 1, page: 'announcements' },
+    {
+      icon: 'gavel',
+      text: club.rulesText && `Rules: ${club.rulesText}`,
+      lines: 1,
+      page: 'announcements',
+    },
     { icon: 'person-add', text: requests > 0 ? asking : '', lines: 1, page: 'members' },
   ];
   return notices.filter((notice) => notice.text !== '');
 }
-
-const ICON_LABELS: Partial<Record<IconName, string>> = {
-  'push-pin': 'Pinned',
-  gavel: 'Club rules',
-};
 
 /** The pinned announcement, the rules and requests to join, each leading to its page. */
 export function Notices({ club }: { club: Club }): ReactElement | null {
@@ -46,7 +46,7 @@ export function Notices({ club }: { club: Club }): ReactElement | null {
           onPress={() => router.push(`/clubs/${club.id}/${page}`)}
           className={`min-h-12 flex-row items-center gap-3 border-line px-4 py-2 active:bg-chip ${index > 0 ? 'border-t' : ''}`}
         >
-          <Icon name={icon} label={ICON_LABELS[icon]} size={20} color={colors.primary.DEFAULT} />
+          <Icon name={icon} size={20} color={colors.primary.DEFAULT} />
           <Text numberOfLines={lines} className="flex-1">
             {text}
           </Text>

@@ -1,10 +1,4 @@
-import {
-  formatLabel,
-  matchTitle,
-  STATION_NOUNS,
-  type Sport,
-  type TonightStation,
-} from '@club-scoreboard/core';
+import { matchTitle, STATION_NOUNS, type Sport, type TonightStation } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -95,17 +89,17 @@ function MatchRow({ night, matchId, label }: MatchRowProps): ReactElement | null
   const match = useLiveMatch(night.club.id, matchId);
   if (!match) return null;
   const { A, B } = shownScore(match.setup, match.score);
-  const stage = progress(match.setup, match.score) ?? formatLabel(match.setup);
+  const stage = progress(match.setup, match.score);
 
   return (
     <Row
       testID={`station-${label}`}
       title={label}
-      subtitle={`${matchTitle(match.players)}\n${stage}`}
+      subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
       onPress={() => router.push(`/match/${matchId}`)}
       trailing={
         <View className={`items-end gap-0.5 ${night.staff ? '-mr-4' : ''}`}>
-          <Text variant="score" className="text-2xl" maxFontSizeMultiplier={1.4}>
+          <Text variant="score" className="text-2xl leading-7" maxFontSizeMultiplier={1.4}>
             {A}–{B}
           </Text>
           <Pill {...pillOf(match)} />

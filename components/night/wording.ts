@@ -1,6 +1,5 @@
 import {
   bestOf,
-  gameNoun,
   isHere,
   isPointByPoint,
   type LiveScore,
@@ -42,12 +41,11 @@ export function whereabouts(person: Person, stations: Tonight['stations']): stri
   return stations.find((station) => station.matchId === person.matchId)?.label ?? 'Playing';
 }
 
-/** How far a match of several games has come, such as "Game 2 · 1–0"; null for a single game. */
+/** How far a match of several games has come, such as "Game 2 · 1–0"; null for any other. */
 export function progress(setup: Setup, score: LiveScore): string | null {
   const length = bestOf(setup);
-  if (length === 1 || score.winner) return null;
-  const game = `${gameNoun(setup)} ${score.gameNumber}`;
-  if (length === null) return game;
+  if (length === null || length === 1 || score.winner) return null;
+  const game = `Game ${score.gameNumber}`;
   return isPointByPoint(setup)
     ? `${game} · ${score.games.A}–${score.games.B}`
     : `${game} of ${length}`;

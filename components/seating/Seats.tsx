@@ -9,7 +9,12 @@ import { colors } from '@/constants/theme';
 import type { Night } from '@/hooks/night/useNight';
 import type { SeatDraft } from '@/hooks/night/useSeatDraft';
 
-export function Seats({ night, draft }: { night: Night; draft: SeatDraft }): ReactElement {
+export interface DraftProps {
+  night: Night;
+  draft: SeatDraft;
+}
+
+export function Seats({ night, draft }: DraftProps): ReactElement {
   const renderSeat = (seat: Seat): ReactElement => {
     const player = draft.players.find((seated) => seated.seat === seat);
     const next = seat === draft.nextSeat;

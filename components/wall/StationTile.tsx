@@ -90,15 +90,19 @@ function SideRow({ match, side, type }: SideRowProps): ReactElement {
         gap: type.padding / 2,
       }}
     >
-      <WallText size={type.name} numberOfLines={type.nameLines} className="flex-1">
-        {sideName(match.players, side)}
-      </WallText>
-      {server && sideOf(server) === side && (
-        <Icon name="circle" label="Serving" size={type.name * 0.7} color={colors.surface} />
+      {server && (
+        <View style={{ width: type.name * 0.7 }}>
+          {sideOf(server) === side && (
+            <Icon name="circle" label="Serving" size={type.name * 0.6} color={colors.surface} />
+          )}
+        </View>
       )}
       {winner === side && (
         <Icon name="emoji-events" label="Won" size={type.name} color={colors.surface} />
       )}
+      <WallText size={type.name} numberOfLines={type.nameLines} className="flex-1">
+        {sideName(match.players, side)}
+      </WallText>
       <WallText testID={`wall-score-${side}`} variant="score" size={type.score}>
         {shownScore(match.setup, match.score)[side]}
       </WallText>

@@ -57,7 +57,7 @@ function SportQueue({
           {shown.map((entry, index) => (
             <View key={entry.id} className="flex-row" style={{ gap: fontSize / 2 }}>
               <WallText variant="score" size={fontSize} className="text-hall-muted">
-                {index + 1}
+                {String(index + 1).padStart(String(shown.length).length, '\u00A0')}
               </WallText>
               <WallText size={fontSize} className="flex-1">
                 {teamName(night.people, entry.checkInIds)}

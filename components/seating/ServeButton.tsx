@@ -1,0 +1,40 @@
+import { nameAt, seatsFor, startState } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+
+import { teamName } from '@/components/night/wording';
+import { ServePicker } from '@/components/setup';
+import { Button, Dialog } from '@/components/ui';
+
+import type { DraftProps } from './Seats';
+
+/** Says who serves first, beside Start, and opens the choice and the toss. */
+export function ServeButton({ night, draft }: DraftProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const { setup, players } = draft;
+  const full = players.length === seatsFor(setup.teamSize).length;
+  const named = players.map(({ seat, checkInId }) => ({
+    seat,
+    name: teamName(night.people, [checkInId]),
+  }));
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon="sports-tennis"
+        label={full ? `${nameAt(named, startState(setup).server)} serves` : 'First serve'}
+        className="flex-1 px-2"
+        disabled={!full}
+        onPress={() => setOpen(true)}
+      />
+      <Dialog
+        open={open}
+        title="First serve"
+        onClose={close}
+        footer={<Button label="Done" onPress={close} />}
+      >
+        <ServePicker value={setup} onChange={draft.setSetup} players={named} />
+      </Dialog>
+    </>
+  );
+}

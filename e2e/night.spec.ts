@@ -1,0 +1,283 @@
+import { api } from '@club-scoreboard/core';
+
+import {
+  button,
+  createClub,
+  dialog,
+  expect,
+  expectAccessible,
+  field,
+  openTab,
+  signIn,
+  TABLET,
+  test as base,
+} from './support';
+import {
+  addGuest,
+  choose,
+  expectQueue,
+  NightDesk,
+  openStation,
+  person,
+  pick,
+  seatSingles,
+  station,
+  tapPoints,
+} from './support/night';
+
+const A_WINS = 'A'.repeat(10);
+
+/** Asha runs the club. She, Ben, Chen and Dev are checked in; Esi is not. */
+const test = base.extend({
+  hall: async ({ account }, use) => {
+    const members = [];
+    for (const name of ['Asha', 'Ben', 'Chen', 'Dev', 'Esi']) members.push(await account(name));
+    const [asha, ben, chen, dev, esi] = members;
+    const desk = new NightDesk(asha, await createClub(asha, members.slice(1)));
+    await desk.checkIn([asha, ben, chen, dev]);
+    await use({ desk, asha, ben, esi });
+  },
+});
+
+test('acceptance 9: Winner Stays seats the winner against the head of the queue', async ({ page, hall }) => {
+  await hall.desk.winnerStays();
+  await hall.desk.queue(['Chen']);
+  await signIn(page, hall.asha, '/club');
+  await seatSingles(page, 'Table 1', ['Asha', 'Ben']);
+  await tapPoints(page, A_WINS);
+  await expect(button(page, 'Winner Stays: Asha vs Chen')).toBeVisible();
+  await expect(page.getByRole('timer')).toContainText('Starts in');
+
+  await expect(page.getByTestId('half-B')).toContainText('Chen', { timeout: 40_000 });
+  await expect(page.getByTestId('half-A')).toContainText('Asha');
+  await button(page, 'Back').click();
+  await expect(station(page, 'Table 1')).toContainText('Asha vs Chen');
+  await expectQueue(page, []);
+  await expect(person(page, 'Ben')).toContainText('Free');
+});
+
+test('acceptance 10: a guest is checked in and seated, and stays off the leaderboard', async ({ page, hall }) => {
+  await signIn(page, hall.asha, '/club');
+  await addGuest(page, '  Sam ');
+  await expect(person(page, 'Sam')).toContainText('Guest · Free');
+  await seatSingles(page, 'Table 1', ['Sam', 'Ben']);
+  await tapPoints(page, A_WINS);
+  await expect(page.getByRole('heading', { name: 'Sam wins' })).toBeVisible();
+  await button(page, 'Free board').click();
+  await expect(station(page, 'Table 1')).toContainText('Free');
+
+  await openTab(page, 'Stats');
+  await page.getByRole('radio', { name: 'Club', exact: true }).click();
+  const leaderboard = page.getByTestId('leaderboard-row');
+  await expect(leaderboard).toHaveText([/Ben/]);
+});
+
+test('acceptance 11: points of a club match scored offline reach another member', async ({ page, hall, openDevice }) => {
+  const watcher = await openDevice(hall.esi, '/club');
+  await signIn(page, hall.ben, '/club');
+  await seatSingles(page, 'Table 2', ['Ben', 'Chen']);
+  await expect(station(watcher, 'Table 2')).toContainText('0–0');
+
+  await page.context().setOffline(true);
+  await tapPoints(page, 'AABA');
+  await expect(page.getByText('Offline – scores saved on this device')).toBeVisible();
+  await expect(station(watcher, 'Table 2')).toContainText('0–0');
+  await page.context().setOffline(false);
+  await expect(station(watcher, 'Table 2')).toContainText('3–1');
+  await openStation(watcher, 'Table 2');
+  await expect(watcher.getByTestId('score-A')).toHaveText('3');
+  await expect(watcher.getByText('Scored elsewhere').first()).toBeVisible();
+});
+
+test('a station remembers its format, so the usual game takes four taps', async ({ page, hall }) => {
+  const score = await hall.desk.seat('Table 1', ['Asha', 'Ben'], { format: 'tt11' });
+  await score('A'.repeat(11));
+  await signIn(page, hall.asha, '/club');
+  await choose(page, 'Options for Table 1', 'Free the table');
+  await expect(station(page, 'Table 1')).toContainText('Free');
+
+  await station(page, 'Table 1').tap();
+  await page.getByRole('checkbox', { name: 'Chen' }).tap();
+  await page.getByRole('checkbox', { name: 'Dev' }).tap();
+  await button(page, 'Start').tap();
+  await expect(page.getByTestId('half-A')).toContainText('Chen');
+  expect((await hall.desk.tonight()).matches[0].setup.format).toBe('tt11');
+});
+
+test('a seating whose reply is lost opens the one match that it made', async ({ page, hall }) => {
+  await signIn(page, hall.asha, '/club');
+  await page.route('**/api/clubs/*/matches/*', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await seatSingles(page, 'Table 1', ['Asha', 'Ben']);
+  await tapPoints(page, 'B');
+  await expect
+    .poll(async () => (await hall.desk.tonight()).matches.map(({ score }) => score.points))
+    .toEqual([{ A: 0, B: 1 }]);
+});
+
+test('Cancel seating gives the queue place back and returns to the last result', async ({ page, hall }) => {
+  await hall.desk.winnerStays();
+  await hall.desk.queue(['Chen'], ['Dev']);
+  await signIn(page, hall.asha, '/club');
+  await seatSingles(page, 'Table 1', ['Asha', 'Ben']);
+  await tapPoints(page, A_WINS);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expect(page.getByTestId('half-B')).toContainText('Chen', { timeout: 40_000 });
+  await choose(page, 'Match menu', 'Cancel seating');
+
+  await expect(button(page, 'Winner Stays: Asha vs Chen')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Add Ben to Up Next').click();
+  await button(page, 'Free board').click();
+  await expectQueue(page, ['Chen', 'Dev', 'Ben']);
+});
+
+test('with nobody waiting, Winner Stays opens seating with the winner filled in', async ({ page, hall }) => {
+  await signIn(page, hall.asha, '/club');
+  await seatSingles(page, 'Table 1', ['Ben', 'Chen']);
+  await tapPoints(page, 'B'.repeat(10));
+  await button(page, /^Winner Stays/).click();
+  await expect(page.getByTestId('seat-B1')).toContainText('Chen');
+  await pick(page, 'Dev');
+  await button(page, 'Dev serves').click();
+  await page.getByRole('radio', { name: 'Chen' }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('half-A')).toContainText('Dev');
+  await expect(page.getByTestId('half-B')).toContainText('Chen serves');
+});
+
+test('when someone else takes the table first, the same players move to another', async ({ page, hall }) => {
+  await signIn(page, hall.ben, '/club');
+  await openStation(page, 'Table 1');
+  await pick(page, 'Ben', 'Chen');
+  await hall.desk.seat('Table 1', ['Asha', 'Dev']);
+  await button(page, 'Use Table 2').click();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('half-A')).toContainText('Ben');
+  await button(page, 'Back').click();
+  await expect(station(page, 'Table 2')).toContainText('Ben vs Chen');
+});
+
+test('staff drag the queue, and a member joins and leaves it', async ({ page, hall, openDevice }) => {
+  await hall.desk.queue(['Asha'], ['Chen'], ['Dev']);
+  const member = await openDevice(hall.ben, '/club');
+  await signIn(page, hall.asha, '/club');
+  const drag = async (name, rows) => {
+    const row = page.getByTestId('queue-entry').filter({ hasText: name });
+    await page.getByRole('heading', { name: 'Checked in' }).scrollIntoViewIfNeeded();
+    await row.getByTestId('drag-handle').hover();
+    const { x, y } = await row.getByTestId('drag-handle').boundingBox();
+    await page.mouse.down();
+    await page.waitForTimeout(500); // A drag starts after a hold.
+    await page.mouse.move(x + 24, y + 24 + rows * 76, { steps: 20 });
+    await page.waitForTimeout(500);
+    await page.mouse.up();
+  };
+  await drag('Dev', -2);
+  await expectQueue(member, ['Dev', 'Asha', 'Chen']);
+  await expectQueue(page, ['Dev', 'Asha', 'Chen']);
+
+  await page.context().setOffline(true);
+  await drag('Dev', 2);
+  await expect(page.getByTestId('toast')).toContainText('No connection');
+  await expectQueue(page, ['Dev', 'Asha', 'Chen']);
+  await page.context().setOffline(false);
+
+  await button(member, 'Join: table tennis queue').click();
+  await button(member, 'Join alone').click();
+  await expectQueue(page, ['Dev', 'Asha', 'Chen', 'Ben']);
+  await button(member, /^4 Ben/).click();
+  await button(member, 'Leave Up Next').click();
+  await expectQueue(page, ['Dev', 'Asha', 'Chen']);
+});
+
+test('offline, the panel keeps its last state across a restart, and says what needs a connection', async ({ page, hall }) => {
+  const score = await hall.desk.seat('Table 1', ['Chen', 'Dev']);
+  await score('ABB');
+  await signIn(page, hall.asha, '/club');
+  await expect(station(page, 'Table 1')).toContainText('1–2');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('/tonight');
+
+  await page.route('**/api/**', (route) => route.abort());
+  let feedOpen = false;
+  await page.routeWebSocket(/api\/live/, (socket) => (feedOpen ? socket.connectToServer() : socket.close()));
+  await page.reload();
+  await score('A');
+  await expect(page.getByText('Offline – showing what was last loaded')).toBeVisible();
+  await expect(station(page, 'Table 1')).toContainText('1–2');
+  await button(page, 'Add guest').click();
+  await field(page, "Guest's name").fill('Sam');
+  await button(page, 'Check in guest').click();
+  await expect(dialog(page)).toContainText('No connection');
+  await button(page, 'Cancel').click();
+  await openStation(page, 'Table 2');
+  await pick(page, 'Asha', 'Ben');
+  await button(page, 'Start').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+
+  feedOpen = true;
+  await page.unrouteAll();
+  await button(page, 'Start').click();
+  await expect(page.getByTestId('half-A')).toContainText('Asha');
+  await button(page, 'Back').click();
+  await expect(station(page, 'Table 1')).toContainText('2–2');
+  await expect(page.getByText(/^Offline/)).toHaveCount(0);
+});
+
+test('checking in and out: a seated player is told what to do first, and namesakes stay two', async ({ page, hall }) => {
+  await signIn(page, hall.esi, '/club');
+  await openStation(page, 'Table 1');
+  await expect(page.getByTestId('toast')).toContainText('Check in first');
+  await button(page, 'Check in').dblclick();
+  await expect(person(page, 'Esi')).toContainText('Free');
+  await page.reload();
+
+  await hall.desk.checkIn([hall.esi], ['esi']);
+  const score = await hall.desk.seat('Table 1', ['Esi', 'esi (2)']);
+  await expect(station(page, 'Table 1')).toContainText('Esi vs esi (2)');
+  await button(page, 'Check out').click();
+  await button(dialog(page), 'Check out').click();
+  await expect(dialog(page).getByRole('alert')).toContainText(/first/);
+  await score(A_WINS);
+  await button(dialog(page), 'Check out').click();
+  await expect(person(page, 'Esi')).toHaveCount(0);
+  await expect(button(page, 'Check in')).toBeVisible();
+});
+
+test('a removed member loses the panel at once', async ({ page, hall }) => {
+  await signIn(page, hall.ben, '/club');
+  await expect(person(page, 'Asha')).toBeVisible();
+  await hall.asha.call(api.removeMember, { params: { ...hall.desk.params, userId: hall.ben.id } });
+  await expect(page.getByText('No club yet')).toBeVisible();
+});
+
+test('the panel has two columns on a tablet, and it and seating pass axe', async ({ page, hall, openDevice }) => {
+  await hall.desk.queue(['Asha'], ['Ben']);
+  await hall.desk.seat('Table 1', ['Chen', 'Dev']);
+  const tablet = await openDevice(hall.ben, '/club', TABLET);
+  const stations = await tablet.getByTestId('stations').boundingBox();
+  const queue = await tablet.getByTestId('queue-tt').boundingBox();
+  expect(queue.x).toBeGreaterThan(stations.x + stations.width);
+  expect(queue.y).toBe(stations.y);
+  await expectAccessible(tablet);
+
+  await signIn(page, hall.asha, '/club');
+  await expectQueue(page, ['Asha', 'Ben']);
+  await expectAccessible(page);
+  for (const opener of ['Add members', 'Add: carrom queue']) {
+    await button(page, opener).click();
+    await expect(dialog(page).getByRole('checkbox').first()).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Cancel').click();
+  }
+  await openStation(page, 'Table 2');
+  await expect(button(page, 'Start')).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'From Up Next: Asha & Ben').click();
+  await expect(button(page, 'Start')).toBeEnabled();
+  await expectAccessible(page);
+});
