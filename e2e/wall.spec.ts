@@ -39,11 +39,18 @@ function layoutFaults(page: Page) {
 }
 
 for (const count of [1, 5, 60]) {
-  test(`the wall with ${count} of 60 stations is legible on every screen`, async ({ page, account }) => {
+  test(`the wall with ${count} of 60 stations is legible on every screen`, async ({
+    page,
+    account,
+  }) => {
     const asha = await account('Asha');
     const boardCount = Math.floor(count / 2);
     const sports = boardCount > 0 ? (['tt', 'carrom'] as const) : (['tt'] as const);
-    const club = await createClub(asha, [], { sports: [...sports], tableCount: count - boardCount, boardCount });
+    const club = await createClub(asha, [], {
+      sports: [...sports],
+      tableCount: count - boardCount,
+      boardCount,
+    });
     const desk = new NightDesk(asha, club);
     await desk.checkIn([asha], [LONG_NAME, '李明', 'محمد', 'Hana']);
     await desk.queue(['Hana']);
@@ -57,7 +64,8 @@ for (const count of [1, 5, 60]) {
       await expect(page.getByTestId('wall-score-A')).toHaveText('100');
       await expect(page.getByTestId('wall-queue')).toContainText('Hana');
       await expect.poll(() => layoutFaults(page), `${width} by ${height}`).toEqual([]);
-      if (Math.min(width, height) >= 800 && width > height) await expect(tiles(page)).toHaveCount(count);
+      if (Math.min(width, height) >= 800 && width > height)
+        await expect(tiles(page)).toHaveCount(count);
     }
     await expectAccessible(page);
   });
@@ -73,7 +81,11 @@ test('on a small screen the wall turns its pages by itself', async ({ page, acco
   await expectAccessible(page);
 });
 
-test('the wall follows play, says when it is stale, and recovers from a server restart', async ({ page, account, server }) => {
+test('the wall follows play, says when it is stale, and recovers from a server restart', async ({
+  page,
+  account,
+  server,
+}) => {
   const asha = await account('Asha');
   const desk = new NightDesk(asha, await createClub(asha));
   await desk.checkIn([asha], ['Ben']);

@@ -13,6 +13,7 @@ import { useMatchFacts, type MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch, useOpenMatch } from '@/hooks/useMatch';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { messageOf } from '@/hooks/useTask';
+import { isSecondTapExpected } from '@/stores/secondTap';
 
 import { Board } from './Board';
 import { LiveText } from './LiveText';
@@ -32,6 +33,7 @@ function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }):
   const tablet = useIsTablet();
   const [hadResult, setHadResult] = useState(match.over);
   if (match.over && !hadResult) setHadResult(true);
+  const [underOpener] = useState(() => (isSecondTapExpected() ? undefined : UNDER_START));
   useStayAwake(focused);
   useLandscapeLock(focused && tablet && match.setup.sport === 'tt');
   useBoardKeys(
@@ -45,7 +47,7 @@ function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }):
       {match.over ? (
         <TapGuard key="result" outlastsTaps />
       ) : (
-        <TapGuard key="board" area={hadResult ? UNDER_UNDO : UNDER_START} />
+        <TapGuard key="board" area={hadResult ? UNDER_UNDO : underOpener} />
       )}
       <ClosedDialogGuard />
       {focused && <ScoreCall matchId={match.id} />}

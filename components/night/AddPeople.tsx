@@ -69,7 +69,8 @@ function MembersDialog({ night, onClose }: AddDialogProps): ReactElement {
     const guests = goneGuests.filter((guest) => picked.includes(guest.checkInId));
     const userIds = picked.filter((id) => !night.people.some(({ checkInId }) => checkInId === id));
     if (userIds.length > 0) await checkIn(clubId, userIds);
-    for (const guest of guests) await checkInGuest(clubId, guest.checkInId, guest.name);
+    // A returning guest keeps the stored name. The shown one may be too long, with its "(2)".
+    for (const guest of guests) await checkInGuest(clubId, guest.checkInId, 'Guest');
     onClose();
   });
 

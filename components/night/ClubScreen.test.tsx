@@ -44,7 +44,9 @@ test("shows the score, who is busy, and waiting times by the server's clock", as
   expect(people.getAllByText('Free')).toHaveLength(2);
 
   fireEvent.press(screen.getByText('Table 2'));
-  expect(router.push).toHaveBeenCalledWith(`/clubs/${CLUB_ID}/seat?stationId=${idOf('Table 2')}`);
+  expect(router.navigate).toHaveBeenCalledWith(
+    `/clubs/${CLUB_ID}/seat?stationId=${idOf('Table 2')}`,
+  );
 });
 
 test('a point redraws only its own row', async () => {

@@ -5,12 +5,11 @@ import {
   type LineUp,
   type TonightStation,
 } from '@club-scoreboard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { returnToClub } from '@/hooks/night/navigation';
+import { openBoard, returnToClub } from '@/hooks/night/navigation';
 import { loserIds, useNextMatch, useRejoin } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
 import { useStationState } from '@/hooks/night/useStationState';
@@ -68,14 +67,15 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
     station,
   );
   const taken = useStationState(station) !== 'free' && station.matchId !== match.id;
+  const successorId = taken ? station.matchId : null;
 
-  if (taken && !pending) {
+  if (successorId && !pending) {
     return (
       <View className="gap-2">
         <RejoinButton night={night} match={match} />
         <Button
           label={`Open the next match on ${station.label}`}
-          onPress={() => router.replace(`/match/${station.matchId}`)}
+          onPress={() => openBoard(successorId, 'replace')}
         />
         <WayBack />
       </View>

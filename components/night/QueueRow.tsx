@@ -1,11 +1,8 @@
 import type { QueueEntry } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { Row } from '@/components/layout';
-import { Icon, Text } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { Text } from '@/components/ui';
 import type { Night } from '@/hooks/night/useNight';
 import { useServerNow } from '@/hooks/night/useServerNow';
 
@@ -17,10 +14,12 @@ interface QueueRowProps {
   night: Night;
   entry: QueueEntry;
   place: number;
+  /** What staff drag it by. */
+  handle?: ReactElement;
   onPress?: () => void;
 }
 
-export function QueueRow({ night, entry, place, onPress }: QueueRowProps): ReactElement {
+export function QueueRow({ night, entry, place, handle, onPress }: QueueRowProps): ReactElement {
   const now = useServerNow(REFRESH_MS);
   const busy = night.people.find(
     (person) => person.matchId !== null && entry.checkInIds.includes(person.checkInId),
@@ -33,15 +32,7 @@ export function QueueRow({ night, entry, place, onPress }: QueueRowProps): React
       subtitle={busy && `Busy: ${whereabouts(busy, night.stations)}`}
       trailing={<Text variant="caption">{waitingTime(entry.joinedAt, now)}</Text>}
       onPress={onPress}
-      actions={
-        night.staff && (
-          <Sortable.Handle>
-            <View testID="drag-handle" className="h-12 w-12 items-center justify-center">
-              <Icon name="drag-handle" color={colors.muted} />
-            </View>
-          </Sortable.Handle>
-        )
-      }
+      actions={handle}
     />
   );
 }

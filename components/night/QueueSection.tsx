@@ -1,9 +1,9 @@
 import { queueFor, SPORT_LABELS, type QueueEntry, type Sport } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { Section } from '@/components/layout';
 import { Menu, type MenuItem } from '@/components/shared';
+import { DragList } from '@/components/shared/drag/DragList';
 import { Text } from '@/components/ui';
 import type { Night } from '@/hooks/night/useNight';
 import { leaveQueue, moveInQueue } from '@/stores/nightActions';
@@ -54,19 +54,19 @@ export function QueueSection({ night, sport }: { night: Night; sport: Sport }): 
   const verb = night.staff ? 'Add' : 'Join';
   const mayJoin = night.staff || (night.mayPlay && !mine);
 
-  const row = (entry: QueueEntry, index: number): ReactElement => (
+  const row = (entry: QueueEntry, index: number, handle?: ReactElement): ReactElement => (
     <QueueRow
       key={entry.id}
       night={night}
       entry={entry}
       place={index + 1}
+      handle={handle}
       onPress={night.staff || entry === mine ? () => setMenuId(entry.id) : undefined}
     />
   );
 
-  const drop = ({ key, fromIndex, toIndex }: SortableGridDragEndParams<QueueEntry>): void => {
-    if (fromIndex === toIndex) return;
-    const move = moveInQueue(night.club.id, key, toIndex);
+  const drop = (entryId: string, toIndex: number): void => {
+    const move = moveInQueue(night.club.id, entryId, toIndex);
     // The list keeps the order that it was dragged into until it is made anew.
     move.catch(() => setRefusedDrags((count) => count + 1));
     void toastFailure(move);
@@ -88,23 +88,9 @@ export function QueueSection({ night, sport }: { night: Night; sport: Sport }): 
     >
       {entries.length === 0 && <Text variant="caption">Nobody is waiting.</Text>}
       {entries.length > 0 && night.staff ? (
-        <Sortable.Grid
-          key={refusedDrags}
-          customHandle
-          data={entries}
-          rowGap={8}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          dragActivationDelay={0}
-          itemEntering={null}
-          itemExiting={null}
-          renderItem={({ item, index }) => row(item, index)}
-          onDragEnd={drop}
-        />
+        <DragList key={refusedDrags} items={entries} renderItem={row} onMove={drop} />
       ) : (
-        entries.map(row)
+        entries.map((entry, index) => row(entry, index))
       )}
       {menuEntry && (
         <Menu

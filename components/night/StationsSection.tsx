@@ -8,14 +8,14 @@ import { Row, Section } from '@/components/layout';
 import { Menu, Pill, type PillTone } from '@/components/shared';
 import { IconButton, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { seatingHref } from '@/hooks/night/navigation';
+import { openBoard, seatingHref } from '@/hooks/night/navigation';
 import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
 import type { Night } from '@/hooks/night/useNight';
 import { useStationState } from '@/hooks/night/useStationState';
 import { showFailure } from '@/stores/toast';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 
-import { useReleaseActions } from './useStationActions';
+import { useReleaseActions } from './useReleaseActions';
 import { progress, shownScore } from './wording';
 
 function sectionTitle([first, second]: readonly Sport[]): string {
@@ -58,7 +58,7 @@ function StationRow({ night, station }: { night: Night; station: TonightStation 
     );
   }
   const seat = (): void => {
-    if (night.mayPlay) router.push(seatingHref(night.club.id, station.id));
+    if (night.mayPlay) router.navigate(seatingHref(night.club.id, station.id));
     else showFailure('Check in first, then you can seat players.');
   };
   return (
@@ -96,7 +96,7 @@ function MatchRow({ night, matchId, label }: MatchRowProps): ReactElement | null
       testID={`station-${label}`}
       title={label}
       subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
-      onPress={() => router.push(`/match/${matchId}`)}
+      onPress={() => openBoard(matchId)}
       trailing={
         <View className={`items-end gap-0.5 ${night.staff ? '-mr-4' : ''}`}>
           <Text variant="score" className="text-2xl leading-7" maxFontSizeMultiplier={1.4}>
@@ -144,7 +144,7 @@ function StaffActions({ night, match, label }: StaffActionsProps): ReactElement 
             label: 'Open the board',
             icon: 'scoreboard',
             hint: match.scorer ? `${match.scorer.name} keeps the score` : undefined,
-            onPress: () => router.push(`/match/${match.id}`),
+            onPress: () => openBoard(match.id),
           },
         ]}
       />

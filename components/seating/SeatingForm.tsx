@@ -112,7 +112,7 @@ function TakenNotice({
   );
   const action = spare && {
     label: `Use ${spare.label}`,
-    onPress: () => router.setParams({ stationId: spare.id }),
+    onPress: () => router.setParams({ stationId: spare.id, afterMatchId: undefined }),
   };
   return <Banner tone="warning" text={`${station.label} is in use.`} action={action} />;
 }

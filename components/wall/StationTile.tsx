@@ -50,7 +50,7 @@ export function StationTile({ clubId, station, size }: StationTileProps): ReactE
         className="flex-row justify-between gap-2"
         style={{ paddingHorizontal: type.padding / 2 }}
       >
-        <WallText size={type.label} className="max-w-full">
+        <WallText size={type.label} className="max-w-full shrink-0">
           {station.label}
         </WallText>
         {match && (
@@ -100,10 +100,19 @@ function SideRow({ match, side, type }: SideRowProps): ReactElement {
       {winner === side && (
         <Icon name="emoji-events" label="Won" size={type.name} color={colors.surface} />
       )}
-      <WallText size={type.name} numberOfLines={type.nameLines} className="flex-1">
+      <WallText
+        size={type.name}
+        numberOfLines={type.nameLines}
+        className="min-w-0 flex-1 text-left"
+      >
         {sideName(match.players, side)}
       </WallText>
-      <WallText testID={`wall-score-${side}`} variant="score" size={type.score}>
+      <WallText
+        testID={`wall-score-${side}`}
+        variant="score"
+        size={type.score}
+        className="shrink-0"
+      >
         {shownScore(match.setup, match.score)[side]}
       </WallText>
     </View>

@@ -56,10 +56,10 @@ function SportQueue({
         <View className="absolute inset-x-0 top-0" style={{ gap }}>
           {shown.map((entry, index) => (
             <View key={entry.id} className="flex-row" style={{ gap: fontSize / 2 }}>
-              <WallText variant="score" size={fontSize} className="text-hall-muted">
+              <WallText variant="score" size={fontSize} className="shrink-0 text-hall-muted">
                 {String(index + 1).padStart(String(shown.length).length, '\u00A0')}
               </WallText>
-              <WallText size={fontSize} className="flex-1">
+              <WallText size={fontSize} className="min-w-0 flex-1 text-left">
                 {teamName(night.people, entry.checkInIds)}
               </WallText>
             </View>

@@ -117,10 +117,6 @@ export async function seatSingles(page: Page, label: string, names: [string, str
   await expect(page.getByTestId('score-A')).toHaveText('0');
 }
 
-export async function tapPoints(page: Page, sides: string) {
-  for (const side of sides) await page.getByTestId(`half-${side}`).click();
-}
-
 export async function choose(page: Page, menu: string, item: string) {
   await button(page, menu).click();
   await dialog(page).getByRole('button', { name: item }).click();

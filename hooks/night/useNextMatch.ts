@@ -17,6 +17,7 @@ import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
 import { freeStation, joinQueue } from '@/stores/nightActions';
+import { expectSecondTap } from '@/stores/secondTap';
 import { showFailure } from '@/stores/toast';
 
 import { returnToClub, seatingHref } from './navigation';
@@ -69,6 +70,7 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
   const choose = (choice: Choice): void => {
     if (seating.busy) return;
     stop();
+    expectSecondTap();
     setChosen({ choice, lineUp });
     const place = { stationId: station.id, afterMatchId: match.id };
     if (choice === 'free') {

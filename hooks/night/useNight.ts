@@ -53,7 +53,7 @@ export function useNight(clubId: string | null): NightQuery {
 
   return {
     data,
-    error: clubQuery.error ?? error ?? null,
+    error: error ?? (club ? null : clubQuery.error),
     fetchStatus: fetching ? 'fetching' : 'idle',
     refetch: () => {
       void clubQuery.refetch();

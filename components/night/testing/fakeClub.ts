@@ -11,7 +11,7 @@ import { device } from '@/stores/device';
 import { useTonight } from '@/stores/tonight';
 
 jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
+  router: { navigate: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
 }));
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),

@@ -50,7 +50,9 @@ export function sideName(players: readonly NamedSeat[], side: Side): string {
 
 /** Such as "Asha & Ben vs Chen & Dev". */
 export function matchTitle(players: readonly NamedSeat[]): string {
-  return `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
+  const title = `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
+  // A first name in a right-to-left script would turn the line, and so swap the sides of its score.
+  return /^\P{L}*[\u0590-\u08FF]/u.test(title) ? `\u200E${title}` : title;
 }
 
 /** A deleted account has no name, nor has a new one until it chooses one. */
