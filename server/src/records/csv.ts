@@ -35,11 +35,9 @@ const COLUMNS = [
   'Match id',
 ];
 
-const MONTH = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
-const READS_AS_VALUE = new RegExp(
-  `^(true|false|(?=.*\\d)([^\\p{L}]|e|[ap]m|(${MONTH})[a-z]*)+)$`,
-  'iu',
-);
+const MONTH =
+  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?';
+const READS_AS_VALUE = new RegExp(`^(true|false|(?=.*\\d)([^\\p{L}]|e|[ap]m|${MONTH})+)$`, 'iu');
 
 /** Marks text such as "007", "3-1" or "May 5", which a spreadsheet would turn into a value. */
 function asText(typed: string | null | undefined): Cell {
