@@ -278,7 +278,7 @@ test('records: what was opened reads offline, and an unsynced match is marked', 
 
   await button(page.getByTestId('record'), 'Back').click();
   await page.unroute('**/api/**');
-  await expect(button(page, /1 to 0\. Live\. \d/)).toBeVisible({ timeout: 60_000 });
+  await expect(button(page, /^Player 1 vs Player 2\. Live/)).toBeVisible({ timeout: 60_000 });
   await expect(button(page, /Not synced/)).toHaveCount(0);
 });
 

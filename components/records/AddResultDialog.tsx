@@ -19,7 +19,6 @@ import { showToast } from '@/stores/toast';
 import { CorrectionDialog } from './CorrectionDialog';
 import { LineUpDialog, type NamedLineUp } from './LineUpDialog';
 import { ResultDialog } from './ResultDialog';
-import { statusPill } from './wording';
 
 interface OfferProps {
   matches: MatchSummary[];
@@ -44,7 +43,7 @@ function UnfinishedOffer({ matches, onChoose, onClose }: OfferProps): ReactEleme
           key={match.id}
           title={matchTitle(match.players)}
           subtitle={[
-            `${statusPill(match)?.label} at ${gameScores(match)}`,
+            match.status === 'live' ? 'Live' : `Abandoned at ${gameScores(match)}`,
             formatLabel(match.setup),
             clockTime(match.startedAt),
           ].join(' · ')}

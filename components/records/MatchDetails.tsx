@@ -31,7 +31,7 @@ export function MatchDetails({ match }: { match: RecordedMatch }): ReactElement 
           value ? (
             <View key={label} accessible className="flex-row gap-4">
               <Text className="text-muted">{label}</Text>
-              <Text className="flex-1 text-right">{value}</Text>
+              <Text className="min-w-0 flex-1 text-right">{value}</Text>
             </View>
           ) : null,
         )}

@@ -41,11 +41,12 @@ function caption(match: RecordedMatch, dated: boolean): string {
 /** A result as a fixture list shows it: a line for each side, and the winner in bold. */
 export function MatchRow({ match, dated = false, unsynced }: MatchRowProps): ReactElement {
   const { id, setup, players, games } = match;
-  const score = headlineScore(setup, games);
+  // Lists are not fetched again at each point, so a live score from the server would be old.
+  const score = match.status === 'live' && !unsynced ? null : headlineScore(setup, games);
   const winner = countedWinner(match);
   const pill = statusPill(match);
   const spoken = [
-    `${matchTitle(players)}, ${score.A} to ${score.B}`,
+    score ? `${matchTitle(players)}, ${score.A} to ${score.B}` : matchTitle(players),
     winner && winnerLabel(setup, players, winner),
     pill?.label,
     unsynced && 'Not synced',
@@ -69,17 +70,17 @@ export function MatchRow({ match, dated = false, unsynced }: MatchRowProps): Rea
         {SIDES.map((side) => {
           const color = side === winner ? SIDE_COLORS[side] : colors.muted;
           return (
-            <View key={side} className="flex-row items-center gap-2">
+            <View key={side} className="min-h-7 flex-row items-center gap-2">
               <View
                 className="h-5 w-1 rounded-full"
                 style={{ backgroundColor: SIDE_COLORS[side] }}
               />
-              <Text variant={side === winner ? 'strong' : 'body'} className="flex-1">
+              <Text variant={side === winner ? 'strong' : 'body'} className="min-w-0 flex-1">
                 {sideName(players, side)}
               </Text>
               {side === winner && <Icon name="emoji-events" size={18} color={color} />}
               <Text variant="score" className="min-w-7 text-right" style={{ color }}>
-                {score[side]}
+                {score?.[side]}
               </Text>
             </View>
           );

@@ -1,5 +1,4 @@
 import {
-  SPORT_LABELS,
   SPORTS,
   type HistoryFilter,
   type MatchSummary,
@@ -11,7 +10,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Section } from '@/components/layout';
 import { SIDE_BY_SIDE_FROM } from '@/components/night/TwoColumns';
-import { Banner, EmptyState, Segmented } from '@/components/shared';
+import { SportSwitch } from '@/components/setup';
+import { Banner, EmptyState } from '@/components/shared';
 import { useUnsyncedMatches } from '@/hooks/records/useUnsyncedMatches';
 
 import { AddResultDialog } from './AddResultDialog';
@@ -46,15 +46,7 @@ export function NightBody({ night, filter, staff }: NightBodyProps): ReactElemen
 
   const header = (
     <View className="gap-2">
-      {sports.length > 1 && (
-        <Segmented
-          hideLabel
-          label="Sport"
-          options={sports.map((value) => ({ value, label: SPORT_LABELS[value] }))}
-          value={sport}
-          onChange={setSport}
-        />
-      )}
+      <SportSwitch sports={sports} value={sport} onChange={setSport} />
       <NightStandings sport={sport} matches={matches} />
       <Section
         title="Games"

@@ -1,4 +1,4 @@
-import { countOf, nightLabel, type HistoryFilter, type NightRecord } from '@club-scoreboard/core';
+import { nightLabel, type HistoryFilter, type NightRecord } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
@@ -12,10 +12,10 @@ import { showFailure } from '@/stores/toast';
 
 import { NightBody } from './NightBody';
 
-function subtitleOf({ clubName, openedAt, closedAt, people }: NightRecord): string {
+function subtitleOf({ clubName, openedAt, closedAt }: NightRecord): string {
   const from = clockTime(openedAt);
   const hours = closedAt === null ? `open since ${from}` : `${from}–${clockTime(closedAt)}`;
-  return [clubName, hours, countOf(people.length, 'person', 'people')].join(' · ');
+  return `${clubName} · ${hours}`;
 }
 
 function NightActions({ night, staff }: { night: NightRecord; staff: boolean }): ReactElement {

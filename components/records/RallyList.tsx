@@ -12,7 +12,7 @@ function RallyLine({ rally, players }: { rally: Rally; players: Players }): Reac
   return (
     <View accessible role="listitem" className="flex-row items-center gap-3 py-1.5">
       <Text variant="score" className="min-w-14 text-base">{`${scoreA}–${scoreB}`}</Text>
-      <Text variant="label" className="flex-1" style={{ color: SIDE_COLORS[side] }}>
+      <Text variant="label" className="min-w-0 flex-1" style={{ color: SIDE_COLORS[side] }}>
         {scoredBy ? nameAt(players, scoredBy) : sideName(players, side)}
       </Text>
       {server && (

@@ -61,7 +61,7 @@ export function SideBySide({ players, rallies, headToHead }: SideBySideProps): R
       <Card className="gap-2">
         <View className="flex-row gap-3">
           {SIDES.map((side) => (
-            <Text key={side} variant="strong" className="flex-1" style={place(side)}>
+            <Text key={side} variant="strong" className="min-w-0 flex-1" style={place(side)}>
               {sideName(players, side)}
             </Text>
           ))}

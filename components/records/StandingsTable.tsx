@@ -75,7 +75,7 @@ export function StandingsTable<Row extends Standing>({
               <Text variant="score" className="min-w-7 pr-1 text-base text-muted">
                 {row.rank}
               </Text>
-              <Text variant={row.rank === 1 ? 'strong' : 'body'} className="flex-1">
+              <Text variant={row.rank === 1 ? 'strong' : 'body'} className="min-w-0 flex-1">
                 {row.name}
                 {noteOf?.(row) ? <Text variant="caption"> · {noteOf(row)}</Text> : null}
               </Text>

@@ -76,7 +76,6 @@ function signIn() {
 }
 
 afterEach(() => {
-  screen.unmount();
   queryClient.clear();
   accountStore.setState({ user: null });
 });

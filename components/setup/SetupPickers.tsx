@@ -6,7 +6,6 @@ import {
   defaultSetup,
   MODE_LABELS,
   MODES_BY_SPORT,
-  SPORT_LABELS,
   TABLE_TENNIS_FORMATS,
   targetOf,
   VARIANT_LABELS,
@@ -19,6 +18,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceChips, Segmented } from '@/components/shared';
+
+import { SportSwitch } from './SportSwitch';
 
 export interface SetupProps {
   value: Setup;
@@ -103,15 +104,7 @@ export function SetupPickers({
   };
   return (
     <View className="gap-3">
-      {sports.length > 1 && (
-        <Segmented
-          hideLabel
-          label="Sport"
-          options={sports.map((sport) => ({ value: sport, label: SPORT_LABELS[sport] }))}
-          value={value.sport}
-          onChange={changeSport}
-        />
-      )}
+      <SportSwitch sports={sports} value={value.sport} onChange={changeSport} />
       <Segmented
         hideLabel
         label="Team size"

@@ -14,7 +14,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RowGap, Section } from '@/components/layout';
-import { QueryState, Segmented } from '@/components/shared';
+import { SportSwitch } from '@/components/setup';
+import { QueryState } from '@/components/shared';
 import { Text } from '@/components/ui';
 import { useClubStats } from '@/hooks/records/reads';
 import { useAccount } from '@/stores/account';
@@ -72,15 +73,7 @@ function ClubFigures({ stats, clubSports }: { stats: Stats; clubSports: Sport[] 
       )}
       ListHeaderComponent={
         <View className="gap-3">
-          {sports.length > 1 && (
-            <Segmented
-              hideLabel
-              label="Sport"
-              options={sports.map((value) => ({ value, label: SPORT_LABELS[value] }))}
-              value={sport}
-              onChange={setSport}
-            />
-          )}
+          <SportSwitch sports={sports} value={sport} onChange={setSport} />
           <TallyCard
             title={`Your ${SPORT_LABELS[sport].toLowerCase()} here`}
             tally={players.find((player) => player.userId === myId)}

@@ -37,10 +37,14 @@ export function useMatchRecord(id: string): Read {
   const stored = query.data?.match;
   const isBehind = !stored || (held?.events.length ?? 0) > stored.events.length;
   const match = isBehind ? held : stored;
+  // The server may not have heard of an unsynced match yet.
+  const error = unsynced ? null : onServer ? query.error : opened.error;
+  const denied = !unsynced && query.error?.outOfReach;
   return {
-    data: match && { ...query.data, match, unsynced, lostState: held?.lostState ?? null },
-    // The server may not have heard of it yet.
-    error: unsynced ? null : onServer ? query.error : opened.error,
+    data: denied
+      ? undefined
+      : match && { ...query.data, match, unsynced, lostState: held?.lostState ?? null },
+    error,
     fetchStatus: query.fetchStatus,
     refetch: onServer ? query.refetch : opened.retry,
   };

@@ -11,6 +11,7 @@ import {
   longestRun,
   matchStatus,
   nightSummary,
+  playEntries,
   playerStandings,
   pointsOnServe,
   QUEEN_NEEDED,
@@ -195,6 +196,18 @@ describe('entries', () => {
     [ADVANCE, [{ type: 'board', winner: 'A', points: 3 }], QUEEN_NEEDED],
   ])('checks a typed result by the rules of Quick and Simple mode (%#)', (setup, entries, why) => {
     expect(checkEntries(setup, entries)).toBe(why);
+  });
+
+  it('plays typed games up to the end of the match, or to the first that is missing', () => {
+    const [won, lost] = [[final(11, 5)], [final(5, 11)]];
+    expect(playEntries(bestOfThree, [won, won, lost])).toMatchObject({
+      entries: [...won, ...won],
+      finished: true,
+    });
+    expect(playEntries(bestOfThree, [won, [], won])).toMatchObject({
+      decided: [{ winner: 'A' }],
+      finished: false,
+    });
   });
 
   it('turns decided games back into entries, and shows no game that never began', () => {
