@@ -29,6 +29,9 @@ import { SideBySide } from './SideBySide';
 import { StaffActions } from './StaffActions';
 import { statusPill } from './wording';
 
+/** Fits each half of the narrowest phone. */
+const SCORE_BOX = { width: 130, height: 110 };
+
 const NO_RESULT: Partial<Record<MatchStatus, string>> = {
   live: 'Still being played',
   abandoned: 'It counts in no standings or stats',
@@ -50,6 +53,7 @@ function RecordBody({ record }: { record: RecordView }): ReactElement {
           players={players}
           score={headlineScore(setup, games)}
           winner={countedWinner(match)}
+          box={SCORE_BOX}
         />
         {unsynced && (
           <Banner
