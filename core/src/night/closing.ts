@@ -1,4 +1,5 @@
-import { addHours, lightFormat } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { SESSION_HOURS } from '../limits';
 
