@@ -35,6 +35,9 @@ export function refreshQueriesLive(): void {
   onResync(() => void refetchWhere(() => true));
   onLive('club:changed', ({ topic, clubId }) => refresh(topic, clubId));
   onLive('club:tonight', () => void refetchApi(api.listMyClubs));
+  onLive('club:tonightChanged', ({ attendanceChanged }) => {
+    if (attendanceChanged) void refetchApi(api.listMyClubs);
+  });
   onLive('match:changed', ({ clubId }) => clubId ?? refresh('records', null));
   onLive('match:scored', ({ clubId, matchId, score, status }) => {
     if (clubId) return;

@@ -1,3 +1,4 @@
+import { diffTonight } from '@club-scoreboard/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { CLUB_ID, EVENING, matchAt, scoreMessage, tonightWith } from '@/core/src/testing/tonight';
@@ -63,6 +64,30 @@ describe('the tonight store', () => {
     receiveTonight(panel('ABB', 3));
     await answer(panel('ABB', 2));
     expect(feed().tonight.version).toBe(3);
+  });
+
+  describe('on a large night', () => {
+    const emptied = (version) => ({ ...panel('A', version), people: [] });
+    const hearChange = (after) =>
+      listeners['club:tonightChanged'](diffTonight(panel('A', after.version - 1), after));
+
+    it('applies a change once, without a fetch, and keeps the newer score', () => {
+      hearScore('AB');
+      hearChange(emptied(2));
+      hearChange(emptied(2));
+      expect(feed().tonight).toMatchObject({ version: 2, people: [] });
+      expect(points()).toEqual({ A: 1, B: 1 });
+      expect(call).not.toHaveBeenCalled();
+    });
+
+    it('fetches once after a gap, and adds the changes that overtake the answer', async () => {
+      call.mockResolvedValue(panel('A', 3));
+      hearChange(panel('A', 3));
+      hearChange(emptied(4));
+      expect(feed().tonight.version).toBe(1);
+      await vi.waitFor(() => expect(feed().tonight).toMatchObject({ version: 4, people: [] }));
+      expect(call).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('follows a server that went back to a backup', async () => {

@@ -2,9 +2,11 @@ import {
   api,
   applyScored,
   mergeTonight,
+  patchTonight,
   type MatchScored,
   type MatchSummary,
   type Tonight,
+  type TonightChange,
 } from '@club-scoreboard/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
@@ -26,6 +28,8 @@ export interface Feed {
   heardAt?: number;
 }
 
+type Update = (tonight: Tonight) => Tonight;
+
 interface TonightState {
   feeds: Record<string, Feed | undefined>;
   /** The server's clock less this device's. */
@@ -38,8 +42,8 @@ export function matchesTonight(state: TonightState, clubId: string): readonly Ma
   return state.feeds[clubId]?.tonight?.matches ?? [];
 }
 
-/** The latest fetch of each club, with the scores that overtook it. */
-const fetches = new Map<string, MatchScored[]>();
+/** The latest fetch of each club, with the scores and changes that overtook it. */
+const fetches = new Map<string, Update[]>();
 const retry = createRetry(systemClock, refreshAll);
 
 function feedOf(clubId: string): Feed | undefined {
@@ -71,9 +75,23 @@ export function receiveTonight(incoming: Tonight): void {
   if (feed) show(mergeTonight(feed.tonight, incoming), incoming.serverTime);
 }
 
+function receiveChange(change: TonightChange): void {
+  const { clubId, version } = change;
+  const feed = feedOf(clubId);
+  if (!feed) return;
+  const overtaking = fetches.get(clubId);
+  overtaking?.push((fetched) => patchTonight(fetched, change) ?? fetched);
+  // An old panel may have missed scores, so nothing is built on it.
+  const held = feed.heardAt ? undefined : feed.tonight;
+  if (held && held.version >= version) return;
+  const next = held && patchTonight(held, change);
+  if (next) receiveTonight(next);
+  else if (!overtaking) void refreshTonight(clubId);
+}
+
 export function receiveScore(message: MatchScored): void {
   if (!message.clubId) return;
-  fetches.get(message.clubId)?.push(message);
+  fetches.get(message.clubId)?.push((fetched) => applyScored(fetched, message));
   const tonight = feedOf(message.clubId)?.tonight;
   if (tonight) updateFeed(message.clubId, { tonight: applyScored(tonight, message) });
 }
@@ -92,7 +110,7 @@ function markOld(clubId: string, error: ApiError): void {
 
 export async function refreshTonight(clubId: string): Promise<void> {
   const before = feedOf(clubId)?.tonight?.version;
-  const overtaking: MatchScored[] = [];
+  const overtaking: Update[] = [];
   fetches.set(clubId, overtaking);
   updateFeed(clubId, { fetching: true });
   const answer = await call(api.getTonight, { params: { clubId } }).catch(
@@ -108,7 +126,7 @@ export async function refreshTonight(clubId: string): Promise<void> {
   }
   // With no panel heard meanwhile the answer stands, even at a lower version: a restored backup.
   const held = feedOf(clubId)?.tonight;
-  const fresh = overtaking.reduce(applyScored, answer);
+  const fresh = overtaking.reduce((tonight, update) => update(tonight), answer);
   show(held?.version === before ? fresh : mergeTonight(held, fresh), answer.serverTime);
   updateFeed(clubId, { error: null, heardAt: undefined });
 }
@@ -140,6 +158,7 @@ function markAllOld(): void {
 }
 
 onLive('club:tonight', receiveTonight);
+onLive('club:tonightChanged', receiveChange);
 onLive('match:scored', receiveScore);
 onResync(refreshAll);
 onInterruption(markAllOld);

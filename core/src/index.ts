@@ -17,6 +17,7 @@ export { checkFinalScore } from './match/tableTennis';
 export * from './night/availability';
 export * from './night/cancelling';
 export * from './night/closing';
+export * from './night/difference';
 export * from './night/lineUp';
 export * from './night/names';
 export * from './night/updates';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { MatchEvent } from '../match/events';
 import type { LiveScore } from '../match/score';
 import type { MatchStatus } from '../match/status';
+import type { TonightChange } from '../night/difference';
 import type { ErrorBody } from './errors';
 import { idSchema } from './fields';
 import type { Tonight } from './tonight';
@@ -34,6 +35,8 @@ export interface ServerMessages {
   /** Anything but new events: created, taken over, freed, corrected, voided or cancelled. */
   'match:changed': (message: { matchId: string; clubId: string | null; version: number }) => void;
   'club:tonight': (tonight: Tonight) => void;
+  /** In place of the whole panel, on a large night. Whoever lacks the version before refetches. */
+  'club:tonightChanged': (change: TonightChange) => void;
   'club:changed': (message: { clubId: string; topic: ClubTopic }) => void;
   'club:announced': (message: { clubId: string; authorId: string; text: string }) => void;
   /** The account's name, clubs or roles changed. */

@@ -31,7 +31,7 @@ export const queueEntrySchema = z.object({
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
-/** The tonight panel. It reads the same for every member, so the live feed sends it whole. */
+/** The tonight panel. It reads the same for every member, so the live feed can carry it. */
 export const tonightSchema = z.object({
   clubId: idSchema,
   version: z.int().describe('Rises with every change but a score; keep the highest.'),

@@ -1,16 +1,26 @@
-import { api, applyScored, mergeTonight, type Tonight } from '@club-scoreboard/core';
+import { api, applyScored, mergeTonight, patchTonight, type Tonight } from '@club-scoreboard/core';
 import type { KyselyPlugin } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { type Night, openNight, WIN_FOR_A } from '../testing/night';
 import { readTonight } from './tonight';
 
-test('a watcher who applies each message holds the panel that a fetch would give', async () => {
+test.each([
+  { guests: 0, message: 'club:tonight' },
+  { guests: 50, message: 'club:tonightChanged' },
+] as const)('a watcher who applies each $message holds what a fetch would give', async (size) => {
   const night = await openNight();
+  for (let guest = 0; guest < size.guests; guest++) {
+    const body = { localDate: '2030-01-01', checkInId: randomUUID(), name: `Guest ${guest}` };
+    await night.owner.call(api.checkInGuest, { params: { clubId: night.clubId }, body });
+  }
   const watcher = await night.members[5].connect();
   await watcher.watch(night.clubId);
   let held = await night.tonight();
-  watcher.socket.on('club:tonight', (pushed) => (held = mergeTonight(held, pushed)));
+  watcher.socket.on(size.message, (pushed) => {
+    held = mergeTonight(held, size.guests ? patchTonight(held, pushed) : pushed);
+  });
   watcher.socket.on('match:scored', (message) => (held = applyScored(held, message)));
   const shown = (panel: Tonight) => ({
     ...panel,
@@ -26,6 +36,7 @@ test('a watcher who applies each message holds the panel that a fetch would give
   const entryId = await check(night.queue(['Chen']));
   const first = await check(night.seat(0, ['Asha', 'Ben']));
   await check(night.score(first, WIN_FOR_A.slice(0, 9)));
+  await check(night.queue(['Dev']));
   await check(night.score(first, WIN_FOR_A.slice(9)));
   const next = { afterMatchId: first.id, queueEntryIds: [entryId] };
   const second = await check(night.seat(0, ['Asha', 'Chen'], next));

@@ -10,6 +10,7 @@ import { presentSummaries } from '../matches/present';
 import { listQueue } from '../queue/entries';
 import { findOpenSession } from './openSession';
 import { listPeople } from './people';
+import { pushTonight } from './push';
 import { listStations } from './stations';
 
 async function listMatches(
@@ -29,17 +30,22 @@ async function listMatches(
   return presentSummaries(db, [...live, ...held]);
 }
 
+export async function readVersion({ db }: Context, clubId: string): Promise<number> {
+  const { version } = await db
+    .selectFrom('clubs')
+    .select('version')
+    .where('id', '=', clubId)
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
 /**
  * A fixed number of queries, none of which reads a past night. The version is read first: a change
  * that lands halfway through is then pushed under a higher one, and replaces this.
  */
 export async function readTonight(context: Context, clubId: string): Promise<Tonight> {
   const { db } = context;
-  const { version } = await db
-    .selectFrom('clubs')
-    .select('version')
-    .where('id', '=', clubId)
-    .executeTakeFirstOrThrow();
+  const version = await readVersion(context, clubId);
   const session = await findOpenSession(db, clubId);
   const stations = await listStations(context, clubId);
   const hall = { clubId, version, serverTime: context.now(), stations };
@@ -54,20 +60,14 @@ export async function readTonight(context: Context, clubId: string): Promise<Ton
   };
 }
 
-export async function raiseVersion({ db }: Transaction, clubId: string): Promise<number> {
-  const { version } = await db
+/** Gives the panel a new version, and sends it to the club once the transaction commits. */
+export async function publishTonight(tx: Transaction, clubId: string): Promise<Tonight> {
+  await tx.db
     .updateTable('clubs')
     .set((eb) => ({ version: eb('version', '+', 1) }))
     .where('id', '=', clubId)
-    .returning('version')
-    .executeTakeFirstOrThrow();
-  return version;
-}
-
-/** Gives the panel a new version, and sends it to the club once the transaction commits. */
-export async function publishTonight(tx: Transaction, clubId: string): Promise<Tonight> {
-  await raiseVersion(tx, clubId);
+    .execute();
   const tonight = await readTonight(tx, clubId);
-  tx.afterCommit(() => tx.live.toClub(clubId).emit('club:tonight', tonight));
+  tx.afterCommit(() => pushTonight(tx.live, tonight));
   return tonight;
 }

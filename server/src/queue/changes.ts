@@ -12,7 +12,7 @@ import type { Membership } from '../http/access';
 import { requirePresent } from '../nights/people';
 import { lockNight, requireOpen } from '../nights/sessions';
 import { listStations } from '../nights/stations';
-import { publishTonight, raiseVersion, readTonight } from '../nights/tonight';
+import { publishTonight, readTonight, readVersion } from '../nights/tonight';
 import { Refusal } from '../Refusal';
 import { insertEntry, insertPlaces, listPlacedEntries, listQueue } from './entries';
 
@@ -44,7 +44,7 @@ export async function joinQueue(
     throw new Refusal('rule_broken', `${SPORT_LABELS[request.sport]} is not played at this club`);
   }
   // The club's version only rises, so it also puts the team behind any place yet to be given back.
-  const entry = { ...request, position: await raiseVersion(tx, clubId), joinedAt: tx.now() };
+  const entry = { ...request, position: (await readVersion(tx, clubId)) + 1, joinedAt: tx.now() };
   if (!(await insertEntry(tx, session.id, entry))) {
     throw new Refusal('not_found', 'Queue entry not found');
   }
