@@ -56,6 +56,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^(date-fns|@expo.vector-icons)$/]',
+          message:
+            'The app would bundle the whole package. Import one file, such as date-fns/format.',
+        },
+      ],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     },
   },

@@ -12,7 +12,6 @@ export const {
   scoreInThisTab,
   forgetMatch,
   sendPending,
-  countUnsent,
   signedOutGamesToOffer,
   answerSignedOutGames,
 } = device;

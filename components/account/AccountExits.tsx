@@ -1,3 +1,4 @@
+import { countOf } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
@@ -5,13 +6,11 @@ import { Banner, ConfirmDialog } from '@/components/shared';
 import { Button } from '@/components/ui';
 import { deleteAccount, leaveAccount } from '@/hooks/accountActions';
 import { useDeviceMatchIds } from '@/hooks/useMatch';
-import { countUnsent } from '@/stores/matches';
 
 function Unsent({ fate }: { fate: string }): ReactElement | null {
-  useDeviceMatchIds('unsynced');
-  const count = countUnsent();
+  const count = useDeviceMatchIds('unsynced').length;
   if (count === 0) return null;
-  const matches = count === 1 ? '1 match has' : `${count} matches have`;
+  const matches = countOf(count, 'match has', 'matches have');
   return <Banner tone="warning" text={`${matches} unsent scores. ${fate}`} />;
 }
 

@@ -5,27 +5,33 @@ import {
   type MatchSummary,
   type Side,
 } from '@club-scoreboard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/layout';
 import { Pill } from '@/components/shared';
 import { Text } from '@/components/ui';
+import { openBoard } from '@/hooks/night/navigation';
 
 export function Points({ A, B }: Record<Side, number>): ReactElement {
   return <Text variant="score">{`${A}–${B}`}</Text>;
 }
 
+const PILLS = {
+  mine: { label: 'Resume', tone: 'live' },
+  watched: { label: 'Live', tone: 'live' },
+  lost: { label: 'Scored elsewhere', tone: 'warning' },
+} as const;
+
 interface GameRowProps {
   match: Pick<MatchSummary, 'id' | 'setup' | 'players' | 'club'>;
-  score: ReactElement;
-  pill: string;
+  score?: ReactElement;
+  state: keyof typeof PILLS;
 }
 
 export function GameRow({
   match: { id, setup, players, club },
   score,
-  pill,
+  state,
 }: GameRowProps): ReactElement {
   return (
     <Row
@@ -34,10 +40,10 @@ export function GameRow({
       trailing={
         <>
           {score}
-          <Pill tone="live" label={pill} />
+          <Pill {...PILLS[state]} />
         </>
       }
-      onPress={() => router.navigate(`/match/${id}`)}
+      onPress={() => openBoard(id)}
     />
   );
 }

@@ -14,7 +14,7 @@ export function GamesElsewhere(): ReactElement | null {
         <GameRow
           key={match.id}
           match={match}
-          pill="Live"
+          state="watched"
           score={<Points {...match.score.points} />}
         />
       ))}

@@ -1,3 +1,4 @@
+import { countOf } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ export function SignedOutGamesOffer(): ReactElement | null {
   if (count === 0) return null;
   return (
     <Card>
-      <Heading>Add {count === 1 ? '1 game' : `${count} games`} to your account?</Heading>
+      <Heading>Add {countOf(count, 'game')} to your account?</Heading>
       <Text className="text-muted">
         Games played while signed out are on this device only. Added games are private to you.
       </Text>

@@ -13,20 +13,35 @@ function DevicePoints({ id }: { id: string }): ReactElement | undefined {
   return points && <Points {...points} />;
 }
 
-function UnfinishedGame({ id }: { id: string }): ReactElement | undefined {
+function DeviceGame({
+  id,
+  state,
+}: {
+  id: string;
+  state: 'mine' | 'lost';
+}): ReactElement | undefined {
   const match = useMatch(id, ({ setup, players, club }) => ({ id, setup, players, club }));
-  return match && <GameRow match={match} pill="Resume" score={<DevicePoints id={id} />} />;
+  const score = state === 'mine' ? <DevicePoints id={id} /> : undefined;
+  return match && <GameRow match={match} state={state} score={score} />;
 }
 
 export function UnfinishedGames(): ReactElement {
-  const ids = useDeviceMatchIds('unfinished');
+  const unfinished = useDeviceMatchIds('unfinished');
+  const lost = useDeviceMatchIds('lost').filter((id) => !unfinished.includes(id));
   return (
     <>
       <Banner tone="warning" text={useStorageNotice()} />
-      {ids.length > 0 && (
+      {unfinished.length > 0 && (
         <Section title="Unfinished games" testID="unfinished-games">
-          {ids.map((id) => (
-            <UnfinishedGame key={id} id={id} />
+          {unfinished.map((id) => (
+            <DeviceGame key={id} id={id} state="mine" />
+          ))}
+        </Section>
+      )}
+      {lost.length > 0 && (
+        <Section title="Points that were not sent" testID="lost-games">
+          {lost.map((id) => (
+            <DeviceGame key={id} id={id} state="lost" />
           ))}
         </Section>
       )}
