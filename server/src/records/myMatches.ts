@@ -1,8 +1,22 @@
 import type { api, HistoryQuery, ResponseOf } from '@club-scoreboard/core';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../database/open';
+import type { AppearanceRow, Tables } from '../database/tables';
 import { presentSummaries } from '../matches/present';
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
+
+function appearancesBy(
+  db: Database,
+  userId: string,
+  cursor: string | undefined,
+): SelectQueryBuilder<Tables, 'appearances', Pick<AppearanceRow, 'startedAt' | 'matchId'>> {
+  return db
+    .selectFrom('appearances')
+    .select(['startedAt', 'matchId'])
+    .where('userId', '=', userId)
+    .where(olderThan(cursor, 'startedAt', 'matchId'));
+}
 
 /** Leaves out the clubs that the account is no longer in, since it may not open their matches. */
 export async function listMyMatches(
@@ -15,31 +29,18 @@ export async function listMyMatches(
     .select('clubId')
     .where('userId', '=', userId)
     .where('status', '=', 'active');
-  let page = db
-    .selectFrom('appearances as mine')
-    .select('mine.matchId')
-    .where('mine.userId', '=', userId)
-    .where(olderThan(cursor, 'mine.startedAt', 'mine.matchId'))
-    .where((eb) => eb('mine.clubId', 'is', null).or('mine.clubId', 'in', myClubs))
-    .orderBy('mine.startedAt', 'desc')
-    .orderBy('mine.matchId', 'desc')
-    .limit(PAGE_LIMIT);
-  if (sport) page = page.where('mine.sport', '=', sport);
-  if (playerId) {
-    page = page.where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('appearances as theirs')
-          .select('theirs.matchId')
-          .where('theirs.userId', '=', playerId)
-          .whereRef('theirs.matchId', '=', 'mine.matchId'),
-      ),
-    );
-  }
+  let mine = appearancesBy(db, userId, cursor).where((eb) =>
+    eb('clubId', 'is', null).or('clubId', 'in', myClubs),
+  );
+  if (sport) mine = mine.where('sport', '=', sport);
+  // Walks both players' indexes side by side, which stays quick for two who have never met.
+  if (playerId) mine = mine.intersect(appearancesBy(db, playerId, cursor));
+  const page = mine.orderBy('startedAt', 'desc').orderBy('matchId', 'desc').limit(PAGE_LIMIT);
+
   const found = await db
     .selectFrom('matches')
     .selectAll()
-    .where('id', 'in', page)
+    .where('id', 'in', db.selectFrom(page.as('page')).select('matchId'))
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
