@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { BumpProps } from './Bump';
 
-/** In a browser the animation would run on the thread that draws the point, and delay it. */
-export function Bump({ children }: BumpProps): ReactNode {
-  return children;
+/** The score dips under the finger. CSS does it off the thread that has the point to draw. */
+export function Bump({ children }: BumpProps): ReactElement {
+  return (
+    <View className="transition-transform duration-100 will-change-transform motion-safe:group-active:scale-95">
+      {children}
+    </View>
+  );
 }

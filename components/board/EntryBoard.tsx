@@ -20,23 +20,30 @@ import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
 
 import { BoardFrame, type FrameProps } from './BoardFrame';
+import type { BoardLayout } from './boardLayout';
 import { BoardText } from './BoardText';
 import { fitText, linesIn } from './fitText';
 import { Half, Halves, type BoardProps } from './Half';
 import { Digits, Score } from './Score';
 import { ScorerKey } from './ScorerKey';
 
+const WIDEST_FORM = 480;
+
+function formWidth({ half }: BoardLayout): number {
+  return Math.min(half.width, WIDEST_FORM);
+}
+
 /** Shows the match score, or with a `draft` the numbers being entered. */
 function MatchScore({ match, layout, draft }: BoardProps & { draft?: Scores }): ReactElement {
   const { half, sideBySide, banner, callSize } = layout;
-  const width = half.width / 2;
+  const width = sideBySide ? half.width - formWidth(layout) / 2 : half.width / 2;
   const names = { width: width - 16, height: callSize * 2.6 };
   const score = { width, height: Math.min(half.height * 0.34, width * 0.9) };
   const box = sideBySide ? { width, height: half.height * 0.6 } : score;
   const size = fitText(
     SIDES.map((side) => sideName(match.players, side)),
     names,
-    callSize * 0.85,
+    callSize * (sideBySide ? 1 : 0.85),
   );
   return (
     <View style={sideBySide ? { flex: 1 } : { height: banner + names.height + score.height }}>
@@ -52,7 +59,7 @@ function MatchScore({ match, layout, draft }: BoardProps & { draft?: Scores }): 
             ) : (
               <Score matchId={match.id} side={side} box={box} />
             )}
-            <View style={[names, { marginBottom: sideBySide ? half.height * 0.2 : 0 }]}>
+            <View style={[names, { marginBottom: sideBySide ? half.height * 0.12 : 0 }]}>
               <BoardText
                 size={size}
                 numberOfLines={linesIn(names.height, size)}
@@ -130,7 +137,7 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
+          style={layout.sideBySide ? { flexGrow: 0, width: formWidth(layout) } : { flex: 1 }}
           contentContainerStyle={{ flexGrow: 1 }}
         >
           {layout.sideBySide || oneQuickGame ? (

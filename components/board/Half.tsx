@@ -1,12 +1,13 @@
 import { sideName, type Side } from '@club-scoreboard/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SIDE_COLORS } from '@/components/setup';
 import { play } from '@/hooks/board/play';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 
 import { DIVIDER, type BoardLayout } from './boardLayout';
+import { PointButton } from './PointButton';
 
 export interface BoardProps {
   match: MatchFacts;
@@ -30,15 +31,13 @@ export function Half({ match, layout, side, scores, children }: HalfProps): Reac
     style: [styles.half, { backgroundColor: SIDE_COLORS[side], paddingTop: layout.banner }],
   };
   return scores ? (
-    <Pressable
+    <PointButton
       {...common}
-      role="button"
       aria-label={`Point for ${name}`}
       onPress={() => play(match.id, { type: 'point', side })}
-      className="active:opacity-90 web:-outline-offset-4"
     >
       {children}
-    </Pressable>
+    </PointButton>
   ) : (
     <View {...common} role="group" aria-label={name}>
       {children}

@@ -20,6 +20,7 @@ interface TagFit {
 }
 
 const BORDER = 2;
+const INSET = BORDER + 2;
 
 /**
  * One size for every tag, whoever serves. Partners share a line if it reads nearly as large as
@@ -33,7 +34,7 @@ function fitTags(players: Players, zone: Box, largest: number): TagFit {
   const texts = players.map(({ name }) => `${name} ${duty}`);
   const fit = (columns: number, rows: number): TagFit => {
     const cell = { width: zone.width / columns, height: zone.height / rows };
-    const inner = { width: cell.width - edges, height: cell.height - 2 * BORDER };
+    const inner = { width: cell.width - edges, height: cell.height - 2 * INSET };
     return { stacked: rows > 1, cell, padding, size: fitText(texts, inner, largest) };
   };
   if (players.length <= 2) return fit(1, 1);
@@ -79,7 +80,7 @@ function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
       <BoardText
         size={size}
         color={serves ? colors.hall.DEFAULT : colors.surface}
-        numberOfLines={linesIn(cell.height - 2 * BORDER, size)}
+        numberOfLines={linesIn(cell.height - 2 * INSET, size)}
         style={styles.name}
       >
         {duty ? `${name} ${duty}` : name}
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: INSET - BORDER,
     borderWidth: BORDER,
     borderColor: 'transparent',
   },

@@ -1,6 +1,6 @@
 import { bestOf, currentGame, nameAt, sideOf, type Seat } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIDE_COLORS } from '@/components/setup';
 import { Icon } from '@/components/ui';
@@ -11,6 +11,7 @@ import { useMatch } from '@/hooks/useMatch';
 
 import { BoardText } from './BoardText';
 import { fitText, linesIn, type Box } from './fitText';
+import { PointButton } from './PointButton';
 
 interface PlayerKeyProps {
   match: MatchFacts;
@@ -46,7 +47,7 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
   const name = nameAt(match.players, seat);
   const side = sideOf(seat);
   const mark = Math.round(Math.min(largest, box.width / 8));
-  const room = { width: box.width - mark * 4.2, height: box.height - 8 };
+  const room = { width: box.width - mark * 4.2, height: box.height - 2 };
   const size = fitText([name], room, largest);
   const style = [styles.key, box, { paddingHorizontal: mark * 0.35, gap: mark * 0.15 }];
   const content = (
@@ -69,8 +70,7 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
   );
   // In singles the whole half is the button.
   return scores && match.setup.teamSize === 2 ? (
-    <Pressable
-      role="button"
+    <PointButton
       aria-label={`Point for ${name}`}
       testID={`plus-${seat}`}
       onPress={() => play(match.id, { type: 'point', side, seat })}
@@ -78,7 +78,7 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
       style={style}
     >
       {content}
-    </Pressable>
+    </PointButton>
   ) : (
     <View testID={`plus-${seat}`} className="bg-surface" style={style}>
       {content}
@@ -87,7 +87,7 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
 }
 
 const styles = StyleSheet.create({
-  key: { flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
+  key: { flexDirection: 'row', alignItems: 'center', borderRadius: 12, userSelect: 'none' },
   plus: { borderRadius: 999 },
   name: { flex: 1, textAlign: 'center' },
   total: { fontFamily: fonts.score, fontWeight: 'normal', flexShrink: 0 },

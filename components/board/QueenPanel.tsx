@@ -99,7 +99,7 @@ export function QueenPanel({ match, layout }: BoardProps): ReactElement {
       <QueenChips
         match={match}
         queen={queen}
-        size={layout.callSize > 32 ? 16 : 13}
+        size={layout.callSize > 40 ? 18 : 13}
         onAnswer={answer}
       />
       {layout.sideBySide ? (

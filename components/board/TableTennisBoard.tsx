@@ -56,7 +56,7 @@ export function TableTennisBoard(frame: FrameProps): ReactElement {
         <PlayerHalf match={match} layout={layout} side="B" />
       </Halves>
       {sideBySide && (
-        <View style={[styles.overNet, { bottom: callSize * 0.65 }]}>
+        <View style={[styles.overNet, { bottom: callSize * 0.35 }]}>
           <NetCall matchId={match.id} size={Math.round(callSize * 0.9)} />
         </View>
       )}
