@@ -132,3 +132,33 @@ test('declined games stay on the device and are not offered again', async () => 
   expect(phone.device.signedOutGamesToOffer()).toBe(0);
   expect(phone.match(id).sync).toBe('deviceOnly');
 });
+
+test('a game that cannot be added for lack of room stays one game, on the device', async () => {
+  const { world, user, wait } = await setUp();
+  const phone = await new Phone(world).launch();
+  const id = phone.play('A');
+  await phone.signIn(user);
+  phone.capacity = 0;
+  await expect(world.time.until(phone.device.answerSignedOutGames(true))).rejects.toThrow('full');
+  phone.tap(id, 'B');
+  phone.capacity = Infinity;
+  await wait();
+  await world.time.until(phone.device.signOut());
+  expect(phone.match(id)).toMatchObject({ sync: 'deviceOnly', games: [{ scoreA: 1, scoreB: 1 }] });
+});
+
+test('a game whose move to the account was cut short ends up in the account alone', async () => {
+  const { world, user, wait, onServer } = await setUp();
+  const phone = await new Phone(world).launch();
+  const id = phone.play('A');
+  await phone.signIn(user);
+  await wait();
+  void phone.device.answerSignedOutGames(true);
+  const copies = () => [...phone.files.keys()].filter((key) => key.endsWith(id));
+  while (copies().length < 2) await wait(1);
+  await phone.launch();
+  await wait();
+  expect(copies()).toEqual([`match:${user.id}:${id}`]);
+  expect(phone.device.signedOutGamesToOffer()).toBe(0);
+  expect(await onServer(id)).toBe('A');
+});

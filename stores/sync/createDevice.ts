@@ -9,7 +9,7 @@ import { createConnection, type Connection } from './connection';
 import { replaceLog, scoringLog, type Entry } from './entry';
 import { createFollower } from './follower';
 import { createLedger, type MatchesState } from './ledger';
-import { isUnsent, lastActiveAt, logPrefix } from './log';
+import { isUnsent, lastActiveAt, logPrefix, matchIdOf } from './log';
 import type { Platform } from './platform';
 import { createQueue } from './queue';
 import { createScoring, type Scoring } from './scoring';
@@ -56,9 +56,7 @@ export function createDevice(platform: Platform): Device {
   const accountEntries = (): Entry[] =>
     ledger.all().filter(({ ownerId }) => ownerId !== null && ownerId === ledger.userId());
 
-  const loadMatches = inTurn(async () => {
-    for (const ownerId of new Set([ledger.userId(), null])) await shelf.loadAll(ownerId);
-  });
+  const loadMatches = inTurn(shelf.loadAll);
 
   /** On screen, or in play here, where a take-over or a closed night should show. */
   function isFollowed({ id, own }: Entry): boolean {
@@ -126,9 +124,8 @@ export function createDevice(platform: Platform): Device {
   tabLocks.onChange((key) => {
     if (key === ACCOUNT_KEY) return void account.load();
     for (const ownerId of new Set([ledger.userId(), null])) {
-      const prefix = logPrefix(ownerId);
-      if (!key.startsWith(prefix)) continue;
-      const entry = ledger.entry(ownerId, key.slice(prefix.length));
+      if (!key.startsWith(logPrefix(ownerId))) continue;
+      const entry = ledger.entry(ownerId, matchIdOf(key));
       if (tabLocks.holder(key) === 'this') void shelf.save(entry);
       else void shelf.load(entry).then(() => sendIfFree(key));
     }

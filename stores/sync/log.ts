@@ -36,9 +36,15 @@ export const matchLogSchema = z.object({
 });
 export type MatchLog = z.infer<typeof matchLogSchema>;
 
+export const LOG_PREFIX = 'match:';
+
 /** Matches scored signed out belong to the device, and all others to an account. */
 export function logPrefix(ownerId: string | null): string {
-  return `match:${ownerId ?? 'device'}:`;
+  return `${LOG_PREFIX}${ownerId ?? 'device'}:`;
+}
+
+export function matchIdOf(key: string): string {
+  return key.slice(key.lastIndexOf(':') + 1);
 }
 
 export function isUnsent(log: MatchLog): boolean {

@@ -8,7 +8,7 @@ import { createSignal, type Signal } from '@/services/signal';
 import type { Account } from './account';
 import { replaceLog, type Entry } from './entry';
 import type { Ledger } from './ledger';
-import { isUnsent, lastActiveAt, logPrefix, matchLogSchema } from './log';
+import { isUnsent, lastActiveAt, LOG_PREFIX, logPrefix, matchIdOf, matchLogSchema } from './log';
 import type { Platform } from './platform';
 
 /** Staff may need a lost match's score for a correction, at the next club night. */
@@ -24,8 +24,8 @@ export interface Shelf {
   save: (entry: Entry) => Promise<void>;
   /** Takes the stored log if this tab has neither written nor read it. */
   load: (...entries: Entry[]) => Promise<void>;
-  /** Reads that owner's logs which are not in memory yet. */
-  loadAll: (ownerId: string | null) => Promise<void>;
+  /** Reads the account's and the device's logs which are not in memory yet. */
+  loadAll: () => Promise<void>;
   /** Drops logs that the server has in full and that ended at least this long ago. */
   prune: (ageMs?: number) => Promise<void>;
   /** Waits until all that has been recorded is on disk, or has failed to get there. */
@@ -95,10 +95,28 @@ export function createShelf(
     ledger.publish(...entries);
   }
 
-  async function loadAll(ownerId: string | null): Promise<void> {
-    const prefix = logPrefix(ownerId);
-    const unread = (await storage.keys(prefix))
-      .map((key) => ledger.entry(ownerId, key.slice(prefix.length)))
+  /** The app may have been killed before it removed the device's copy of a game that had moved. */
+  async function dropMovedGames(keys: string[]): Promise<void> {
+    const isDevices = (key: string): boolean => key.startsWith(logPrefix(null));
+    const inAccounts = new Set(keys.filter((key) => !isDevices(key)).map(matchIdOf));
+    const moved = keys.filter((key) => isDevices(key) && inAccounts.has(matchIdOf(key)));
+    for (const key of moved) {
+      const entry = ledger.entry(null, matchIdOf(key));
+      await read(entry);
+      replaceLog(entry, null);
+      await save(entry);
+    }
+  }
+
+  async function loadAll(): Promise<void> {
+    const keys = await storage.keys(LOG_PREFIX);
+    await dropMovedGames(keys);
+    const unread = [...new Set([ledger.userId(), null])]
+      .flatMap((ownerId) =>
+        keys
+          .filter((key) => key.startsWith(logPrefix(ownerId)))
+          .map((key) => ledger.entry(ownerId, matchIdOf(key))),
+      )
       .filter(({ own }) => !own);
     for (let from = 0; from < unread.length; from += READS_AT_ONCE) {
       // Pausing between slices keeps a board responsive while hundreds of matches are read.

@@ -1,6 +1,5 @@
 import { amendLog, replaceLog, type Entry } from './entry';
 import type { Ledger } from './ledger';
-import { startsWith } from './log';
 import type { Shelf } from './shelf';
 
 /** Games played signed out stay on the device. A sign-in offers once to add them to the account. */
@@ -18,17 +17,18 @@ export function createSignedOutGames(ledger: Ledger, shelf: Shelf): SignedOutGam
     return shelf.save(entry);
   }
 
-  /** The device's copy goes only once the account's is on disk. */
+  /** A game has moved once the account's copy is on disk. There are never two copies to score. */
   async function move(from: Entry, userId: string): Promise<void> {
+    if (!from.own) return;
     const to = ledger.entry(userId, from.id);
-    const log = from.own?.log;
-    if (!log) return;
-    // An earlier move may have been cut short, and either copy may have been scored on since.
-    const moved = to.own?.log.events;
-    if (!moved || startsWith(log.events, moved)) replaceLog(to, log);
-    else if (!startsWith(moved, log.events)) return keep(from);
+    replaceLog(to, from.own.log);
     await shelf.save(to);
-    if (to.saveFailed) throw new Error('The games could not be added: the storage is full');
+    if (to.savedSeq < 0) {
+      from.own = to.own;
+      replaceLog(to, null);
+      void shelf.save(from);
+      throw new Error('The games could not be added: the storage is full');
+    }
     replaceLog(from, null);
     await shelf.save(from);
   }
