@@ -3,7 +3,14 @@ import { fakeClub, router, setAppState } from './testing/fakeClub';
 import { api } from '@club-scoreboard/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { CLUB_ID, idOf, matchAt, pointsLog, tonightWith } from '@/core/src/testing/tonight';
+import {
+  CLUB_ID,
+  EVENING,
+  idOf,
+  matchAt,
+  pointsLog,
+  tonightWith,
+} from '@/core/src/testing/tonight';
 import { adoptMatch, forgetMatch, recordAction } from '@/stores/matches';
 import { receiveTonight } from '@/stores/tonight';
 import { renderWithOverlay } from '@/test/render';
@@ -14,7 +21,7 @@ const WON = 'A'.repeat(10);
 const matchId = idOf('match');
 const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: EVENING }));
 afterEach(async () => {
   forgetMatch(matchId);
   await pass(1);
