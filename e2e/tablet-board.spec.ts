@@ -1,18 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { button, dialog, expect, expectAccessible, TABLET, test } from './support';
+import { button, dialog, expect, expectAccessible, TABLET, test, VIEWPORTS } from './support';
 import { chooseFromMenu, expectScore, startCasual } from './support/board';
-
-const VIEWPORTS = [
-  [360, 640],
-  [390, 844],
-  [844, 390],
-  [800, 1280],
-  [1280, 800],
-  [1920, 1080],
-  // 1280×800 with the browser zoomed to 200%.
-  [640, 400],
-];
 
 const HARD_NAMES = {
   A1: 'Wolfeschlegelsteinhausen Maxim',

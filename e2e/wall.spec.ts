@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { button, createClub, expect, expectAccessible, signIn, TABLET, test } from './support';
+import {
+  button,
+  createClub,
+  expect,
+  expectAccessible,
+  signIn,
+  TABLET,
+  test,
+  VIEWPORTS,
+} from './support';
 import { NightDesk } from './support/night';
 
-const VIEWPORTS = [
-  [360, 640],
-  [390, 844],
-  [844, 390],
-  [800, 1280],
-  [1280, 800],
-  [1920, 1080],
-];
 const LONG_NAME = 'Priya Raghunathan-Venkateshwar';
 
 test.use(TABLET);
@@ -39,7 +40,7 @@ function layoutFaults(page: Page) {
 }
 
 for (const count of [1, 5, 60]) {
-  test(`the wall with ${count} of 60 stations is legible on every screen`, async ({
+  test(`the wall with ${count} station(s) is legible on every screen`, async ({
     page,
     account,
   }) => {

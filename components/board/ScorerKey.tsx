@@ -22,7 +22,7 @@ function TakeOverKey({ match, ...look }: Props): ReactElement {
   useGuardOnClose(asking);
   const scorer = useMatch(match.id, (held) => held.scorer?.name) ?? 'the scorer';
   const station = useStationActions(match.id);
-  const free = station.items.find((item) => item.icon === 'lock-open');
+  const { free } = station;
   return (
     <>
       <BarKey label="Take over" onPress={() => setAsking(true)} {...look} />

@@ -23,7 +23,7 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
 
   const me = night?.me;
   const action: ButtonProps = me
-    ? { label: 'Check out', variant: 'outline', onPress: () => setOpen('checkOut') }
+    ? { label: 'Check out', variant: 'text', className: 'px-1', onPress: () => setOpen('checkOut') }
     : { label: 'Check in', busy: arrive.busy, onPress: arrive.run };
 
   return (

@@ -6,7 +6,7 @@ import {
   type TonightStation,
 } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { openBoard, returnToClub } from '@/hooks/night/navigation';
@@ -17,6 +17,9 @@ import { useMatch } from '@/hooks/useMatch';
 import type { DeviceMatch } from '@/stores/matches';
 
 import { teamName } from './wording';
+
+/** A phone on its side, where four rows of buttons would hide the score. */
+const SHORT_WINDOW = 500;
 
 /** The foot of a club match's result screen. */
 export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement | null {
@@ -66,6 +69,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
     match,
     station,
   );
+  const { width, height } = useWindowDimensions();
   const taken = useStationState(station) !== 'free' && station.matchId !== match.id;
   const successorId = taken ? station.matchId : null;
 
@@ -82,33 +86,56 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
     );
   }
 
+  const countdown = secondsLeft !== null && (
+    <Countdown secondsLeft={secondsLeft} onStop={stopCountdown} />
+  );
+  const winnerStays = lineUp && (
+    <Button
+      label={winnerStaysLabel(night, lineUp)}
+      busy={pending === 'winnerStays'}
+      onPress={() => choose('winnerStays')}
+    />
+  );
+  const others = (
+    <View className="flex-row gap-2">
+      <Button
+        variant="outline"
+        label="Rematch"
+        className="flex-1"
+        busy={pending === 'rematch'}
+        onPress={() => choose('rematch')}
+      />
+      <Button
+        variant="outline"
+        label="Free board"
+        className="flex-1"
+        onPress={() => choose('free')}
+      />
+    </View>
+  );
+  const rejoin = <RejoinButton night={night} match={match} />;
+
   // The foot of the screen is fixed and the countdown comes in above, so no button moves.
+  if (height < SHORT_WINDOW && width > height) {
+    return (
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 gap-2">
+          {countdown}
+          {winnerStays}
+        </View>
+        <View className="flex-1 gap-2">
+          {rejoin}
+          {others}
+        </View>
+      </View>
+    );
+  }
   return (
     <View className="gap-2">
-      {secondsLeft !== null && <Countdown secondsLeft={secondsLeft} onStop={stopCountdown} />}
-      {lineUp && (
-        <Button
-          label={winnerStaysLabel(night, lineUp)}
-          busy={pending === 'winnerStays'}
-          onPress={() => choose('winnerStays')}
-        />
-      )}
-      <View className="flex-row gap-2">
-        <Button
-          variant="outline"
-          label="Rematch"
-          className="flex-1"
-          busy={pending === 'rematch'}
-          onPress={() => choose('rematch')}
-        />
-        <Button
-          variant="outline"
-          label="Free board"
-          className="flex-1"
-          onPress={() => choose('free')}
-        />
-      </View>
-      <RejoinButton night={night} match={match} />
+      {countdown}
+      {winnerStays}
+      {others}
+      {rejoin}
     </View>
   );
 }

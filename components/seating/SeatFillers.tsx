@@ -20,7 +20,6 @@ export function QuickFills({ night, draft }: DraftProps): ReactElement {
     <View className="flex-row gap-2">
       <Button
         variant="outline"
-        icon="playlist-play"
         label="From Up Next"
         aria-label={waiting ? `From Up Next: ${waiting}` : undefined}
         className="shrink grow px-2"
@@ -29,7 +28,6 @@ export function QuickFills({ night, draft }: DraftProps): ReactElement {
       />
       <Button
         variant="outline"
-        icon="shuffle"
         label="Random doubles"
         className="shrink grow px-2"
         disabled={!draft.shuffle}

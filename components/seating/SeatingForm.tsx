@@ -77,6 +77,9 @@ export function SeatingForm({
           <FormatRow value={setup} onChange={draft.setSetup} />
           <Seats night={night} draft={draft} />
           <QuickFills night={night} draft={draft} />
+        </View>
+        <View className="gap-3">
+          <FreePeople night={night} draft={draft} />
           {night.staff && (
             <Switch
               label="Leave scoring open"
@@ -85,9 +88,6 @@ export function SeatingForm({
               onChange={setOpenScoring}
             />
           )}
-        </View>
-        <View className="gap-3">
-          <FreePeople night={night} draft={draft} />
         </View>
       </TwoColumns>
     </Screen>

@@ -11,6 +11,17 @@ export { AppServer, expect };
 
 export const TABLET = { viewport: { width: 1280, height: 800 } };
 
+export const VIEWPORTS = [
+  [360, 640],
+  [390, 844],
+  [844, 390],
+  [800, 1280],
+  [1280, 800],
+  [1920, 1080],
+  // 1280×800 with the browser zoomed to 200%.
+  [640, 400],
+];
+
 interface TestFixtures {
   /** A new account with that name. */
   account: (name: string) => Promise<Account>;
