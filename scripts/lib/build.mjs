@@ -18,7 +18,7 @@ export function buildServer() {
     'server',
     ['server/src', 'package.json', ...SHARED_SOURCES],
     async (folder) => {
-      const { build } = await import('esbuild');
+      const { build, stop } = await import('esbuild');
       await build({
         entryPoints: [inRoot('server/src/cli.ts')],
         outdir: folder,
@@ -32,6 +32,8 @@ export function buildServer() {
           js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
         },
       });
+      // Its helper process would otherwise live as long as the server.
+      await stop();
       writeFileSync(`${folder}/package.json`, '{ "type": "module" }\n');
     },
   );
