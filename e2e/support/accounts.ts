@@ -40,7 +40,7 @@ export async function printedSignIn(
       .slice(0, -1)
       .find((text) => text.includes(`for ${address}:`));
   await expect.poll(line).toBeDefined();
-  return { code: /: (\d{6})/.exec(line()!)![1], link: /http\S+/.exec(line()!)?.[0] ?? '' };
+  return { code: /: (\d{6})/.exec(line()!)![1]!, link: /http\S+/.exec(line()!)?.[0] ?? '' };
 }
 
 export async function signInByApi(server: AppServer, phone: string) {

@@ -1,9 +1,10 @@
-import { standingSteps } from '../match/replay';
 import type { MatchState } from '../match/state';
 
 /** Whether anything has been scored. Until then, a seating can be cancelled. */
 export function hasStarted(state: MatchState): boolean {
-  return standingSteps(state).some(
-    ({ action }) => action.type !== 'serve' && action.type !== 'queen',
-  );
+  // Newest first, since a board asks at every point.
+  for (let step = state.last; step; step = step.before.last) {
+    if (step.action.type !== 'serve' && step.action.type !== 'queen') return true;
+  }
+  return false;
 }
