@@ -31,7 +31,7 @@ export function TallyCard({
       <Heading level={3}>{title}</Heading>
       <View className="flex-row flex-wrap gap-2">
         {Object.entries(figures).map(([label, figure]) => (
-          <View key={label} accessible className="min-w-24 flex-1">
+          <View key={label} accessible className="min-w-20 flex-1">
             <Text variant="score" className="text-3xl" maxFontSizeMultiplier={1.5}>
               {figure}
             </Text>
