@@ -9,6 +9,8 @@ import { OperatorError } from '../OperatorError';
 import { type RunningServer, startServer } from '../server';
 import { type Mode, readSettings } from '../settings';
 
+const STOP_WITHIN_MS = 15_000;
+
 /** The build puts the web app beside the server's bundle. */
 function findWebApp(chosen: string | undefined): string | undefined {
   const folder = chosen ?? fileURLToPath(new URL('../web', import.meta.url));
@@ -46,5 +48,7 @@ export async function runServer(mode: Mode): Promise<void> {
   greet(server);
   if (mode === 'demo') console.log(`\n${demoGuide()}`);
   await stopped;
+  // A database that has gone silent must not keep the process alive. Commits are already on disk.
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
   await server.close();
 }
