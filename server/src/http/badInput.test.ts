@@ -84,8 +84,8 @@ test.each(Object.entries(api))(
     });
     const property = fc.asyncProperty(anyRequest, async (request) => {
       // Or the limit on tries would soon refuse everything unread.
-    await server.context.db.deleteFrom('allowances').execute();
-    const { status, body } = await owner.send(endpoint, request);
+      await server.context.db.deleteFrom('allowances').execute();
+      const { status, body } = await owner.send(endpoint, request);
       expect(status).toBeLessThan(500);
       (status === 200 ? endpoint.response : errorBodySchema).parse(body);
     });
