@@ -27,7 +27,11 @@ export interface Retry {
 }
 
 /** Retries with a jittered wait that doubles up to a cap, and never gives up. */
-export function createRetry(clock: Clock, task: () => unknown): Retry {
+export function createRetry(
+  clock: Clock,
+  task: () => unknown,
+  longestMs = LONGEST_RETRY_MS,
+): Retry {
   let wait = FIRST_RETRY_MS;
   let cancel: (() => void) | null = null;
   return {
@@ -37,7 +41,7 @@ export function createRetry(clock: Clock, task: () => unknown): Retry {
         cancel = null;
         task();
       });
-      wait = Math.min(wait * 2, LONGEST_RETRY_MS);
+      wait = Math.min(wait * 2, longestMs);
     },
     reset() {
       cancel?.();

@@ -52,7 +52,7 @@ export function createDevice(platform: Platform): Device {
   const shelf = createShelf(platform, account, ledger, isOpen);
   const follower = createFollower(platform, ledger, shelf);
   const parts = { account, ledger, shelf, follower };
-  const queue = createQueue(platform, parts);
+  const queue = createQueue(platform, parts, connection);
   const accountEntries = (): Entry[] =>
     ledger.all().filter(({ ownerId }) => ownerId !== null && ownerId === ledger.userId());
 

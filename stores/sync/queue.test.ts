@@ -69,6 +69,19 @@ test('retries slow down, cost no more for many matches, and never stop', async (
   expect(await onServer(ids[29])).toBe('AB');
 });
 
+test.each([3000, 8000, 21_000, 40_000])(
+  'after an outage of %i ms, scores go within a second',
+  async (ms) => {
+    const { phone, wait } = await setUp();
+    phone.fate = 'dropped';
+    const id = phone.play('AB');
+    await wait(ms);
+    phone.fate = 'delivered';
+    await wait(1000);
+    expect(phone.match(id).sync).toBe('synced');
+  },
+);
+
 test('a long log goes in batches, and stops at the limit with a message', async () => {
   const { phone, wait, onServer } = await setUp();
   const id = phone.play('AU'.repeat(LIMITS.eventsPerMatch / 2));

@@ -5,11 +5,13 @@ import { createRetry } from '@/services/clock';
 import { inTurn, inTurnPer } from '@/services/inTurn';
 
 import type { Account } from './account';
+import type { Connection } from './connection';
 import { amendLog, scoringLog, type Entry } from './entry';
 import type { Follower } from './follower';
 import type { Ledger } from './ledger';
 import type { MatchLog } from './log';
 import type { Platform } from './platform';
+import { createProbe } from './probe';
 import type { Shelf } from './shelf';
 
 const MATCHES_AT_ONCE = 4;
@@ -27,10 +29,16 @@ export interface QueueParts {
   follower: Follower;
 }
 
-export function createQueue({ client, clock }: Platform, parts: QueueParts): Queue {
+export function createQueue(
+  { client, clock }: Platform,
+  parts: QueueParts,
+  connection: Connection,
+): Queue {
   const { account, ledger, shelf, follower } = parts;
   const retry = createRetry(clock, () => sendAll());
   let outages = 0;
+
+  const probe = createProbe(clock, connection, () => ledger.all().some(dueLog));
 
   /** The log, if some of it is on disk, unacknowledged, and the signed-in account's to send. */
   function dueLog(entry: Entry): MatchLog | null {
@@ -81,7 +89,10 @@ export function createQueue({ client, clock }: Platform, parts: QueueParts): Que
       return ledger.publish(entry);
     }
     entry.sendFailures += 1;
-    if (error.offline) outages += 1;
+    if (error.offline) {
+      outages += 1;
+      probe();
+    }
     ledger.publish(entry);
     retry.later();
   }
