@@ -1,21 +1,18 @@
 import type { api, HistoryQuery, ResponseOf } from '@club-scoreboard/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/open';
-import type { AppearanceRow, Tables } from '../database/tables';
 import { presentSummaries } from '../matches/present';
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
 
-function appearancesBy(
-  db: Database,
-  userId: string,
-  cursor: string | undefined,
-): SelectQueryBuilder<Tables, 'appearances', Pick<AppearanceRow, 'startedAt' | 'matchId'>> {
-  return db
-    .selectFrom('appearances')
-    .select(['startedAt', 'matchId'])
-    .where('userId', '=', userId)
-    .where(olderThan(cursor, 'startedAt', 'matchId'));
+/**
+ * A count, so that PostgreSQL stops at a full page and does not join two whole histories. The
+ * `|| ''` makes both engines look up by time, where the rows of one page lie side by side.
+ */
+function alsoPlayed(playerId: string): RawBuilder<boolean> {
+  return sql`(select count(*) from appearances as theirs
+    where theirs."userId" = ${playerId} and theirs."startedAt" = mine."startedAt"
+    and theirs."matchId" || '' = mine."matchId") > 0`;
 }
 
 /** Leaves out the clubs that the account is no longer in, since it may not open their matches. */
@@ -29,18 +26,22 @@ export async function listMyMatches(
     .select('clubId')
     .where('userId', '=', userId)
     .where('status', '=', 'active');
-  let mine = appearancesBy(db, userId, cursor).where((eb) =>
-    eb('clubId', 'is', null).or('clubId', 'in', myClubs),
-  );
-  if (sport) mine = mine.where('sport', '=', sport);
-  // Walks both players' indexes side by side, which stays quick for two who have never met.
-  if (playerId) mine = mine.intersect(appearancesBy(db, playerId, cursor));
-  const page = mine.orderBy('startedAt', 'desc').orderBy('matchId', 'desc').limit(PAGE_LIMIT);
+  let page = db
+    .selectFrom('appearances as mine')
+    .select('matchId')
+    .where('userId', '=', userId)
+    .where(olderThan(cursor, 'startedAt', 'matchId'))
+    .where((eb) => eb('clubId', 'is', null).or('clubId', 'in', myClubs))
+    .orderBy('startedAt', 'desc')
+    .orderBy('matchId', 'desc')
+    .limit(PAGE_LIMIT);
+  if (sport) page = page.where('sport', '=', sport);
+  if (playerId) page = page.where(alsoPlayed(playerId));
 
   const found = await db
     .selectFrom('matches')
     .selectAll()
-    .where('id', 'in', db.selectFrom(page.as('page')).select('matchId'))
+    .where('id', 'in', page)
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
