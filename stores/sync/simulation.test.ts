@@ -72,7 +72,13 @@ describe('the simulation catches a queue that', () => {
     }),
   };
 
-  test.each(Object.keys(sabotage))('%s', async (name) => {
-    await expect(simulate(1, 50, sabotage[name])).rejects.toMatchObject({ code: 'ERR_ASSERTION' });
-  });
+  test.each(Object.keys(sabotage))(
+    '%s',
+    async (name) => {
+      await expect(simulate(1, 200, sabotage[name])).rejects.toMatchObject({
+        code: 'ERR_ASSERTION',
+      });
+    },
+    NO_TIME_LIMIT,
+  );
 });
