@@ -1,14 +1,7 @@
-import {
-  bestOf,
-  currentGame,
-  scoreOf,
-  scoreSchema,
-  sideName,
-  SIDES,
-  type MatchState,
-} from '@club-scoreboard/core';
+import { bestOf, currentGame, type MatchState } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QuickScoreForm, SimpleBoardForm, type BoardEntry, type Scores } from '@/components/entry';
 import { Card } from '@/components/layout';
@@ -20,60 +13,9 @@ import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
 
 import { BoardFrame, type FrameProps } from './BoardFrame';
-import type { BoardLayout } from './boardLayout';
-import { BoardText } from './BoardText';
-import { fitText, linesIn } from './fitText';
-import { Half, Halves, type BoardProps } from './Half';
-import { Digits, Score } from './Score';
+import { BAR } from './boardLayout';
+import { EntryScore, formWidth } from './EntryScore';
 import { ScorerKey } from './ScorerKey';
-
-const WIDEST_FORM = 480;
-
-function formWidth({ half }: BoardLayout): number {
-  return Math.min(half.width, WIDEST_FORM);
-}
-
-/** Shows the match score, or with a `draft` the numbers being entered. */
-function MatchScore({ match, layout, draft }: BoardProps & { draft?: Scores }): ReactElement {
-  const { half, sideBySide, banner, callSize } = layout;
-  const width = sideBySide ? half.width - formWidth(layout) / 2 : half.width / 2;
-  const names = { width: width - 16, height: callSize * 2.6 };
-  const score = { width, height: Math.min(half.height * 0.34, width * 0.9) };
-  const box = sideBySide ? { width, height: half.height * 0.6 } : score;
-  const size = fitText(
-    SIDES.map((side) => sideName(match.players, side)),
-    names,
-    callSize * (sideBySide ? 1 : 0.85),
-  );
-  return (
-    <View style={sideBySide ? { flex: 1 } : { height: banner + names.height + score.height }}>
-      <Halves sideBySide first="A">
-        {SIDES.map((side) => (
-          <Half key={side} match={match} layout={layout} side={side} scores={false}>
-            {draft ? (
-              <Digits
-                side={side}
-                box={box}
-                score={scoreSchema.catch(0).parse(scoreOf(draft, side))}
-              />
-            ) : (
-              <Score matchId={match.id} side={side} box={box} />
-            )}
-            <View style={[names, { marginBottom: sideBySide ? half.height * 0.12 : 0 }]}>
-              <BoardText
-                size={size}
-                numberOfLines={linesIn(names.height, size)}
-                style={{ textAlign: 'center' }}
-              >
-                {sideName(match.players, side)}
-              </BoardText>
-            </View>
-          </Half>
-        ))}
-      </Halves>
-    </View>
-  );
-}
 
 interface GameFormProps {
   match: MatchFacts;
@@ -117,7 +59,8 @@ function GameForm({ match, state, onDraft }: GameFormProps): ReactElement {
 
 /** Quick and Simple mode: the match score, and a form for the game just played. */
 export function EntryBoard(frame: FrameProps): ReactElement | null {
-  const { match, layout } = frame;
+  const { match, layout, switcher } = frame;
+  const { top } = useSafeAreaInsets();
   const state = useMatch(match.id, (held) => held.state);
   const logLength = useMatch(match.id, (held) => held.events.length);
   const [draft, setDraft] = useState<Scores>({ scoreA: 0, scoreB: 0 });
@@ -129,10 +72,11 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
     <BoardFrame {...frame}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={top + BAR * (switcher && !layout.sideBySide ? 2 : 1)}
         style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}
       >
         {layout.sideBySide && (
-          <MatchScore match={match} layout={layout} draft={oneQuickGame ? draft : undefined} />
+          <EntryScore match={match} layout={layout} draft={oneQuickGame ? draft : undefined} />
         )}
         <ScrollView
           tabIndex={0}
@@ -143,7 +87,7 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
           {layout.sideBySide || oneQuickGame ? (
             <View style={{ height: layout.banner - 8 }} />
           ) : (
-            <MatchScore match={match} layout={layout} />
+            <EntryScore match={match} layout={layout} />
           )}
           <View
             className="w-full max-w-column gap-3 self-center p-4"

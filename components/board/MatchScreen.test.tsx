@@ -114,6 +114,13 @@ describe('the carrom board', () => {
     expect(screen.getByRole('button', { name: 'Undo into game 1' })).toBeEnabled();
   });
 
+  it('asks for the queen before saving a Simple board', async () => {
+    await open('carrom');
+    await press('Save game');
+    expect(screen.getByText(/Say who covered the queen/)).toBeOnTheScreen();
+    expect(screen.getByText('Choose the winner')).toBeOnTheScreen();
+  });
+
   it('saves a Simple board', async () => {
     await open('carrom');
     fireEvent.press(screen.getAllByRole('radio', { name: 'Chen' })[0]);

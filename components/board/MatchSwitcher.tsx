@@ -21,7 +21,7 @@ function MatchChip({ id, current }: { id: string; current: boolean }): ReactElem
       aria-current={current}
       aria-label={current ? `${chip.name}, shown` : `Switch to ${chip.name}, ${chip.score}`}
       onPress={() => current || router.replace(`/match/${id}`)}
-      className={`h-[48px] w-[108px] items-center justify-center rounded-[10px] px-[8px] ${current ? 'bg-hall-accent' : 'bg-hall-key active:bg-muted'}`}
+      className={`h-[48px] w-[64px] max-w-[180px] grow items-center justify-center rounded-[10px] px-[4px] ${current ? 'bg-hall-accent' : 'bg-hall-key active:bg-muted'}`}
     >
       <BoardText size={14} growth={1.2} color={ink} style={{ maxWidth: '100%' }}>
         {chip.name}
@@ -44,7 +44,7 @@ export function MatchSwitcher({ matchId }: { matchId: string }): ReactElement {
       testID="match-switcher"
       showsHorizontalScrollIndicator={false}
       style={{ flex: 1 }}
-      contentContainerStyle={{ gap: 6, paddingHorizontal: 6 }}
+      contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: 6 }}
     >
       {[...ids].reverse().map((id) => (
         <MatchChip key={id} id={id} current={id === matchId} />

@@ -21,8 +21,7 @@ function TakeOverKey({ match, ...look }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   useGuardOnClose(asking);
   const scorer = useMatch(match.id, (held) => held.scorer?.name) ?? 'the scorer';
-  const station = useStationActions(match.id);
-  const { free } = station;
+  const { free, dialogs } = useStationActions(match.id);
   return (
     <>
       <BarKey label="Take over" onPress={() => setAsking(true)} {...look} />
@@ -54,7 +53,7 @@ function TakeOverKey({ match, ...look }: Props): ReactElement {
           device will not count.
         </Text>
       </ConfirmDialog>
-      {station.dialogs}
+      {dialogs}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 
 const inputStyle = tva({
   // No line height: iOS would draw the text off centre.
-  base: 'min-h-12 min-w-0 rounded-lg border bg-surface px-3 py-2 text-[16px] text-ink web:outline-primary web:placeholder:text-muted',
+  base: 'min-h-12 min-w-0 rounded-lg border bg-surface px-3 py-2 text-[16px] text-ink web:outline-primary web:placeholder:text-muted web:placeholder-shown:text-muted',
   variants: {
     invalid: { true: 'border-danger', false: 'border-field focus:border-primary' },
     multiline: { true: 'min-h-36 py-3' },
