@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Chip } from '@/components/shared';
 import { Input, Text } from '@/components/ui';
 
+import { byName } from './byName';
+
 export interface Candidate {
   id: string;
   name: string;
@@ -41,7 +43,7 @@ export function PeopleChips({
   const [search, setSearch] = useState('');
   const found = candidates
     .filter(({ name }) => searchable(name).includes(searchable(search)))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(byName);
   const hidden = found.length - MOST_SHOWN;
 
   return (

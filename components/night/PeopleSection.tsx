@@ -10,14 +10,13 @@ import type { Night } from '@/hooks/night/useNight';
 import { checkOut, joinQueue } from '@/stores/nightActions';
 
 import { AddPeople } from './AddPeople';
+import { byName } from './byName';
 import { toastFailure } from './toastFailure';
 import { whereabouts } from './wording';
 
 export function PeopleSection({ night }: { night: Night }): ReactElement {
   const [menuId, setMenuId] = useState<string | null>(null);
-  const here = night.people
-    .filter(isHere)
-    .sort((first, second) => first.name.localeCompare(second.name));
+  const here = night.people.filter(isHere).sort(byName);
   const menuPerson = here.find((person) => person.checkInId === menuId);
 
   return (

@@ -43,7 +43,7 @@ export function nameAt(players: readonly NamedSeat[], seat: Seat): string {
 export function sideName(players: readonly NamedSeat[], side: Side): string {
   return players
     .filter((player) => sideOf(player.seat) === side)
-    .sort((first, second) => first.seat.localeCompare(second.seat))
+    .sort((first, second) => (first.seat < second.seat ? -1 : 1))
     .map((player) => player.name)
     .join(' & ');
 }
