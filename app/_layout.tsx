@@ -51,7 +51,12 @@ export default function RootLayout(): ReactElement | null {
             screenLayout={({ route, children }) =>
               NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
             }
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              contentStyle: { backgroundColor: colors.page },
+              // From iOS 26 a swipe anywhere goes back, so a tap that slides would leave the board.
+              gestureEnabled: !route.name.startsWith('match/'),
+            })}
           />
         </BehindDialogs>
       </OverlayProvider>

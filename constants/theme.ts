@@ -35,5 +35,5 @@ export const shadows = {
   dialog: '0px 8px 28px rgba(0, 0, 0, 0.22)',
 } as const;
 
-/** In dp. */
-export const sizes = { touch: 48, tablet: 600, column: 640, wide: 1120 } as const;
+/** In dp. A window lower than `short` is a phone on its side. */
+export const sizes = { touch: 48, short: 500, tablet: 600, column: 640, wide: 1120 } as const;

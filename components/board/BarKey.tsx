@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui';
@@ -63,19 +63,26 @@ export function BarKey({
 }
 
 interface BarIconProps {
+  icon: IconName;
+  label: string;
+  color?: string;
   onPress: () => void;
-  /** An `Icon`, whose label names the button. */
-  children: ReactNode;
 }
 
-export function BarIcon({ onPress, children }: BarIconProps): ReactElement {
+export function BarIcon({
+  icon,
+  label,
+  color = colors.surface,
+  onPress,
+}: BarIconProps): ReactElement {
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={() => onPress()}
       className="h-[48px] w-[48px] items-center justify-center rounded-full active:bg-hall-key"
     >
-      {children}
+      <Icon name={icon} color={color} />
     </Pressable>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useFullScreen } from '@/hooks/useFullScreen';
@@ -14,6 +13,7 @@ import { BarIcon } from './BarKey';
 import { BAR } from './boardLayout';
 import { BoardMenu } from './BoardMenu';
 import { BoardText } from './BoardText';
+import { FingerSurface } from './FingerSurface';
 import type { BoardProps } from './Half';
 import { MatchSwitcher } from './MatchSwitcher';
 import { leaveMatch, placeLabel } from './place';
@@ -62,13 +62,11 @@ function FullScreenKey(): ReactElement | null {
   const { available, on, toggle } = useFullScreen();
   if (!available) return null;
   return (
-    <BarIcon onPress={toggle}>
-      <Icon
-        name={on ? 'fullscreen-exit' : 'fullscreen'}
-        label={on ? 'Exit full screen' : 'Full screen'}
-        color={colors.surface}
-      />
-    </BarIcon>
+    <BarIcon
+      icon={on ? 'fullscreen-exit' : 'fullscreen'}
+      label={on ? 'Exit full screen' : 'Full screen'}
+      onPress={toggle}
+    />
   );
 }
 
@@ -94,7 +92,7 @@ export function BoardFrame({
   const tablet = useIsTablet();
   const { sideBySide } = layout;
   return (
-    <View
+    <FingerSurface
       role="main"
       style={[
         styles.frame,
@@ -104,9 +102,7 @@ export function BoardFrame({
     >
       {focused && <StatusBar style="light" hidden={tablet} />}
       <View style={styles.bar}>
-        <BarIcon onPress={() => leaveMatch(match)}>
-          <Icon name="arrow-back" label="Back" color={colors.surface} />
-        </BarIcon>
+        <BarIcon icon="arrow-back" label="Back" onPress={() => leaveMatch(match)} />
         {keys?.[0]}
         <Title
           match={match}
@@ -128,7 +124,7 @@ export function BoardFrame({
         {children}
         <SyncBanner match={match} layout={layout} />
       </View>
-    </View>
+    </FingerSurface>
   );
 }
 

@@ -3,8 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { useStationActions } from '@/components/night/useStationActions';
 import { ConfirmDialog, Menu } from '@/components/shared';
-import { Icon } from '@/components/ui';
-import { colors } from '@/constants/theme';
 import { playOrThrow } from '@/hooks/board/play';
 import { swapEnds } from '@/hooks/board/useEnds';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
@@ -25,9 +23,7 @@ export function BoardMenu({ match }: { match: MatchFacts }): ReactElement {
 
   return (
     <>
-      <BarIcon onPress={() => setOpen('menu')}>
-        <Icon name="more-vert" label="Match menu" color={colors.surface} />
-      </BarIcon>
+      <BarIcon icon="more-vert" label="Match menu" onPress={() => setOpen('menu')} />
       <Menu
         open={open === 'menu'}
         title="This match"

@@ -1,19 +1,18 @@
 import { bestOf, currentGame, type MatchState } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QuickScoreForm, SimpleBoardForm, type BoardEntry, type Scores } from '@/components/entry';
 import { Card } from '@/components/layout';
 import { GameList } from '@/components/result/GameList';
-import { Heading } from '@/components/ui';
+import { AboveKeyboard, Heading } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { playOrThrow } from '@/hooks/board/play';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
 
 import { BoardFrame, type FrameProps } from './BoardFrame';
-import { BAR } from './boardLayout';
 import { EntryScore, formWidth } from './EntryScore';
 import { ScorerKey } from './ScorerKey';
 
@@ -59,8 +58,8 @@ function GameForm({ match, state, onDraft }: GameFormProps): ReactElement {
 
 /** Quick and Simple mode: the match score, and a form for the game just played. */
 export function EntryBoard(frame: FrameProps): ReactElement | null {
-  const { match, layout, switcher } = frame;
-  const { top } = useSafeAreaInsets();
+  const { match, layout } = frame;
+  const { bottom } = useSafeAreaInsets();
   const state = useMatch(match.id, (held) => held.state);
   const logLength = useMatch(match.id, (held) => held.events.length);
   const [draft, setDraft] = useState<Scores>({ scoreA: 0, scoreB: 0 });
@@ -69,43 +68,43 @@ export function EntryBoard(frame: FrameProps): ReactElement | null {
   const scoring = match.role === 'scorer';
   const oneQuickGame = scoring && match.setup.sport === 'tt' && bestOf(match.setup) === 1;
   return (
-    <BoardFrame {...frame}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={top + BAR * (switcher && !layout.sideBySide ? 2 : 1)}
-        style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}
-      >
-        {layout.sideBySide && (
-          <EntryScore match={match} layout={layout} draft={oneQuickGame ? draft : undefined} />
-        )}
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={layout.sideBySide ? { flexGrow: 0, width: formWidth(layout) } : { flex: 1 }}
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          {layout.sideBySide || oneQuickGame ? (
-            <View style={{ height: layout.banner - 8 }} />
-          ) : (
-            <EntryScore match={match} layout={layout} />
+    <AboveKeyboard inset={bottom}>
+      <BoardFrame {...frame}>
+        <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}>
+          {layout.sideBySide && (
+            <EntryScore match={match} layout={layout} draft={oneQuickGame ? draft : undefined} />
           )}
-          <View
-            className="w-full max-w-column gap-3 self-center p-4"
-            style={layout.sideBySide && { marginVertical: 'auto' }}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={layout.sideBySide ? { flexGrow: 0, width: formWidth(layout) } : { flex: 1 }}
+            contentContainerStyle={{ flexGrow: 1 }}
           >
-            {oneQuickGame && <Heading>Final score</Heading>}
-            {scoring && <GameForm key={logLength} match={match} state={state} onDraft={setDraft} />}
-            <View className="flex-row">
-              <ScorerKey match={match} tone="light" grow />
+            {layout.sideBySide || oneQuickGame ? (
+              <View style={{ height: layout.banner - 8 }} />
+            ) : (
+              <EntryScore match={match} layout={layout} />
+            )}
+            <View
+              className="w-full max-w-column gap-3 self-center p-4"
+              style={layout.sideBySide && { marginVertical: 'auto' }}
+            >
+              {oneQuickGame && <Heading>Final score</Heading>}
+              {scoring && (
+                <GameForm key={logLength} match={match} state={state} onDraft={setDraft} />
+              )}
+              <View className="flex-row">
+                <ScorerKey match={match} tone="light" grow />
+              </View>
+              <GameList
+                setup={match.setup}
+                players={match.players}
+                games={state.games.filter((game) => game.winner)}
+              />
             </View>
-            <GameList
-              setup={match.setup}
-              players={match.players}
-              games={state.games.filter((game) => game.winner)}
-            />
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </BoardFrame>
+          </ScrollView>
+        </View>
+      </BoardFrame>
+    </AboveKeyboard>
   );
 }

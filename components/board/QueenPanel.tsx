@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { QUEEN_LABEL, queenOptions } from '@/components/entry';
+import { useSpoken } from '@/components/shared';
 import { colors } from '@/constants/theme';
 import { play } from '@/hooks/board/play';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
@@ -69,12 +70,13 @@ export function QueenPanel({ match, layout }: BoardProps): ReactElement {
   const demand = winner
     ? `Who covered the queen? ${winnerLabel(setup, players, winner)}.`
     : asked && !queen && QUEEN_NEEDED;
+  useSpoken(demand || null);
   const prompt = (
     <View style={[styles.prompt, layout.sideBySide && styles.promptBeside]}>
       <View style={styles.coin} />
       <BoardText
         key={demand ? 'demand' : 'label'}
-        {...(demand && { role: 'alert', 'aria-live': 'polite' })}
+        role={demand ? 'alert' : undefined}
         size={demand ? 13 : 15}
         numberOfLines={layout.sideBySide ? 3 : 2}
         color={demand ? colors.danger.DEFAULT : colors.ink}

@@ -2,8 +2,8 @@ import { boardScore, progressLabel } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog } from '@/components/shared';
-import { Button, Dialog, Icon, Text } from '@/components/ui';
+import { ConfirmDialog, useSpoken } from '@/components/shared';
+import { Button, Dialog, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';
@@ -66,12 +66,18 @@ export function SyncDialog({ match, onClose }: MatchDialogProps): ReactElement |
   );
 }
 
-function SyncIcon({ matchId }: { matchId: string }): ReactElement | null {
+function SyncIcon({
+  matchId,
+  onPress,
+}: {
+  matchId: string;
+  onPress: () => void;
+}): ReactElement | null {
   const online = useConnection((connection) => connection.online);
   const look = useMatch(matchId, (match) => syncLook(match, online));
   if (!look) return null;
   const color = look.tone ? TONES[look.tone].ground : colors.surface;
-  return <Icon name={look.icon} label={look.label} color={color} />;
+  return <BarIcon icon={look.icon} label={look.label} color={color} onPress={onPress} />;
 }
 
 /** Always says whether the score has synced, and explains on a tap. */
@@ -79,9 +85,7 @@ export function SyncKey({ match }: { match: MatchFacts }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <BarIcon onPress={() => setOpen(true)}>
-        <SyncIcon matchId={match.id} />
-      </BarIcon>
+      <SyncIcon matchId={match.id} onPress={() => setOpen(true)} />
       {open && <SyncDialog match={match} onClose={() => setOpen(false)} />}
     </>
   );
@@ -95,6 +99,7 @@ export function SyncBanner({ match, layout }: BoardProps): ReactElement {
     const { label, tone } = syncLook(held, online);
     return tone && { label, tone, lost: lostScore(held), refused: held.sync === 'refused' };
   });
+  useSpoken(banner?.label);
   const size = Math.round(layout.banner / 2);
   const ink = banner && TONES[banner.tone].ink;
   const strip = banner && (
@@ -115,7 +120,6 @@ export function SyncBanner({ match, layout }: BoardProps): ReactElement {
     <View
       testID="board-banner"
       role="status"
-      aria-live="polite"
       style={[styles.float, banner?.refused ? styles.answers : styles.passes]}
     >
       {banner?.refused ? (

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useReducer, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard, useCramped } from '@/components/ui';
 import { colors } from '@/constants/theme';
 
 import { Header, type HeaderProps } from './Header';
@@ -29,28 +30,20 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const foot = aboveTabBar ? 0 : insets.bottom;
+  const cramped = useCramped();
   const [staleParts, countStale] = useReducer((count: number, change: number) => count + change, 0);
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <KeyboardAvoidingView
-      testID={testID}
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: colors.page }}
-    >
+    <AboveKeyboard testID={testID} inset={foot} style={{ backgroundColor: colors.page }}>
       <View className="z-10 bg-surface" style={[sides, { paddingTop: insets.top }]}>
-        <View className={column}>
-          <Header {...header} />
-        </View>
+        <View className={column}>{!cramped && <Header {...header} />}</View>
         {staleParts > 0 && <StaleMark />}
       </View>
       <CountStale value={countStale}>
-        <View
-          role="main"
-          className="flex-1"
-          style={[sides, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}
-        >
+        <View role="main" className="flex-1" style={[sides, { paddingBottom: foot }]}>
           {scroll ? (
             <ScrollView
               tabIndex={0}
@@ -65,6 +58,6 @@ export function Screen({
           {footer && <View className={`${column} gap-2 px-4 pb-4 pt-2`}>{footer}</View>}
         </View>
       </CountStale>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -23,12 +23,12 @@ export function StaleMark(): ReactElement {
     <View className="absolute inset-x-0 -bottom-3 items-center" style={{ pointerEvents: 'none' }}>
       <View
         role="status"
-        className="flex-row items-center gap-1.5 rounded-full bg-warning-soft px-3 py-0.5"
+        className="max-w-full flex-row items-center gap-1.5 rounded-full bg-warning-soft px-3 py-0.5"
       >
         <Icon name="cloud-off" size={14} color={colors.warning.DEFAULT} />
         <Text
           variant="label"
-          className="text-xs leading-5 text-warning"
+          className="shrink text-xs leading-5 text-warning"
           maxFontSizeMultiplier={1.3}
         >
           Offline – showing what was last loaded

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { openBoard, returnToClub } from '@/hooks/night/navigation';
 import { loserIds, useNextMatch, useRejoin } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
@@ -17,9 +18,6 @@ import { useMatch } from '@/hooks/useMatch';
 import type { DeviceMatch } from '@/stores/matches';
 
 import { teamName } from './wording';
-
-/** A phone on its side, where four rows of buttons would hide the score. */
-const SHORT_WINDOW = 500;
 
 /** The foot of a club match's result screen. */
 export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement | null {
@@ -116,7 +114,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
   const rejoin = <RejoinButton night={night} match={match} />;
 
   // The foot of the screen is fixed and the countdown comes in above, so no button moves.
-  if (height < SHORT_WINDOW && width > height) {
+  if (height < sizes.short && width > height) {
     return (
       <View className="flex-row items-end gap-2">
         <View className="flex-1 gap-2">

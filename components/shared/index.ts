@@ -11,3 +11,4 @@ export { Pill, type PillTone } from './Pill';
 export { QueryState, Spinner } from './QueryState';
 export { Stepper } from './Stepper';
 export { ToastHost } from './ToastHost';
+export { useSpoken } from './useSpoken';

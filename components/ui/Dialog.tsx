@@ -1,11 +1,12 @@
 import { createModal } from '@gluestack-ui/core/modal/creator';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/constants/theme';
 
+import { AboveKeyboard, useCramped, useKeyboardOpen } from './AboveKeyboard';
 import { useCountAsOpen } from './BehindDialogs';
 import { Heading } from './Text';
 
@@ -53,8 +54,16 @@ function OpenDialog({
   const [openedAt] = useState(Date.now);
   // The second tap of a double tap on the opening button lands on the backdrop.
   const closeFromBackdrop = (): void => {
-    if (Date.now() - openedAt > DOUBLE_TAP_MS) onClose();
+    if (Date.now() - openedAt <= DOUBLE_TAP_MS) return;
+    // A number pad has no key that puts it away.
+    if (useKeyboardOpen.getState()) Keyboard.dismiss();
+    else onClose();
   };
+
+  const cramped = useCramped();
+  const buttons = footer && (
+    <View className="flex-row flex-wrap justify-end gap-2 px-5 pt-4">{footer}</View>
+  );
 
   return (
     <Modal isOpen onClose={onClose} style={StyleSheet.absoluteFill}>
@@ -64,7 +73,7 @@ function OpenDialog({
         onPress={closeFromBackdrop}
         className="absolute inset-0 bg-black/50"
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard inset={insets.bottom} style={styles.fill}>
         <View
           style={[
             styles.fill,
@@ -78,16 +87,15 @@ function OpenDialog({
             className="w-full max-w-md shrink rounded-2xl bg-surface py-5 web:outline-none"
             style={{ boxShadow: shadows.dialog }}
           >
-            <Heading className="px-5 text-xl">{title}</Heading>
+            {!cramped && <Heading className="px-5 text-xl">{title}</Heading>}
             <ScrollView className="shrink grow-0" keyboardShouldPersistTaps="handled">
               <View className="gap-3 px-5 pb-1 pt-3">{children}</View>
+              {cramped && buttons}
             </ScrollView>
-            {footer && (
-              <View className="flex-row flex-wrap justify-end gap-2 px-5 pt-4">{footer}</View>
-            )}
+            {!cramped && buttons}
           </Modal.Content>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+export { AboveKeyboard, useCramped } from './AboveKeyboard';
 export { BehindDialogs } from './BehindDialogs';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Dialog } from './Dialog';
