@@ -132,3 +132,15 @@ test.each([
   await wait();
   expect(phone.device.matches.getState().failures.get(id).code).toBe(code);
 });
+
+test("a seating's late answer does not bring back a match that was lost meanwhile", async () => {
+  const { world, phone, id, owner, signedInPhone, wait } = await setUpClubMatch();
+  const seated = await world.time.until(
+    phone.platform.client.call(api.getMatch, { params: { id } }),
+  );
+  await world.time.until((await signedInPhone(owner.user)).device.takeOver(id));
+  phone.tap(id, 'AA');
+  await wait();
+  phone.device.adoptMatch(seated);
+  expect(phone.match(id)).toMatchObject({ role: 'lost', lostState: { games: [{ scoreA: 2 }] } });
+});

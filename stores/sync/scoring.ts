@@ -97,10 +97,12 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
     const params = { id };
     await shelf.load(entry);
     const { scorerTurn } = entry.seen?.match ?? (await client.call(api.getMatch, { params }));
+    const { generation } = entry;
     try {
       const match = await client.call(api.takeOverMatch, { params, body: { scorerTurn } });
       tabLocks.take(entry.key);
-      follower.receive(entry, match);
+      if (generation === entry.generation) follower.receive(entry, match);
+      else await follower.refresh(entry);
     } catch (error) {
       // The turn may be old, or only the answer may have been lost.
       if (!(error as ApiError).offline) await follower.refresh(entry);
@@ -135,7 +137,9 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
     forgetMatch,
     adoptMatch(match) {
       const entry = ledger.find(match.id);
-      if (entry.ownerId !== null) follower.receive(entry, match);
+      // A slow answer may be older than what the device has learnt meanwhile.
+      if (entry.own) void follower.refresh(entry);
+      else if (entry.ownerId !== null) follower.receive(entry, match);
     },
   };
 }
