@@ -298,7 +298,7 @@ test('staff are warned before cancelling a match that another device scores', as
   await hall.desk.seat('Table 1', ['Chen', 'Dev']);
   await signIn(page, hall.asha, '/club');
   await choose(page, 'Options for Table 1', 'Cancel seating');
-  await expect(dialog(page)).toContainText('those points will not count');
+  await expect(dialog(page)).toContainText('the result still counts');
   await button(page, 'Keep it').click();
   await choose(page, 'Options for Table 1', 'Free the table');
   await button(dialog(page), 'Free the table').click();

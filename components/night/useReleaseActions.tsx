@@ -54,8 +54,7 @@ export function useReleaseActions(release: Release): StationActions {
       ? {
           label: 'Cancel seating',
           icon: 'event-seat',
-          hint: 'Removes the match and gives back its places in Up Next',
-          // Another device may hold points that it has not been able to send.
+          hint: 'Frees the players and gives back their places in Up Next',
           onPress: () =>
             match.scorer && !scoredHere ? setAsking('cancel') : toastFailure(cancel()),
         }
@@ -78,7 +77,7 @@ export function useReleaseActions(release: Release): StationActions {
         open={asking === 'cancel'}
         danger
         title="Cancel this seating?"
-        message={`If ${match.scorer?.name} is scoring it offline, those points will not count. If they are playing, free the station instead.`}
+        message={`Its players get their places in Up Next back. It stays in the record as abandoned, so if ${match.scorer?.name} is scoring it offline, the result still counts.`}
         confirmLabel="Cancel seating"
         cancelLabel="Keep it"
         onConfirm={cancel}

@@ -102,9 +102,10 @@ test('a take-over whose answer is lost still arrives', async () => {
   expect(spare.match(id).role).toBe('scorer');
 });
 
-test('a seating that staff cancel leaves the device', async () => {
-  const { phone, id, owner, params, wait } = await setUpClubMatch();
-  await owner.call(api.cancelSeating, { params: { ...params, matchId: id } });
+test('a seating that the server has removed leaves the device', async () => {
+  const { world, phone, id, params, wait } = await setUpClubMatch();
+  const cancel = { params: { ...params, matchId: id } };
+  await world.time.until(phone.platform.client.call(api.cancelSeating, cancel));
   phone.device.hearChanged({ matchId: id });
   await wait();
   expect(phone.match(id)).toBeUndefined();

@@ -65,3 +65,19 @@ test('a point stops it until it is undone, and a serve correction does not', asy
   await cancel(night, match);
   expect((await night.hall()).busy).toEqual([]);
 });
+
+test("cancelled from another device, a match still takes its scorer's offline points", async () => {
+  const night = await openNight();
+  const [asha] = night.members;
+  await night.queue(['Ben']);
+  const match = await night.seat(0, ['Asha', 'Ben'], { by: asha });
+  await cancel(night, match);
+  await cancel(night, match);
+  const freed = { stations: 'free free free free free', busy: [], tt: ['Ben'] };
+  expect(await night.hall()).toMatchObject(freed);
+  expect((await night.read(match)).status).toBe('abandoned');
+
+  await night.score(match, WIN_FOR_A, asha);
+  expect((await night.read(match)).status).toBe('finished');
+  expect(await night.hall()).toMatchObject(freed);
+});

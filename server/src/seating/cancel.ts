@@ -7,6 +7,8 @@ import type { Membership } from '../http/access';
 import { announceChange } from '../matches/announce';
 import { readLogState } from '../matches/log';
 import { findMatch } from '../matches/rows';
+import { isScoredBy, type Scorer } from '../matches/scorer';
+import { settleMatch } from '../matches/settle';
 import { lockNight, requireOpen } from '../nights/sessions';
 import { listStations } from '../nights/stations';
 import { publishTonight } from '../nights/tonight';
@@ -36,10 +38,30 @@ async function requireCancellable(
   if (match.scorerId !== actor.userId && !isStaff(actor.role)) {
     throw new Refusal('forbidden', 'Only its scorer or club staff can cancel a seating');
   }
-  if (match.status !== 'live') throw new Refusal('match_not_live', 'This match is over');
+  if (match.status !== 'live' && match.status !== 'abandoned') {
+    throw new Refusal('match_not_live', 'This match is over');
+  }
   if (hasStarted(await readLogState(tx, match))) {
     throw new Refusal('match_started', 'This match has started. Undo its points, or abandon it.');
   }
+}
+
+/**
+ * Only its scorer's device knows that a match has no points: they may be waiting there, offline. So
+ * anyone else leaves it abandoned, where those points still land.
+ */
+async function withdraw(
+  tx: Transaction,
+  actor: Membership & Scorer,
+  match: MatchRow,
+): Promise<void> {
+  if (match.scorerId !== null && !isScoredBy(match, actor)) {
+    await settleMatch(tx, match, { releasedAt: tx.now() });
+    return;
+  }
+  await tx.db.deleteFrom('matches').where('id', '=', match.id).execute();
+  announceChange(tx, { ...match, version: match.version + 1 });
+  tellClub(tx, actor.clubId, 'records');
 }
 
 /** The match before has its station again: held for another choice, or to play on after an Undo. */
@@ -53,7 +75,7 @@ async function returnStation(tx: Transaction, clubId: string, matchId: string): 
 /** Gives the id of the match that the seating followed. A repeat gives the same. */
 export async function cancelSeating(
   tx: Transaction,
-  actor: Membership,
+  actor: Membership & Scorer,
   matchId: string,
 ): Promise<string | null> {
   const { clubId } = actor;
@@ -64,9 +86,8 @@ export async function cancelSeating(
   if (match?.sessionId !== session.id) return seating.afterMatchId;
 
   await requireCancellable(tx, actor, match);
-  await tx.db.deleteFrom('matches').where('id', '=', matchId).execute();
-  announceChange(tx, { ...match, version: match.version + 1 });
-  tellClub(tx, clubId, 'records');
+  if (match.status === 'abandoned') return seating.afterMatchId;
+  await withdraw(tx, actor, match);
   await refillSeats(tx, session.id);
   await giveBackPlaces(tx, session.id, JSON.parse(seating.takenPlaces) as PlacedEntry[]);
   if (seating.afterMatchId) await returnStation(tx, clubId, seating.afterMatchId);

@@ -14,8 +14,10 @@ export const seating: Feature = {
       const match = await write(context, (tx) => seatPlayers(tx, seater, params.matchId, body));
       return presentMatch(context.db, match, caller);
     }),
-    serve(api.cancelSeating, async ({ context, membership, params }) => ({
-      previousMatchId: await write(context, (tx) => cancelSeating(tx, membership, params.matchId)),
+    serve(api.cancelSeating, async ({ context, caller, membership, params }) => ({
+      previousMatchId: await write(context, (tx) =>
+        cancelSeating(tx, { ...membership, deviceId: caller.deviceId }, params.matchId),
+      ),
     })),
     serve(api.freeStation, ({ context, membership, params }) =>
       write(context, (tx) => freeStation(tx, membership, params.matchId)),
