@@ -6,7 +6,8 @@ import { EXPO, inRoot, runNode } from './lib/run.mjs';
 
 await install();
 
-const { HOST = '0.0.0.0', PORT = '3000' } = process.env;
+const HOST = process.env.HOST || '0.0.0.0';
+const PORT = process.env.PORT || '3000';
 const { tsImport } = await import('tsx/esm/api');
 const { addressesOf } = await tsImport('../server/src/addresses.ts', import.meta.url);
 const { local, network } = addressesOf({ address: HOST, port: Number(PORT) });

@@ -65,6 +65,7 @@ export function MemberList({
       <MemberRow
         member={item}
         isMe={item.userId === myId}
+        hasNamesake={members.some((other) => other !== item && other.name === item.name)}
         onManage={mayManage ? choose : undefined}
       />
     );

@@ -45,19 +45,22 @@ export function RequestRow({
 interface MemberRowProps {
   member: Member;
   isMe: boolean;
+  /** The time of joining then tells the two apart. */
+  hasNamesake: boolean;
   onManage?: () => void;
 }
 
 export function MemberRow({
   member: { name, avatarUrl, role, joinedAt },
   isMe,
+  hasNamesake,
   onManage,
 }: MemberRowProps): ReactElement {
   return (
     <Row
       leading={<Avatar name={name} url={avatarUrl} />}
       title={isMe ? `${name} (you)` : name}
-      subtitle={`Joined ${format(joinedAt, 'd MMM yyyy')}`}
+      subtitle={`Joined ${format(joinedAt, hasNamesake ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy')}`}
       trailing={role !== 'member' && <Pill tone="live" label={ROLE_LABELS[role]} />}
       actions={
         onManage && <IconButton icon="more-vert" label={`Manage ${name}`} onPress={onManage} />
