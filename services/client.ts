@@ -84,7 +84,7 @@ export function createClient(adapter?: AxiosAdapter): Client {
         method: endpoint.method,
         url: who.serverUrl + pathOf(endpoint, request.params),
         params: request.query,
-        data: endpoint.method === 'GET' ? undefined : (request.body ?? {}),
+        data: request.body ?? (endpoint.method === 'POST' ? {} : undefined),
         headers: { 'X-Device-Id': who.deviceId, Authorization: token && `Bearer ${token}` },
         responseType: endpoint.download ? 'text' : undefined,
         timeout: endpoint.download ? DOWNLOAD_TIMEOUT_MS : TIMEOUT_MS,
