@@ -9,6 +9,8 @@ import { onNetworkLost, onWake } from '@/services/surroundings';
 
 import { device } from './device';
 import { loadPreferences } from './preference';
+// Its preference must be read before the first screen, which would otherwise load it late.
+import './selectedClub';
 import type { AccountState } from './sync/account';
 
 const RENEWAL_CHECK_MS = 6 * HOUR_MS;
