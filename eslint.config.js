@@ -21,6 +21,18 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may import: ${allowed.join(', ') || 'no other folder'}.`,
 }));
 
+/** TypeScript and browsers accept these, and a phone would crash on them. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'AbortSignal', property: 'timeout' },
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((missing) => ({ ...missing, message: 'The phone app cannot rely on this.' }));
+
 const banImports = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
@@ -68,12 +80,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,components,hooks,services,stores}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['core/**/*.ts'],
     ignores: TESTS,
     rules: {
       ...banImports('^(?!\\.|zod$|date-fns)', 'core/ is pure: it imports only zod and date-fns.'),
       'no-restricted-properties': [
         'error',
+        ...NOT_IN_HERMES,
         {
           object: 'Date',
           property: 'now',

@@ -5,9 +5,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
 import { useMatch } from '@/hooks/useMatch';
 
-import { SCORE_LINE, scoreSize } from './boardLayout';
+import { scoreSize } from './boardLayout';
 import { Bump } from './Bump';
 import type { Box } from './fitText';
+import { scoreType } from './scoreType';
 
 interface ScoreProps {
   matchId: string;
@@ -32,7 +33,7 @@ export function Digits({
         <Text
           testID={`score-${side}`}
           allowFontScaling={false}
-          style={[styles.digits, { fontSize, lineHeight: fontSize * SCORE_LINE }]}
+          style={[styles.digits, scoreType(fontSize)]}
         >
           {score}
         </Text>

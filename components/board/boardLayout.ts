@@ -6,7 +6,7 @@ export const NET = 64;
 export const QUEEN_PANEL = 148;
 export const DIVIDER = 4;
 
-/** Space Mono's advance, and the least line height at which iOS draws its digits whole, in ems. */
+/** Space Mono's advance, and the height that a score takes, in ems. */
 const DIGIT_WIDTH = 0.612;
 export const SCORE_LINE = 1.1;
 

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { iconFont } from '@/components/ui';
 import { fonts } from '@/constants/theme';
 
-const PATIENCE_MS = 500;
+import { FONT_PATIENCE_MS } from './fontPatience';
 
 /** Whether to draw: the fonts are in, or they are slow and the first screen goes on without them. */
 export function useAppFonts(): boolean {
@@ -14,7 +14,7 @@ export function useAppFonts(): boolean {
 
   useEffect(() => {
     if (loaded) return;
-    const timer = setTimeout(setWaited, PATIENCE_MS, true);
+    const timer = setTimeout(setWaited, FONT_PATIENCE_MS, true);
     return () => clearTimeout(timer);
   }, [loaded]);
 

@@ -43,7 +43,7 @@ export function Notices({ club }: { club: Club }): ReactElement | null {
         <Pressable
           key={icon}
           role="link"
-          onPress={() => router.push(`/clubs/${club.id}/${page}`)}
+          onPress={() => router.navigate(`/clubs/${club.id}/${page}`)}
           className={`min-h-12 flex-row items-center gap-3 border-line px-4 py-2 active:bg-chip ${index > 0 ? 'border-t' : ''}`}
         >
           <Icon name={icon} size={20} color={colors.primary.DEFAULT} />

@@ -2,8 +2,9 @@ import { sideName, SIDES, type Side } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SCORE_LINE, scoreSize } from '@/components/board/boardLayout';
+import { scoreSize } from '@/components/board/boardLayout';
 import type { Box } from '@/components/board/fitText';
+import { scoreType } from '@/components/board/scoreType';
 import { Card } from '@/components/layout';
 import { SIDE_COLORS, type Players } from '@/components/setup';
 import { Icon, Text } from '@/components/ui';
@@ -38,7 +39,7 @@ export function FinalScore({ players, score, winner, box }: FinalScoreProps): Re
             variant="score"
             allowFontScaling={false}
             className="text-white"
-            style={{ fontSize, lineHeight: fontSize * SCORE_LINE }}
+            style={scoreType(fontSize)}
           >
             {score[side]}
           </Text>

@@ -116,7 +116,7 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
             variant="outline"
             icon="description"
             label="Match record"
-            onPress={() => router.push(`/record/${id}`)}
+            onPress={() => router.navigate(`/record/${id}`)}
           />
         </View>
       </View>
