@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createSignal, type Signal } from './signal';
 
 export const STORAGE_FORMAT = 1;
-export const SET_ASIDE_PREFIX = 'unreadable:';
+const SET_ASIDE_PREFIX = 'unreadable:';
 /** Values under this prefix can be fetched again, and give way when the storage is full. */
 export const CACHE_PREFIX = 'cache:';
 

@@ -9,7 +9,7 @@ interface SyncLook {
   tone?: 'warning' | 'error';
 }
 
-export const SYNC_LOOKS: Record<DeviceMatch['sync'], SyncLook> = {
+const SYNC_LOOKS: Record<DeviceMatch['sync'], SyncLook> = {
   deviceOnly: {
     icon: 'smartphone',
     label: 'Saved on this device',

@@ -12,8 +12,8 @@ export function isStaff(role: Role): boolean {
   return role !== 'member';
 }
 
-export const clubNameSchema = lineSchema('club name', LIMITS.clubNameMin, LIMITS.clubName);
-export const stationLabelSchema = lineSchema('label', 1, LIMITS.stationLabel);
+const clubNameSchema = lineSchema('club name', LIMITS.clubNameMin, LIMITS.clubName);
+const stationLabelSchema = lineSchema('label', 1, LIMITS.stationLabel);
 export const rulesTextSchema = paragraphsSchema('rules text', 0, LIMITS.rulesText);
 const sportsSchema = z.array(sportSchema).min(1, 'Choose at least one sport').max(2);
 

@@ -59,7 +59,8 @@ it('gives the match score in the order of the halves', () => {
 });
 
 it('says so only when Undo would reopen the game before', () => {
-  const reach = (rallies: number) => undoReach(bestOf3, replay(bestOf3, points('A'.repeat(rallies))));
+  const reach = (rallies: number) =>
+    undoReach(bestOf3, replay(bestOf3, points('A'.repeat(rallies))));
   expect([0, 9, 10, 11].map(reach)).toEqual([null, null, 'into game 1', null]);
 });
 
@@ -76,13 +77,18 @@ it('charts the lead game by game, without undone points, and the 29-point game a
 
 it('keeps a setup valid whatever is picked', () => {
   fc.assert(
-    fc.property(anySetup, fc.constantFrom(1 as const, 2 as const), fc.nat(99), (start, size, draw) => {
-      const setup = withTeamSize(start.sport === 'tt' ? start : defaultSetup('carrom'), size);
-      const picks = seatsFor(size).map((seat) => withFirstServer(setup, seat));
-      for (const picked of [setup, tossForServe(setup, () => draw / 100), ...picks]) {
-        expect(setupSchema.safeParse(picked).error).toBeUndefined();
-      }
-    }),
+    fc.property(
+      anySetup,
+      fc.constantFrom(1 as const, 2 as const),
+      fc.nat(99),
+      (start, size, draw) => {
+        const setup = withTeamSize(start.sport === 'tt' ? start : defaultSetup('carrom'), size);
+        const picks = seatsFor(size).map((seat) => withFirstServer(setup, seat));
+        for (const picked of [setup, tossForServe(setup, () => draw / 100), ...picks]) {
+          expect(setupSchema.safeParse(picked).error).toBeUndefined();
+        }
+      },
+    ),
     { seed: 1 },
   );
 });

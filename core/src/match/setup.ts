@@ -8,7 +8,7 @@ export const CARROM_FORMATS = ['bo1', 'bo3', 'bo5', 'bo7', 'pts29'] as const;
 export const CARROM_VARIANTS = ['standard', 'flower', 'tower'] as const;
 export const BEST_OF = [1, 3, 5, 7] as const;
 
-export const FORMATS_BY_SPORT = { tt: TABLE_TENNIS_FORMATS, carrom: CARROM_FORMATS } as const;
+const FORMATS_BY_SPORT = { tt: TABLE_TENNIS_FORMATS, carrom: CARROM_FORMATS } as const;
 export const MODES_BY_SPORT = { tt: ['player', 'quick'], carrom: ['simple', 'advance'] } as const;
 
 export const sportSchema = z.enum(SPORTS);

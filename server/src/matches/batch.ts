@@ -29,7 +29,12 @@ export interface Verdict {
   problem: Problem | null;
 }
 
-function checkNext(setup: Setup, state: MatchState, seq: number, event: MatchEvent): Problem | null {
+function checkNext(
+  setup: Setup,
+  state: MatchState,
+  seq: number,
+  event: MatchEvent,
+): Problem | null {
   if (event.seq !== seq) return { code: 'seq_gap', message: `Event ${seq} is missing` };
   if (seq > LIMITS.eventsPerMatch) {
     return { code: 'limit_reached', message: `A match can have ${LIMITS.eventsPerMatch} events` };

@@ -87,7 +87,13 @@ describe('posting events', () => {
     ['a gap after a valid start', [...log('B', 3), ...log('B', 5)], 409, 'seq_gap', 3],
     ['a point after the end', log('A'.repeat(9), 3), 422, 'rule_broken', 10],
     ['an undo of nothing', log('UUU', 3), 422, 'rule_broken', 4],
-    ["the other sport's event", [{ seq: 3, at: 1, type: 'queen', by: 'A1' }], 422, 'rule_broken', 2],
+    [
+      "the other sport's event",
+      [{ seq: 3, at: 1, type: 'queen', by: 'A1' }],
+      422,
+      'rule_broken',
+      2,
+    ],
   ])('%s is refused, saying what the server has', async (_, events, status, code, ackedSeq) => {
     const { post, read } = await casualMatch();
     await post(log('AA'));
