@@ -55,24 +55,18 @@ const LISTS = {
   unsynced: ({ unsent }: DeviceMatch) => unsent,
 };
 
-function listOf({ matches }: MatchesState, list: keyof typeof LISTS): DeviceMatch[] {
+function idsIn({ matches }: MatchesState, list: keyof typeof LISTS): string[] {
   return [...matches.values()]
     .filter(LISTS[list])
-    .sort((first, second) => second.startedAt - first.startedAt);
+    .sort((first, second) => second.startedAt - first.startedAt)
+    .map((match) => match.id);
 }
 
-/** This device's matches, newest first. It draws again at each of their points. */
-export function useDeviceMatches(list: keyof typeof LISTS): DeviceMatch[] {
-  return useStore(
-    device.matches,
-    useShallow((state) => listOf(state, list)),
-  );
-}
-
+/** This device's matches, newest first. */
 export function useDeviceMatchIds(list: keyof typeof LISTS): string[] {
   return useStore(
     device.matches,
-    useShallow((state) => listOf(state, list).map((match) => match.id)),
+    useShallow((state) => idsIn(state, list)),
   );
 }
 

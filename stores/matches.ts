@@ -1,7 +1,7 @@
 import { device } from './device';
 import type { DeviceMatch } from './sync/deviceMatch';
 
-export type { DeviceMatch, MatchRole, SyncStatus } from './sync/deviceMatch';
+export type { DeviceMatch } from './sync/deviceMatch';
 
 export const {
   startCasualMatch,

@@ -24,7 +24,6 @@ export const matchClubSchema = z.object({
   stationId: idSchema.nullable(),
   stationLabel: z.string().nullable(),
 });
-export type MatchClub = z.infer<typeof matchClubSchema>;
 
 /** A match without its log. It reads the same for every viewer. */
 export const matchSummarySchema = z.object({

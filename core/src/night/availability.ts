@@ -8,7 +8,7 @@ export function isHere(person: Pick<Person, 'checkedOutAt'>): boolean {
 }
 
 /** Here, and not in a live match. Waiting in the queue leaves a person free. */
-export function isFree(person: Person): boolean {
+function isFree(person: Person): boolean {
   return isHere(person) && person.matchId === null;
 }
 

@@ -3,7 +3,7 @@ import type { PlayerStats, Tally } from '../api/stats';
 export const CHEMISTRY_MIN_MATCHES = 3;
 
 /** From 0 to 1, or null with no finished match. */
-export function winRate({ wins, losses }: Tally): number | null {
+function winRate({ wins, losses }: Tally): number | null {
   return wins + losses === 0 ? null : wins / (wins + losses);
 }
 

@@ -34,7 +34,7 @@ export function queensCovered(games: readonly Game[], seat: Seat): number {
 }
 
 /** Their side's points, or their own in Advance mode, unless a correction replaced those. */
-export function playerPoints({ setup, status, games }: PlayedMatch, seat: Seat): number {
+function playerPoints({ setup, status, games }: PlayedMatch, seat: Seat): number {
   return setup.mode === 'advance' && status !== 'corrected'
     ? games.reduce((total, game) => total + (game.seatPoints[seat] ?? 0), 0)
     : totalPoints(games, sideOf(seat));
