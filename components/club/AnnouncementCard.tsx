@@ -1,4 +1,4 @@
-import { shownName, type Announcement } from '@club-scoreboard/core';
+import type { Announcement } from '@club-scoreboard/core';
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function AnnouncementCard({ clubId, post, mayEdit }: AnnouncementCardProp
     <Card testID="announcement" className="gap-0 pt-1">
       <View className="min-h-12 flex-row items-center gap-2">
         <Text variant="caption" className="flex-1">
-          {shownName(post.authorName)} · {format(post.createdAt, 'd MMM, HH:mm')}
+          {post.authorName} · {format(post.createdAt, 'd MMM, HH:mm')}
         </Text>
         {post.pinned && <Pill tone="live" label="Pinned" />}
         {mayEdit && (

@@ -1,4 +1,4 @@
-import { type Announcement, LIMITS, shownName } from '@club-scoreboard/core';
+import { type Announcement, distinctName, LIMITS } from '@club-scoreboard/core';
 
 import { tellClub } from '../clubs/changes';
 import type { Context, Transaction } from '../context';
@@ -17,15 +17,19 @@ export async function listAnnouncements(
   const rows = await db
     .selectFrom('announcements as post')
     .innerJoin('users', 'users.id', 'post.authorId')
+    .leftJoin('memberships as member', (join) =>
+      join.onRef('member.clubId', '=', 'post.clubId').onRef('member.userId', '=', 'users.id'),
+    )
+    .select('namesake')
     .select(['post.id', 'displayName as authorName', 'body', 'pinned', 'post.createdAt'])
-    .where((eb) => eb.and({ clubId, 'post.id': id }))
+    .where((eb) => eb.and({ 'post.clubId': clubId, 'post.id': id }))
     .orderBy('pinned', 'desc')
     .orderBy('post.createdAt', 'desc')
     .limit(LIMITS.announcementsListed)
     .execute();
-  return rows.map((row) => ({
+  return rows.map(({ namesake, ...row }) => ({
     ...row,
-    authorName: shownName(row.authorName),
+    authorName: distinctName(row.authorName, namesake),
     pinned: row.pinned === 1,
   }));
 }

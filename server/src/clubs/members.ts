@@ -6,6 +6,7 @@ import { type Membership, requireMembership, requireStaff } from '../http/access
 import { memberLeft } from '../nights/clubChanges';
 import { Refusal } from '../Refusal';
 import { lockClub, tellClub, tellUser } from './changes';
+import { numberMember } from './namesakes';
 import { listMyClubs, STANDINGS } from './read';
 
 function findMember(
@@ -61,7 +62,9 @@ export async function joinClub(tx: Transaction, userId: string, code: string): P
   if (before !== 'active' && before !== 'pending') {
     await checkRoomForClub(tx, userId);
     const status = club.autoApprove && before !== 'removed' ? 'active' : 'pending';
-    await saveMember(tx, { clubId: club.id, userId, role: 'member', status, joinedAt: tx.now() });
+    const joined = { clubId: club.id, userId, joinedAt: tx.now(), namesake: 1 };
+    await saveMember(tx, { ...joined, role: 'member', status });
+    await numberMember(tx, club.id, userId);
   }
   return (await listMyClubs(tx, userId)).find(({ id }) => id === club.id) as MyClub;
 }

@@ -1,10 +1,10 @@
 import {
   closingTime,
   type Club,
+  distinctName,
   isStaff,
   type Member,
   type MyClub,
-  shownName,
   type Sport,
   sportSchema,
 } from '@club-scoreboard/core';
@@ -110,12 +110,13 @@ export async function listMembers({ db }: Context, viewer: Membership): Promise<
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['userId', 'displayName as name', 'avatarUrl', 'role', 'status', 'joinedAt'])
+    .select('namesake')
     .where('clubId', '=', viewer.clubId)
     .where('status', 'in', isStaff(viewer.role) ? STANDINGS : ['active'])
     .orderBy('joinedAt')
     .$narrowType<{ status: Standing }>()
     .execute();
   return members
-    .map((member) => ({ ...member, name: shownName(member.name) }))
+    .map(({ namesake, ...member }) => ({ ...member, name: distinctName(member.name, namesake) }))
     .sort((first, second) => BY_NAME.compare(first.name, second.name));
 }

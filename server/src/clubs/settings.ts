@@ -53,7 +53,7 @@ export async function createClub(tx: Transaction, userId: string, club: NewClub)
     .execute();
   await tx.db
     .insertInto('memberships')
-    .values({ ...owner, status: 'active', joinedAt: tx.now() })
+    .values({ ...owner, status: 'active', joinedAt: tx.now(), namesake: 1 })
     .execute();
   await saveStations(tx, owner.clubId, firstStations(club));
   tellUser(tx, userId);

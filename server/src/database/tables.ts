@@ -66,6 +66,8 @@ export interface MembershipRow {
   /** `removed` is by staff, and needs approval to return; `left` is by choice. */
   status: 'pending' | 'active' | 'left' | 'removed';
   joinedAt: Time;
+  /** 2 for the club's second member of this name. */
+  namesake: number;
 }
 
 export interface StationRow {

@@ -5,7 +5,6 @@ import {
   type Match,
   type MatchPlayer,
   type MatchSummary,
-  shownName,
 } from '@club-scoreboard/core';
 
 import type { Database } from '../database/open';
@@ -25,10 +24,10 @@ async function readPlayers(db: Database, matchIds: string[]): Promise<Map<string
     .execute();
   const players = new Map(matchIds.map((id) => [id, [] as MatchPlayer[]]));
   for (const { matchId, seat, userId, checkInId, ...names } of rows) {
-    const name = shownName(names.typedName ?? names.guestName ?? names.displayName ?? '');
+    const name = names.typedName ?? names.guestName ?? names.displayName ?? '';
     players
       .get(matchId)
-      ?.push({ seat, name: distinctName(name, names.namesake ?? 1), userId, checkInId });
+      ?.push({ seat, name: distinctName(name, names.namesake), userId, checkInId });
   }
   return players;
 }
@@ -37,10 +36,13 @@ async function readScorerNames(db: Database, matchIds: string[]): Promise<Map<st
   const rows = await db
     .selectFrom('matches')
     .innerJoin('users', 'users.id', 'matches.scorerId')
-    .select(['users.id', 'displayName'])
+    .leftJoin('memberships as member', (join) =>
+      join.onRef('member.clubId', '=', 'matches.clubId').onRef('member.userId', '=', 'users.id'),
+    )
+    .select(['matches.id', 'displayName', 'namesake'])
     .where('matches.id', 'in', matchIds)
     .execute();
-  return new Map(rows.map(({ id, displayName }) => [id, displayName]));
+  return new Map(rows.map((row) => [row.id, distinctName(row.displayName, row.namesake)]));
 }
 
 function summarise(match: MatchRow, players: MatchPlayer[], scorerName = ''): MatchSummary {
@@ -57,7 +59,7 @@ function summarise(match: MatchRow, players: MatchPlayer[], scorerName = ''): Ma
     score: JSON.parse(match.score) as LiveScore,
     startedAt,
     endedAt,
-    scorer: scorerId ? { userId: scorerId, name: shownName(scorerName) } : null,
+    scorer: scorerId ? { userId: scorerId, name: scorerName } : null,
     scorerTurn,
   };
 }
@@ -69,7 +71,7 @@ export async function presentSummaries(db: Database, matches: MatchRow[]): Promi
   const players = await readPlayers(db, ids);
   const scorerNames = await readScorerNames(db, ids);
   return matches.map((match) =>
-    summarise(match, players.get(match.id) ?? [], scorerNames.get(match.scorerId ?? '')),
+    summarise(match, players.get(match.id) ?? [], scorerNames.get(match.id)),
   );
 }
 

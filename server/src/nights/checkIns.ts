@@ -1,13 +1,7 @@
-import {
-  distinctName,
-  isStaff,
-  LIMITS,
-  nextNamesake,
-  shownName,
-  type Tonight,
-} from '@club-scoreboard/core';
+import { distinctName, isStaff, LIMITS, nextNamesake, type Tonight } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
+import { namesInClub } from '../clubs/namesakes';
 import type { Transaction } from '../context';
 import type { CheckInRow } from '../database/tables';
 import { type Membership, requireStaff } from '../http/access';
@@ -22,6 +16,8 @@ interface Arrival {
   id: string;
   userId: string | null;
   name: string;
+  /** Their number in the club, or the first that no member has. */
+  namesake: number;
 }
 
 /** Someone who has already been here tonight gets their check-in back. */
@@ -34,9 +30,9 @@ async function admit(tx: Transaction, sessionId: string, arrivals: Arrival[]): P
   if (people.length + newcomers.length > LIMITS.checkInsPerNight) {
     throw new Refusal('limit_reached', `A night takes ${LIMITS.checkInsPerNight} people at most`);
   }
-  const rows = newcomers.map(({ id, userId, name }): CheckInRow => {
-    const namesake = nextNamesake(shownName(name), shownNames);
-    shownNames.push(distinctName(shownName(name), namesake));
+  const rows = newcomers.map(({ id, userId, name, namesake: usual }): CheckInRow => {
+    const namesake = nextNamesake(name, shownNames, usual);
+    shownNames.push(distinctName(name, namesake));
     const guestName = userId ? null : name;
     return {
       id,
@@ -81,7 +77,7 @@ export async function checkIn(
   const members = await tx.db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName as name'])
+    .select(['userId', 'displayName as name', 'namesake'])
     .where('clubId', '=', actor.clubId)
     .where('userId', 'in', userIds)
     .where('status', '=', 'active')
@@ -101,7 +97,8 @@ export async function checkInGuest(
   { localDate, checkInId, name }: { localDate: string; checkInId: string; name: string },
 ): Promise<Tonight> {
   const session = await lockOrOpenNight(tx, actor, localDate);
-  await admit(tx, session.id, [{ id: checkInId, userId: null, name }]);
+  const namesake = nextNamesake(name, [...(await namesInClub(tx, actor.clubId)).values()]);
+  await admit(tx, session.id, [{ id: checkInId, userId: null, name, namesake }]);
   return publishTonight(tx, actor.clubId);
 }
 

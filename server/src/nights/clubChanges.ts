@@ -1,4 +1,5 @@
 import { lockClub } from '../clubs/changes';
+import { numberMember } from '../clubs/namesakes';
 import type { Transaction } from '../context';
 import { lockMatch } from '../matches/rows';
 import { settleMatch } from '../matches/settle';
@@ -42,14 +43,16 @@ export async function memberLeft(tx: Transaction, clubId: string, userId: string
 export async function userRenamed(tx: Transaction, userId: string): Promise<void> {
   const clubs = await tx.db
     .selectFrom('memberships')
-    .select('clubId')
+    .select(['clubId', 'status'])
     .where('userId', '=', userId)
-    .where('status', '!=', 'pending')
     .orderBy('clubId')
     .execute();
   for (const { clubId } of clubs) await lockClub(tx, clubId);
+  for (const { clubId } of clubs) await numberMember(tx, clubId, userId);
   await renumberNamesakes(tx, userId);
-  for (const { clubId } of clubs) await publishTonight(tx, clubId);
+  for (const { clubId, status } of clubs) {
+    if (status !== 'pending') await publishTonight(tx, clubId);
+  }
 }
 
 /** Call it once the stations are marked as removed, and `publishTonight` after it. */

@@ -1,4 +1,4 @@
-import { distinctName, nextNamesake, shownName } from '@club-scoreboard/core';
+import { distinctName, nextNamesake } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
 
@@ -8,18 +8,22 @@ export async function renumberNamesakes({ db }: Transaction, userId: string): Pr
   const rows = await db
     .selectFrom('checkIns')
     .leftJoin('users', 'users.id', 'checkIns.userId')
-    .select(['checkIns.id', 'sessionId', 'userId', 'guestName', 'displayName', 'namesake'])
+    .innerJoin('sessions', 'sessions.id', 'checkIns.sessionId')
+    .leftJoin('memberships as member', (join) =>
+      join.onRef('member.clubId', '=', 'sessions.clubId').onRef('member.userId', '=', 'users.id'),
+    )
+    .select(['checkIns.id', 'sessionId', 'checkIns.userId', 'guestName', 'displayName'])
+    .select(['checkIns.namesake', 'member.namesake as inClub'])
     .where('sessionId', 'in', nights)
     .execute();
-  const nameOf = (row: (typeof rows)[number]): string =>
-    shownName(row.guestName ?? row.displayName ?? '');
+  const nameOf = (row: (typeof rows)[number]): string => row.guestName ?? row.displayName ?? '';
   const own = rows.filter((row) => row.userId === userId);
   const others = new Map(own.map(({ sessionId }) => [sessionId, [] as string[]]));
   for (const row of rows.filter((candidate) => candidate.userId !== userId)) {
     others.get(row.sessionId)?.push(distinctName(nameOf(row), row.namesake));
   }
   for (const row of own) {
-    const namesake = nextNamesake(nameOf(row), others.get(row.sessionId) ?? []);
+    const namesake = nextNamesake(nameOf(row), others.get(row.sessionId) ?? [], row.inClub ?? 1);
     if (namesake === row.namesake) continue;
     await db.updateTable('checkIns').set({ namesake }).where('id', '=', row.id).execute();
   }

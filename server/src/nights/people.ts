@@ -1,4 +1,4 @@
-import { distinctName, isHere, type Person, shownName } from '@club-scoreboard/core';
+import { distinctName, isHere, type Person } from '@club-scoreboard/core';
 
 import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
@@ -18,7 +18,7 @@ export async function listPeople(db: Database, sessionId: string): Promise<Perso
     .execute();
   return rows.map(({ guestName, displayName, namesake, ...person }) => ({
     ...person,
-    name: distinctName(shownName(guestName ?? displayName ?? ''), namesake),
+    name: distinctName(guestName ?? displayName ?? '', namesake),
   }));
 }
 

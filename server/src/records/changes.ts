@@ -1,4 +1,4 @@
-import { type MatchChange, type Outcome, shownName } from '@club-scoreboard/core';
+import { distinctName, type MatchChange, type Outcome } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
 import type { Database } from '../database/open';
@@ -31,13 +31,17 @@ export async function readChanges(db: Database, matchId: string): Promise<MatchC
   const rows = await db
     .selectFrom('matchChanges')
     .innerJoin('users', 'users.id', 'matchChanges.userId')
-    .select(['kind', 'displayName', 'at', 'before', 'after'])
+    .innerJoin('matches', 'matches.id', 'matchChanges.matchId')
+    .leftJoin('memberships as member', (join) =>
+      join.onRef('member.clubId', '=', 'matches.clubId').onRef('member.userId', '=', 'users.id'),
+    )
+    .select(['kind', 'displayName', 'namesake', 'at', 'before', 'after'])
     .where('matchId', '=', matchId)
-    .orderBy('version')
+    .orderBy('matchChanges.version')
     .execute();
-  return rows.map(({ kind, displayName, at, before, after }) => ({
+  return rows.map(({ kind, displayName, namesake, at, before, after }) => ({
     kind,
-    by: shownName(displayName),
+    by: distinctName(displayName, namesake),
     at,
     before: before === null ? null : (JSON.parse(before) as Outcome),
     after: JSON.parse(after) as Outcome,

@@ -1,9 +1,9 @@
 import {
   byWins,
   CHEMISTRY_MIN_MATCHES,
+  distinctName,
   type PairStats,
   type PlayerStats,
-  shownName,
   type Sport,
   type SportStats,
   type Stats,
@@ -31,17 +31,30 @@ function isListed(scope: Scope, column: 'first' | 'second'): RawBuilder<boolean>
     : sql`exists (select 1 from users where id = ${person} and "deletedAt" is null)`;
 }
 
+/** A person's number in the club, or in a club that they share with the account. */
+function namesakeOf(scope: Scope, column: string): RawBuilder<number | null> {
+  const clubs =
+    'clubId' in scope
+      ? scope.clubId
+      : sql`select "clubId" from memberships where "userId" = ${scope.userId}`;
+  return sql`(select max(namesake) from memberships
+    where "userId" = ${sql.ref(column)} and "clubId" in (${clubs}))`;
+}
+
 async function readPlayers(db: Database, scope: Scope, sport: Sport): Promise<PlayerStats[]> {
   const rows = await db
     .selectFrom('tallies')
     .innerJoin('users', 'users.id', 'tallies.first')
     .select(['first as userId', 'displayName as name', 'wins', 'losses', 'queens'])
+    .select(namesakeOf(scope, 'tallies.first').as('namesake'))
     .where((eb) => eb.and({ scopeId: idOf(scope), kind: 'player', sport }))
     .where(sql`wins + losses`, '>', 0)
     .where(isListed(scope, 'first'))
     .orderBy('displayName')
     .execute();
-  return rows.map((row) => ({ ...row, name: shownName(row.name) })).sort(byWins);
+  return rows
+    .map(({ namesake, ...row }) => ({ ...row, name: distinctName(row.name, namesake) }))
+    .sort(byWins);
 }
 
 async function readPairs(db: Database, scope: Scope, sport: Sport): Promise<PairStats[]> {
@@ -63,17 +76,19 @@ async function readPairs(db: Database, scope: Scope, sport: Sport): Promise<Pair
     .selectFrom(top.as('top'))
     .selectAll()
     .select([nameOf('first').as('firstName'), nameOf('second').as('secondName')])
+    .select(namesakeOf(scope, 'top.first').as('firstNamesake'))
+    .select(namesakeOf(scope, 'top.second').as('secondNamesake'))
     .orderBy(WIN_RATE, 'desc')
     .orderBy('wins', 'desc')
     .orderBy('first')
     .orderBy('second')
     .execute();
-  return rows.map(({ first, second, firstName, secondName, wins, losses }) => ({
+  return rows.map(({ wins, losses, ...row }) => ({
     wins,
     losses,
     players: [
-      { userId: first, name: shownName(firstName) },
-      { userId: second, name: shownName(secondName) },
+      { userId: row.first, name: distinctName(row.firstName, row.firstNamesake) },
+      { userId: row.second, name: distinctName(row.secondName, row.secondNamesake) },
     ],
   }));
 }

@@ -15,6 +15,7 @@ export const CLUB_TABLES = [
     role text not null,
     status text not null,
     "joinedAt" bigint not null,
+    namesake integer not null,
     primary key ("clubId", "userId")
   )`,
   `create index "membershipsByUser" on memberships ("userId")`,
