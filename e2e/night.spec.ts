@@ -160,6 +160,8 @@ test('with nobody waiting, Winner Stays opens seating with the winner filled in'
   await tapHalves(page, 'B'.repeat(10));
   await button(page, /^Winner Stays/).click();
   await expect(page.getByTestId('seat-B1')).toContainText('Chen');
+  await page.reload();
+  await expect(page.getByTestId('seat-B1')).toContainText('Chen');
   await pick(page, 'Dev');
   await button(page, 'Dev serves').click();
   await page.getByRole('radio', { name: 'Chen' }).click();

@@ -1,11 +1,11 @@
 import { defaultSetup, type Setup, type TonightStation } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
-import { EmptyState, QueryState } from '@/components/shared';
+import { EmptyState, QueryState, Spinner } from '@/components/shared';
 import { nextLineUp } from '@/hooks/night/useNextMatch';
 import { useNight } from '@/hooks/night/useNight';
-import { useMatch } from '@/hooks/useMatch';
+import { useMatch, useOpenMatch } from '@/hooks/useMatch';
 
 import { SeatingForm } from './SeatingForm';
 
@@ -22,11 +22,24 @@ function usualSetup({ sport, lastSetup }: TonightStation): Setup {
   return { ...fresh, ...lastSetup, firstServer: fresh.firstServer, firstReceiver: undefined };
 }
 
-export function SeatingScreen({
-  clubId,
-  stationId,
-  afterMatchId,
-}: SeatingScreenProps): ReactElement {
+export function SeatingScreen(props: SeatingScreenProps): ReactElement {
+  // Decided once: moving to another station drops the match, and must keep the picks.
+  const [previousId] = useState(props.afterMatchId);
+  const seating = <Seating {...props} />;
+  return previousId ? <OnceLoaded matchId={previousId}>{seating}</OnceLoaded> : seating;
+}
+
+/** The seats are filled once, so after a reload they wait for the match that names the winners. */
+function OnceLoaded(props: { matchId: string; children: ReactElement }): ReactElement {
+  if (useOpenMatch(props.matchId).phase !== 'loading') return props.children;
+  return (
+    <Screen title="Seat players" back="/club">
+      <Spinner />
+    </Screen>
+  );
+}
+
+function Seating({ clubId, stationId, afterMatchId }: SeatingScreenProps): ReactElement {
   const query = useNight(clubId);
   const previous = useMatch(afterMatchId ?? '', (match) => match);
   const night = query.data;
