@@ -38,6 +38,9 @@ test('acceptance 8: a request to join is approved, and the club appears on Home'
   await button(newcomer, 'Join').click();
   await expect(newcomer.getByTestId('my-clubs')).toContainText('Pending');
   await expect(button(newcomer, /Riverside Club/)).toBeHidden();
+  await openTab(newcomer, 'Club');
+  await expect(newcomer.getByText('Waiting for approval')).toBeVisible();
+  await openTab(newcomer, 'Home');
 
   await button(page, 'Review').click();
   await expect(button(page, 'Approve Ben')).toBeVisible();

@@ -276,7 +276,8 @@ test('checking in and out: a seated player is told what to do first, and namesak
 }) => {
   await signIn(page, hall.esi, '/club');
   await openStation(page, 'Table 1');
-  await expect(page.getByTestId('toast')).toContainText('Check in first');
+  await expect(dialog(page)).toContainText('Check in first');
+  await button(dialog(page), 'Cancel').click();
   await button(page, 'Check in').dblclick();
   await expect(person(page, 'Esi')).toContainText('Free');
   await page.reload();
@@ -360,4 +361,34 @@ test('the panel has two columns on a tablet, and it and seating pass axe', async
   await button(page, 'From Up Next: Asha & Ben').click();
   await expect(button(page, 'Start')).toBeEnabled();
   await expectAccessible(page);
+});
+
+test('a member who taps a free table is checked in on the way to seating', async ({
+  page,
+  hall,
+}) => {
+  await signIn(page, hall.esi, '/club');
+  await openStation(page, 'Table 2');
+  await button(dialog(page), 'Check in').click();
+  await pick(page, 'Esi', 'Ben');
+  await button(page, 'Start').click();
+  await expectScore(page, 0, 0);
+});
+
+test('a long unbroken name stays inside the button that names the server', async ({
+  page,
+  hall,
+}) => {
+  const name = 'Wolfeschlegelsteinhausenberger';
+  await hall.desk.checkIn([hall.asha], [name]);
+  await signIn(page, hall.asha, '/club');
+  await openStation(page, 'Table 1');
+  await pick(page, name, 'Ben');
+  const serves = button(page, `${name} serves`);
+  expect(await serves.evaluate((key) => key.scrollWidth - key.clientWidth)).toBe(0);
+});
+
+test('a link that was cut short says so', async ({ page, hall }) => {
+  await signIn(page, hall.ben, `/clubs/${hall.desk.club.id.slice(0, 20)}/wall`);
+  await expect(page.getByText('This link is broken')).toBeVisible();
 });

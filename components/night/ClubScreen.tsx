@@ -68,14 +68,19 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
 
 export function NoClubScreen(): ReactElement {
   const myClubs = useMyClubs();
+  const asked = myClubs.data?.find((club) => club.status === 'pending');
   return (
     <Screen title="Club">
       <QueryState query={myClubs}>
         {() => (
           <EmptyState
             icon="groups"
-            title="No club yet"
-            message="Create a club or join one, and its night shows here."
+            title={asked ? 'Waiting for approval' : 'No club yet'}
+            message={
+              asked
+                ? `${asked.name} shows here once its staff approve you.`
+                : 'Create a club or join one, and its night shows here.'
+            }
           >
             <Button label="Go to Home" onPress={() => router.navigate('/')} />
           </EmptyState>

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Row, Section } from '@/components/layout';
-import { Menu, Pill, type PillTone } from '@/components/shared';
+import { ConfirmDialog, Menu, Pill, type PillTone } from '@/components/shared';
 import { IconButton, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { openBoard, seatingHref } from '@/hooks/night/navigation';
 import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
 import type { Night } from '@/hooks/night/useNight';
 import { useStationState } from '@/hooks/night/useStationState';
-import { showFailure } from '@/stores/toast';
+import { checkIn } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 
 import { useReleaseActions } from './useReleaseActions';
@@ -47,6 +47,7 @@ export function StationsSection({ night }: { night: Night }): ReactElement {
 
 function StationRow({ night, station }: { night: Night; station: TonightStation }): ReactElement {
   const state = useStationState(station);
+  const [offersCheckIn, setOffersCheckIn] = useState(false);
   if (state !== 'free' && station.matchId) {
     return (
       <MatchRow
@@ -57,18 +58,27 @@ function StationRow({ night, station }: { night: Night; station: TonightStation 
       />
     );
   }
-  const seat = (): void => {
-    if (night.mayPlay) router.navigate(seatingHref(night.club.id, station.id));
-    else showFailure('Check in first, then you can seat players.');
-  };
+  const seat = (): void => router.navigate(seatingHref(night.club.id, station.id));
   return (
-    <Row
-      testID={`station-${station.label}`}
-      title={station.label}
-      subtitle={night.mayPlay ? 'Tap to seat players' : 'Check in to seat players'}
-      trailing={<Pill label="Free" />}
-      onPress={seat}
-    />
+    <>
+      <Row
+        testID={`station-${station.label}`}
+        title={station.label}
+        subtitle={night.mayPlay ? 'Tap to seat players' : 'Check in to seat players'}
+        trailing={<Pill label="Free" />}
+        onPress={night.mayPlay ? seat : () => setOffersCheckIn(true)}
+      />
+      {offersCheckIn && (
+        <ConfirmDialog
+          open
+          title="Check in first"
+          message={`Then you can seat players at ${station.label}.`}
+          confirmLabel="Check in"
+          onConfirm={() => checkIn(night.club.id).then(seat)}
+          onClose={() => setOffersCheckIn(false)}
+        />
+      )}
+    </>
   );
 }
 

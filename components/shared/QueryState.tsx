@@ -20,8 +20,8 @@ interface QueryStateProps<Data> {
 
 const NO_ACCESS: readonly unknown[] = ['forbidden', 'not_found'] satisfies ErrorCode[];
 
-function deniesAccess(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && NO_ACCESS.includes(error.code);
+function codeOf(error: unknown): unknown {
+  return error instanceof Error && 'code' in error ? error.code : undefined;
 }
 
 export function Spinner(): ReactElement {
@@ -39,7 +39,7 @@ export function Spinner(): ReactElement {
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
   const failed = Boolean(error);
-  const denied = deniesAccess(error);
+  const denied = NO_ACCESS.includes(codeOf(error));
   const online = useConnection((connection) => connection.online);
   useStaleMark(data !== undefined && (failed || !online) && !denied);
 
@@ -47,6 +47,9 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
     return <EmptyState icon="lock-outline" title="Not available" message={messageOf(error)} />;
   if (data !== undefined) return children(data);
   if (!failed) return <Spinner />;
+  // A read is made from the screen's address, so that is what the server found wrong.
+  if (codeOf(error) === 'invalid_request')
+    return <EmptyState icon="link-off" title="This link is broken" message="Ask for it again." />;
   return (
     <EmptyState icon="cloud-off" title="Could not load this" message={messageOf(error)}>
       <Button

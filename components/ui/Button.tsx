@@ -68,7 +68,7 @@ export function Button({
     >
       {busy && <Base.Spinner aria-hidden color={color} />}
       {icon && !busy && <Icon name={icon} size={20} color={color} />}
-      <Base.Text variant="strong" className="shrink text-center" style={{ color }}>
+      <Base.Text variant="strong" className="min-w-0 shrink text-center" style={{ color }}>
         {label}
       </Base.Text>
     </Base>
