@@ -296,6 +296,7 @@ test('stats: my figures, and the leaderboard, pairs and queens of the club', asy
   await radio(page, 'Club').click();
   const leaderboard = page.getByTestId('leaderboard-row').filter({ visible: true });
   await expect(leaderboard).toHaveText([/^1Asha \(you\)/, /^2Ben/, /^3Chen/, /^4Dev/]);
+  await expect(leaderboard.first()).toHaveText(/% win rate\d+won$/);
   await expectAccessible(page);
   await radio(page, 'Carrom').click();
   await expect(page.getByTestId('queens')).toContainText('1Chen1');

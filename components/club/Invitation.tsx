@@ -20,7 +20,7 @@ export function Invitation({
       <View className="items-center rounded-lg bg-primary-wash py-3">
         <Text
           testID="invite-code"
-          variant="score"
+          variant="strong"
           selectable
           maxFontSizeMultiplier={1.2}
           className="text-[30px] leading-[44px] tracking-[3px] text-primary-dark"

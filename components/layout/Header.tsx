@@ -16,6 +16,9 @@ export interface HeaderProps {
   right?: ReactNode;
 }
 
+/** The letters that fit a phone's line at full size, beside a button. */
+const SHORT_TITLE = 14;
+
 function DemoMark(): ReactElement | null {
   if (!useConnection((connection) => connection.demo)) return null;
   return (
@@ -36,13 +39,15 @@ export function Header({ title, subtitle, back, action, right }: HeaderProps): R
     if (typeof back === 'function') back();
     else goBack(typeof back === 'boolean' ? undefined : back);
   };
+  const crowded = title.length > SHORT_TITLE && Boolean(action ?? right);
+  const titleSize = crowded ? 'text-xl sm:text-2xl' : undefined;
   return (
     <View className="min-h-20 flex-row items-center gap-2 px-4 py-3">
       {back ? (
         <IconButton icon="arrow-back" label="Back" className="-ml-3 -mr-1" onPress={leave} />
       ) : null}
       <View className="flex-1">
-        <Heading level={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Heading level={1} className={titleSize} numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {title}
         </Heading>
         {subtitle ? (

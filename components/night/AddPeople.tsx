@@ -1,5 +1,4 @@
 import { isHere, personNameSchema, type Member, type Person } from '@club-scoreboard/core';
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -46,17 +45,11 @@ export function AddPeople({ night }: { night: Night }): ReactElement {
   );
 }
 
-/** Namesakes are told apart by when they joined the club. */
 function absentMembers(members: readonly Member[], people: readonly Person[]): Candidate[] {
-  const active = members.filter((member) => member.status === 'active');
   const here = new Set(people.filter(isHere).map((person) => person.userId));
-  return active
-    .filter((member) => !here.has(member.userId))
-    .map(({ userId, name, joinedAt }) => {
-      const shared = active.some((other) => other.name === name && other.userId !== userId);
-      const joined = format(joinedAt, 'd MMM yyyy, HH:mm');
-      return { id: userId, name: shared ? `${name} · joined ${joined}` : name };
-    });
+  return members
+    .filter((member) => member.status === 'active' && !here.has(member.userId))
+    .map(({ userId, name }) => ({ id: userId, name }));
 }
 
 function MembersDialog({ night, onClose }: AddDialogProps): ReactElement {

@@ -14,8 +14,8 @@ import { NightBody } from './NightBody';
 
 function subtitleOf({ clubName, openedAt, closedAt }: NightRecord): string {
   const from = clockTime(openedAt);
-  const hours = closedAt === null ? `open since ${from}` : `${from}–${clockTime(closedAt)}`;
-  return `${clubName} · ${hours}`;
+  const hours = closedAt === null ? `Open since ${from}` : `${from}–${clockTime(closedAt)}`;
+  return `${hours} · ${clubName}`;
 }
 
 function NightActions({ night, staff }: { night: NightRecord; staff: boolean }): ReactElement {

@@ -20,7 +20,7 @@ import { Text } from '@/components/ui';
 import { useClubStats } from '@/hooks/records/reads';
 import { useAccount } from '@/stores/account';
 
-import { Chemistry, FigureRow, TallyCard, tallyLine } from './parts';
+import { Chemistry, FigureRow, TallyCard } from './parts';
 
 const FIRST_SHOWN = 10;
 
@@ -67,8 +67,9 @@ function ClubFigures({ stats, clubSports }: { stats: Stats; clubSports: Sport[] 
           testID="leaderboard-row"
           rank={item.rank}
           title={item.userId === myId ? `${item.name} (you)` : item.name}
-          subtitle={tallyLine(item)}
-          figure={winRateLabel(item)}
+          subtitle={`${item.losses} lost · ${winRateLabel(item)} win rate`}
+          figure={item.wins}
+          unit="won"
         />
       )}
       ListHeaderComponent={

@@ -14,7 +14,7 @@ import { Heading, Text } from '@/components/ui';
 
 const NO_MATCHES: Tally = { wins: 0, losses: 0 };
 
-export function tallyLine({ wins, losses }: Tally): string {
+function tallyLine({ wins, losses }: Tally): string {
   return `${wins} won · ${losses} lost`;
 }
 
@@ -48,10 +48,11 @@ interface FigureRowProps {
   title: string;
   subtitle?: string;
   figure: string | number;
+  unit?: string;
   testID?: string;
 }
 
-export function FigureRow({ rank, figure, ...row }: FigureRowProps): ReactElement {
+export function FigureRow({ rank, figure, unit, ...row }: FigureRowProps): ReactElement {
   return (
     <Row
       {...row}
@@ -62,7 +63,12 @@ export function FigureRow({ rank, figure, ...row }: FigureRowProps): ReactElemen
           </Text>
         )
       }
-      trailing={<Text variant="score">{figure}</Text>}
+      trailing={
+        <View className="flex-row items-baseline gap-1.5">
+          <Text variant="score">{figure}</Text>
+          {unit ? <Text variant="caption">{unit}</Text> : null}
+        </View>
+      }
     />
   );
 }
