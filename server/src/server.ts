@@ -57,7 +57,7 @@ export async function startServer(
     settings,
     now,
     print,
-    live: createLive(io),
+    live: createLive(io, Boolean(pool)),
     log: app.log,
     signer: createSigner(meta.secret),
     publicUrl: () => settings.publicUrl ?? addresses.network[0] ?? addresses.local,

@@ -1,11 +1,20 @@
 import type { ClientMessages, ServerMessages } from '@club-scoreboard/core';
-import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 
 import type { SignIn } from '../accounts/signIns';
 
-export type LiveServer = Server<ClientMessages, ServerMessages, DefaultEventsMap, SignIn>;
-export type LiveSocket = Socket<ClientMessages, ServerMessages, DefaultEventsMap, SignIn>;
-type Audience = Pick<ReturnType<LiveServer['to']>, 'emit'>;
+type Message<Name extends keyof ServerMessages> = Parameters<ServerMessages[Name]>;
+
+interface ProcessMessages {
+  relay: (room: string, name: keyof ServerMessages, message: Message<keyof ServerMessages>) => void;
+}
+
+export type LiveServer = Server<ClientMessages, ServerMessages, ProcessMessages, SignIn>;
+export type LiveSocket = Socket<ClientMessages, ServerMessages, ProcessMessages, SignIn>;
+
+interface Audience {
+  emit: <Name extends keyof ServerMessages>(name: Name, ...message: Message<Name>) => void;
+}
 
 /** Reaches sockets on every process. Call it from `afterCommit`. */
 export interface Live {
@@ -20,15 +29,27 @@ export const clubRoom = (clubId: string): string => CLUB_ROOM + clubId;
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const signInRoom = (signInId: string): string => `sign-in:${signInId}`;
 
-export function createLive(io: LiveServer): Live {
-  // The PostgreSQL adapter acts on its own sockets only once it has published, so do those first.
+/**
+ * The PostgreSQL adapter acts on a process's own sockets only once it has published, which is late
+ * and in any order. So each action is done here first, and then passed to the other processes.
+ */
+export function createLive(io: LiveServer, clustered: boolean): Live {
+  const emitHere: ProcessMessages['relay'] = (room, name, message) =>
+    void io.local.to(room).emit(name, ...message);
+  io.on('relay', emitHere);
+  const audience = (room: string): Audience => ({
+    emit(name, ...message) {
+      emitHere(room, name, message);
+      if (clustered) io.serverSideEmit('relay', room, name, message);
+    },
+  });
   const everywhere = (room: string): ReturnType<LiveServer['in']>[] => [
     io.local.in(room),
     io.in(room),
   ];
   return {
-    toClub: (clubId) => io.to(clubRoom(clubId)),
-    toUser: (userId) => io.to(userRoom(userId)),
+    toClub: (clubId) => audience(clubRoom(clubId)),
+    toUser: (userId) => audience(userRoom(userId)),
     dropMember: (clubId, userId) =>
       everywhere(userRoom(userId)).forEach((sockets) => sockets.socketsLeave(clubRoom(clubId))),
     dropSignIn: (signInId) =>
