@@ -128,7 +128,7 @@ test('a removal whose live message was lost is caught by the next check', async 
     .where('userId', '=', asha.id)
     .execute();
   await server.runJobs();
-  live.toClub(club.id).local.emit('club:changed', { clubId: club.id, topic: 'records' });
+  live.toClub(club.id).emit('club:changed', { clubId: club.id, topic: 'records' });
   expect(await feed.heard('club:changed')).not.toContainEqual({
     clubId: club.id,
     topic: 'records',
