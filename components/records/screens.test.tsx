@@ -133,5 +133,6 @@ it('shows empty stats under Me, and the leaderboard under Club', async () => {
   expect(screen.getAllByText('—')).toHaveLength(2);
   await press('Club', 'radio');
   expect(await screen.findByText('Asha (you)')).toBeOnTheScreen();
-  expect(screen.getAllByText('67%')).toHaveLength(2);
+  expect(screen.getByText('67%')).toBeOnTheScreen();
+  expect(screen.getByText('1 lost · 67% win rate')).toBeOnTheScreen();
 });
