@@ -214,13 +214,18 @@ test('staff drag the queue, and a member joins and leaves it', async ({
     await page.waitForTimeout(500);
     await touch('touchEnd', 10);
   };
-  await drag('Dev', -2);
+  // The list ignores a drag until it has measured its rows, and gives no sign of when that is.
+  const dragUntil = (name, rows, sign) =>
+    expect(async () => {
+      await drag(name, rows);
+      await expect(sign).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 40_000 });
+  await dragUntil('Dev', -2, button(page, /^1 Dev/));
   await expectQueue(member, ['Dev', 'Asha', 'Chen']);
   await expectQueue(page, ['Dev', 'Asha', 'Chen']);
 
   await page.context().setOffline(true);
-  await drag('Dev', 2);
-  await expect(page.getByTestId('toast')).toContainText('No connection');
+  await dragUntil('Dev', 2, page.getByTestId('toast').filter({ hasText: 'No connection' }));
   await expectQueue(page, ['Dev', 'Asha', 'Chen']);
   await page.context().setOffline(false);
 
