@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,7 +6,7 @@ import { HOUR_MS } from '@/services/clock';
 import { watchClub } from '@/services/live';
 import { useAccount } from '@/stores/account';
 import { device } from '@/stores/device';
-import type { DeviceMatch } from '@/stores/matches';
+import { getMatch, type DeviceMatch } from '@/stores/matches';
 import type { MatchesState } from '@/stores/sync/ledger';
 
 export interface OpenMatch {
@@ -24,6 +24,40 @@ export function useMatch<Part>(id: string, select: (match: DeviceMatch) => Part)
       return match && select(match);
     }),
   );
+}
+
+/** Longer than a point takes to be drawn and acknowledged, and too short to be noticed. */
+const LATER_MS = 100;
+
+/**
+ * Like `useMatch`, but a moment behind: it takes nothing from a tap's frame, and skips a change
+ * that is over at once. `select` must keep its identity.
+ */
+export function useMatchLater<Part>(
+  id: string,
+  select: (match: DeviceMatch) => Part,
+): Part | undefined {
+  const read = useCallback(() => {
+    const match = getMatch(id);
+    return match && select(match);
+  }, [id, select]);
+  const [part, setPart] = useState(read);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const follow = (): void => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setPart(read());
+      }, LATER_MS);
+    };
+    follow();
+    const unsubscribe = device.matches.subscribe(follow);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [read]);
+  return part;
 }
 
 /** Finds a match on the device or the server, and follows it. A board takes it for this tab. */

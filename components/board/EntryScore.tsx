@@ -8,7 +8,7 @@ import type { BoardLayout } from './boardLayout';
 import { BoardText } from './BoardText';
 import { fitText, linesIn } from './fitText';
 import { Half, Halves, type BoardProps } from './Half';
-import { Digits, Score } from './Score';
+import { Score } from './Score';
 
 const WIDEST_FORM = 480;
 
@@ -37,15 +37,12 @@ export function EntryScore({
       <Halves sideBySide first="A">
         {SIDES.map((side) => (
           <Half key={side} match={match} layout={layout} side={side} scores={false}>
-            {draft ? (
-              <Digits
-                side={side}
-                box={box}
-                score={scoreSchema.catch(0).parse(scoreOf(draft, side))}
-              />
-            ) : (
-              <Score matchId={match.id} side={side} box={box} />
-            )}
+            <Score
+              matchId={match.id}
+              side={side}
+              box={box}
+              draft={draft && scoreSchema.catch(0).parse(scoreOf(draft, side))}
+            />
             <View style={[names, { marginBottom: sideBySide ? half.height * 0.12 : 0 }]}>
               <BoardText
                 size={size}

@@ -10,9 +10,10 @@ import { play } from '@/hooks/board/play';
 import { useBoardKeys } from '@/hooks/board/useBoardKeys';
 import { useLandscapeLock } from '@/hooks/board/useLandscapeLock';
 import { useMatchFacts, type MatchFacts } from '@/hooks/board/useMatchFacts';
-import { useMatch, useOpenMatch } from '@/hooks/useMatch';
+import { useMatchLater, useOpenMatch } from '@/hooks/useMatch';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { messageOf } from '@/hooks/useTask';
+import type { DeviceMatch } from '@/stores/matches';
 import { isSecondTapExpected } from '@/stores/secondTap';
 
 import { Board } from './Board';
@@ -24,9 +25,10 @@ import { useIsTablet } from './useBoardLayout';
 const UNDER_START = { top: '84%' } as const;
 const UNDER_UNDO = { bottom: '76%', left: '50%' } as const;
 
+const callOf = ({ setup, players, state }: DeviceMatch): string => callScore(setup, players, state);
+
 function ScoreCall({ matchId }: { matchId: string }): ReactElement {
-  const call = useMatch(matchId, ({ setup, players, state }) => callScore(setup, players, state));
-  return <LiveText text={call ?? ''} />;
+  return <LiveText text={useMatchLater(matchId, callOf) ?? ''} />;
 }
 
 function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }): ReactElement {

@@ -95,16 +95,22 @@ export function NameTags({ match, layout, side, zone }: SideProps & { zone: Box 
   const largest = layout.callSize * Math.min(useWindowDimensions().fontScale, 1.5);
   const fit = useMemo(() => fitTags(players, zone, largest), [players, zone, largest]);
   return (
-    <View style={[styles.zone, zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}>
-      {seatsOfSide(side, setup.teamSize).map((seat) => (
-        <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
-      ))}
+    <View style={zone}>
+      {/* Out of the flow, so that a change of server lays out nothing else. */}
+      <View
+        className="web:contain-layout web:contain-size"
+        style={[styles.zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}
+      >
+        {seatsOfSide(side, setup.teamSize).map((seat) => (
+          <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  zone: { alignItems: 'center', justifyContent: 'center' },
+  zone: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
   tag: {
     flexShrink: 1,
     flexDirection: 'row',

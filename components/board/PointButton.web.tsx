@@ -4,6 +4,7 @@ import {
   type MouseEvent,
   type PointerEvent,
   type ReactElement,
+  type TouchEvent,
 } from 'react';
 import { View } from 'react-native';
 
@@ -31,6 +32,10 @@ export function PointButton({ onPress, className = '', ...props }: PointButtonPr
       if (!down.current.delete(pointerId)) return;
       unclickedLiftAt = timeStamp;
       onPress();
+    },
+    // The mouse events and the focus that a browser makes up for a tap would delay the frame.
+    onTouchEnd(event: TouchEvent): void {
+      if (event.cancelable) event.preventDefault();
     },
     onClick({ timeStamp }: MouseEvent): void {
       const counted = timeStamp - unclickedLiftAt < CLICK_FOLLOWS_MS;

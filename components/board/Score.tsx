@@ -1,43 +1,38 @@
 import { boardScore, type Side } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, fonts } from '@/constants/theme';
 import { useMatch } from '@/hooks/useMatch';
 
 import { scoreSize } from './boardLayout';
-import { Bump } from './Bump';
 import type { Box } from './fitText';
-import { scoreType } from './scoreType';
+import { ScoreText } from './ScoreText';
 
 interface ScoreProps {
   matchId: string;
   side: Side;
   box: Box;
+  /** A number that is being entered, shown in place of the match's. */
+  draft?: number;
 }
 
-export function Score({ matchId, side, box }: ScoreProps): ReactElement {
-  const score = useMatch(matchId, ({ setup, state }) => boardScore(setup, state)[side]) ?? 0;
-  return <Digits side={side} box={box} score={score} />;
+function Digits({ matchId, side, box, draft }: ScoreProps): ReactElement {
+  const score = useMatch(matchId, ({ setup, state }) => draft ?? boardScore(setup, state)[side]);
+  return (
+    <ScoreText
+      testID={`score-${side}`}
+      score={score ?? 0}
+      fontSize={scoreSize(box, score ?? 0)}
+      style={styles.digits}
+    />
+  );
 }
 
-export function Digits({
-  side,
-  box,
-  score,
-}: Omit<ScoreProps, 'matchId'> & { score: number }): ReactElement {
-  const fontSize = scoreSize(box, score);
+export function Score(props: ScoreProps): ReactElement {
   return (
     <View style={styles.box}>
-      <Bump value={score}>
-        <Text
-          testID={`score-${side}`}
-          allowFontScaling={false}
-          style={[styles.digits, scoreType(fontSize)]}
-        >
-          {score}
-        </Text>
-      </Bump>
+      <Digits {...props} />
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { boardScore, progressLabel } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, useSpoken } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
-import { useMatch } from '@/hooks/useMatch';
+import { useMatch, useMatchLater } from '@/hooks/useMatch';
 import { useConnection } from '@/stores/connection';
 import { goOnFromServer, type DeviceMatch } from '@/stores/matches';
 
@@ -74,7 +74,8 @@ function SyncIcon({
   onPress: () => void;
 }): ReactElement | null {
   const online = useConnection((connection) => connection.online);
-  const look = useMatch(matchId, (match) => syncLook(match, online));
+  const lookOf = useCallback((match: DeviceMatch) => syncLook(match, online), [online]);
+  const look = useMatchLater(matchId, lookOf);
   if (!look) return null;
   const color = look.tone ? TONES[look.tone].ground : colors.surface;
   return <BarIcon icon={look.icon} label={look.label} color={color} onPress={onPress} />;
