@@ -72,6 +72,7 @@ export function buildWeb() {
       globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}', 'icons/*'],
       // Expo puts the fonts under assets/node_modules, which Workbox skips by default.
       globIgnores: [],
+      dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
       maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
       swDest: `${folder}/sw.js`,
       inlineWorkboxRuntime: true,
