@@ -2,7 +2,7 @@ import { api } from '@club-scoreboard/core';
 import type { Page } from '@playwright/test';
 
 import { button, dialog, expect, signIn, test } from './support';
-import { expectScore, tapHalves } from './support/board';
+import { expectScore, loseScoreMessages, tapHalves } from './support/board';
 
 const OFFLINE = 'Offline – scores saved on this device';
 const EVENTS = '**/api/matches/*/events';
@@ -86,6 +86,7 @@ test.describe('on two devices of one account', () => {
   });
 
   test('acceptance 11: with an acknowledgement lost on the way back', async ({ page, context }) => {
+    await loseScoreMessages(page);
     await context.setOffline(true);
     await tapHalves(page, 'AABA');
     await expect(banner(page)).toHaveText(OFFLINE);
@@ -106,7 +107,25 @@ test.describe('on two devices of one account', () => {
     expect(await logOnServer(asha, page)).toEqual(['A', 'A', 'B', 'A', 'B']);
   });
 
+  test('points go over the socket, and by request once the socket loses one', async ({ page }) => {
+    let requests = 0;
+    await page.route(EVENTS, (route) => {
+      requests += 1;
+      return route.continue();
+    });
+    await tapHalves(page, 'AB');
+    await expectScore(second, 1, 1);
+    expect(requests).toBe(0);
+
+    await loseScoreMessages(page);
+    await tapHalves(page, 'AA');
+    await expectScore(second, 3, 1);
+    expect(requests).toBeGreaterThan(0);
+    expect(await logOnServer(asha, page)).toEqual(['A', 'B', 'A', 'A']);
+  });
+
   test('a Wi-Fi login page that answers 200 counts as offline', async ({ page }) => {
+    await loseScoreMessages(page);
     await page.route('**/api/**', (route) =>
       route.fulfill({ contentType: 'text/html', body: '<h1>Log in</h1>' }),
     );

@@ -12,7 +12,7 @@ import {
   test,
   type Account,
 } from './support';
-import { expectScore, startCasual, tapHalves } from './support/board';
+import { expectScore, loseScoreMessages, startCasual, tapHalves } from './support/board';
 
 const banner = (page: Page) => page.getByTestId('board-banner');
 const synced = (page: Page) => expect(button(page, 'Synced')).toBeVisible();
@@ -143,6 +143,7 @@ test("a refused sync says why, keeps the points, and can go on from the server's
   await startCasual(page);
   await tapHalves(page, 'A');
   await synced(page);
+  await loseScoreMessages(page);
   await page.route('**/events', (route) =>
     route.fulfill({
       status: 422,

@@ -15,6 +15,11 @@ export const systemClock: Clock = {
   },
 };
 
+/** Lets the screen be drawn. */
+export function pause(clock: Clock): Promise<void> {
+  return new Promise((resume) => clock.after(0, resume));
+}
+
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 export const FIRST_RETRY_MS = 250;

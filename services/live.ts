@@ -1,8 +1,25 @@
-import { LIVE_PATH, type ClientMessages, type ServerMessages } from '@club-scoreboard/core';
+import {
+  LIVE_PATH,
+  type ClientMessages,
+  type EventsAck,
+  type EventsPost,
+  type ServerMessages,
+} from '@club-scoreboard/core';
 import { io, type Socket } from 'socket.io-client';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { createRetry, FIRST_RETRY_MS, LONGEST_RETRY_MS, systemClock } from './clock';
 import { createSignal, type Unsubscribe } from './signal';
+
+/** Well inside the limit on a message's size. */
+const EVENTS_PER_MESSAGE = 20;
+const ACK_WAIT_MS = 500;
+
+interface LiveIdentity {
+  serverUrl: string;
+  token: string;
+  deviceId: string;
+}
 
 const messages = createSignal<{ name: string; message: unknown }>();
 const resync = createSignal();
@@ -10,7 +27,9 @@ const interruptions = createSignal<{ refused: boolean }>();
 const clubs = new Set<string>();
 
 let socket: Socket<ServerMessages, ClientMessages> | null = null;
-let connectedTo: { serverUrl: string; token: string } | null = null;
+let connectedTo: LiveIdentity | null = null;
+/** A socket takes long to notice that it is dead. Once it misses an answer, it must be heard first. */
+let silent = false;
 
 // socket.io reconnects by itself, except after the server has refused or dropped it on purpose.
 const retry = createRetry(systemClock, () => socket?.connect());
@@ -46,13 +65,25 @@ export function watchClub(clubId: string): void {
   void join([clubId]);
 }
 
-export function connectLive(serverUrl: string, token: string): void {
-  if (connectedTo?.serverUrl === serverUrl && connectedTo.token === token) return;
+/** The short way for a few events. Null unless the server has committed them. Never throws. */
+export async function postLive(post: EventsPost): Promise<EventsAck | null> {
+  if (!socket?.connected || silent || post.body.events.length > EVENTS_PER_MESSAGE) return null;
+  try {
+    const answer = await socket.timeout(ACK_WAIT_MS).emitWithAck('match:score', post);
+    return 'code' in answer ? null : answer;
+  } catch {
+    silent = true;
+    return null;
+  }
+}
+
+export function connectLive({ serverUrl, token, deviceId }: LiveIdentity): void {
+  if (shallow(connectedTo, { serverUrl, token, deviceId })) return;
   closeSocket();
-  connectedTo = { serverUrl, token };
+  connectedTo = { serverUrl, token, deviceId };
   const opened: NonNullable<typeof socket> = io(serverUrl, {
     path: LIVE_PATH,
-    auth: { token },
+    auth: { token, deviceId },
     forceNew: true,
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
@@ -65,8 +96,12 @@ export function connectLive(serverUrl: string, token: string): void {
     interruptions.emit({ refused: !opened.active });
   };
   socket = opened
-    .onAny((name: string, message: unknown) => messages.emit({ name, message }))
+    .onAny((name: string, message: unknown) => {
+      silent = false;
+      messages.emit({ name, message });
+    })
     .on('connect', () => {
+      silent = false;
       retry.reset();
       void join([...clubs]);
     })
@@ -79,9 +114,9 @@ export function connectLive(serverUrl: string, token: string): void {
 /** Skips the wait before the next attempt, when the server is known to be back. */
 export function reconnectLive(): void {
   if (!connectedTo || socket?.connected) return;
-  const { serverUrl, token } = connectedTo;
+  const identity = connectedTo;
   closeSocket();
-  connectLive(serverUrl, token);
+  connectLive(identity);
 }
 
 export function closeSocket(): void {

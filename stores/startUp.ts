@@ -27,8 +27,8 @@ async function switchAccount({ user }: AccountState): Promise<void> {
   await Promise.allSettled([switchQueryCache(user?.id ?? null), loadPreferences()]);
 }
 
-function followToken({ serverUrl, token }: AccountState): void {
-  if (serverUrl && token) live.connectLive(serverUrl, token);
+function followToken({ serverUrl, token, deviceId }: AccountState): void {
+  if (serverUrl && token) live.connectLive({ serverUrl, token, deviceId });
   else live.closeSocket();
 }
 

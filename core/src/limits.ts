@@ -10,6 +10,7 @@ export const LIMITS = {
   score: 999,
   bodyBytes: 256 * 1024,
   eventsPerBatch: 1000,
+  messageBytes: 8 * 1024,
   eventsPerMatch: 10_000,
   entriesPerResult: 400,
   checkInsPerNight: 1000,

@@ -38,3 +38,13 @@ export async function chooseFromMenu(page: Page, item: string) {
   await button(page, 'Match menu').click();
   await page.getByRole('dialog').getByRole('button', { name: item }).click();
 }
+
+/** From now on the page's socket stays open, and loses every point that is sent over it. */
+export async function loseScoreMessages(page: Page) {
+  await page.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (data) {
+      if (!String(data).includes('"match:score"')) send.call(this, data);
+    };
+  });
+}

@@ -9,8 +9,9 @@ import { addHttp, createApp, type LogStream } from './http/app';
 import type { Job } from './http/serve';
 import { runJob, scheduleJobs } from './jobs';
 import { joinCluster } from './live/cluster';
-import { addLiveFeed, createLiveServer, recheck } from './live/feed';
-import { createLive, type LiveServer } from './live/rooms';
+import { addLiveFeed, createLiveServer } from './live/feed';
+import { recheckSockets } from './live/recheck';
+import { createLive } from './live/rooms';
 import { blame } from './OperatorError';
 import type { Settings } from './settings';
 
@@ -30,16 +31,6 @@ export interface RunningServer {
   addresses: Addresses;
   jobs: Job[];
   close: () => Promise<void>;
-}
-
-/** Catches expiries, and removals whose message was lost while PostgreSQL restarted. */
-function recheckSockets(io: LiveServer): Job {
-  return {
-    everyMs: 15_000,
-    run: async (context) => {
-      for (const socket of io.sockets.sockets.values()) await recheck(context, socket);
-    },
-  };
 }
 
 export async function startServer(

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiError } from '@/services/ApiError';
+import type { Identity } from '@/services/client';
 import { createRetry, DAY_MS, HOUR_MS } from '@/services/clock';
 import { inTurn } from '@/services/inTurn';
 import { serverUrlFrom } from '@/services/serverAddress';
@@ -26,13 +27,11 @@ const storedSchema = z.object({
 });
 type Stored = z.infer<typeof storedSchema>;
 
-export interface AccountState {
+export interface AccountState extends Identity {
   ready: boolean;
   /** Only the server's refusal makes it `expired`: the device's clock may be wrong. */
   status: 'signedOut' | 'signedIn' | 'expired';
   user: User | null;
-  token: string | null;
-  serverUrl: string | null;
 }
 
 export interface Account {
@@ -64,6 +63,7 @@ export function createAccount(platform: Platform): Account {
     user: null,
     token: null,
     serverUrl: defaultServerUrl,
+    deviceId: '',
   }));
   let stored: Stored = {
     deviceId: platform.newId(),
@@ -81,7 +81,7 @@ export function createAccount(platform: Platform): Account {
     const token = grant?.serverUrl === serverUrl ? grant.token : null;
     client.identify({ serverUrl, token, deviceId });
     const status = user ? (token ? 'signedIn' : 'expired') : 'signedOut';
-    store.setState({ status, user, token, serverUrl });
+    store.setState({ status, user, token, serverUrl, deviceId });
   }
 
   const write = inTurn(async () => {

@@ -1,3 +1,5 @@
+import type { EventsAck, EventsPost } from '@club-scoreboard/core';
+
 import type { Client } from '@/services/client';
 import type { Clock } from '@/services/clock';
 import type { DeviceStorage } from '@/services/storage';
@@ -6,6 +8,8 @@ import type { TabLocks } from '@/services/tabLocks';
 /** All that a device takes from its surroundings, so that tests can run several in one process. */
 export interface Platform {
   client: Client;
+  /** Posts over the open socket. Null unless the server acknowledged. */
+  postLive: (post: EventsPost) => Promise<EventsAck | null>;
   storage: DeviceStorage;
   clock: Clock;
   tabLocks: TabLocks;

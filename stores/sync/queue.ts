@@ -1,7 +1,7 @@
 import { api, LIMITS } from '@club-scoreboard/core';
 
 import type { ApiError } from '@/services/ApiError';
-import { createRetry } from '@/services/clock';
+import { createRetry, pause } from '@/services/clock';
 import { inTurn, inTurnPer } from '@/services/inTurn';
 
 import type { Account } from './account';
@@ -30,7 +30,7 @@ export interface QueueParts {
 }
 
 export function createQueue(
-  { client, clock }: Platform,
+  { client, clock, postLive }: Platform,
   parts: QueueParts,
   connection: Connection,
 ): Queue {
@@ -61,18 +61,30 @@ export function createQueue(
     if (generation === entry.generation) follower.receive(entry, match);
   }
 
-  async function post(entry: Entry, { events, ackedSeq, scorerTurn }: MatchLog): Promise<void> {
+  const postRequest: typeof postLive = (request) => client.call(api.postEvents, request);
+
+  /** Whether the server acknowledged the next batch. */
+  async function post(entry: Entry, log: MatchLog, deliver: typeof postLive): Promise<boolean> {
     const { generation } = entry;
+    const { events, ackedSeq, scorerTurn } = log;
     const upTo = Math.min(entry.savedSeq, ackedSeq + LIMITS.eventsPerBatch);
-    const answer = await client.call(api.postEvents, {
+    const answer = await deliver({
       params: { id: entry.id },
       body: { events: events.slice(ackedSeq, upTo), scorerTurn },
     });
-    if (generation !== entry.generation) return;
+    if (!answer || generation !== entry.generation) return false;
     // Only what was sent is known to be the same on both sides.
     amendLog(entry, { ackedSeq: Math.min(answer.ackedSeq, upTo) });
     entry.refusal = null;
     void shelf.save(entry);
+    return true;
+  }
+
+  /** Whatever goes wrong here is left to a request, which finds out why. */
+  async function sendLive(entry: Entry): Promise<void> {
+    for (let log = dueLog(entry); log?.created; log = dueLog(entry)) {
+      if (!connection.store.getState().online || !(await post(entry, log, postLive))) return;
+    }
   }
 
   function handleFailure(entry: Entry, log: MatchLog, error: ApiError): void {
@@ -98,10 +110,13 @@ export function createQueue(
   }
 
   const send = inTurnPer(async (entry: Entry) => {
+    await sendLive(entry);
+    // A request takes longer to make than a message, so the tap is drawn first.
+    if (dueLog(entry)) await pause(clock);
     for (let log = dueLog(entry); log; log = dueLog(entry)) {
       const { generation } = entry;
       try {
-        await (log.created ? post(entry, log) : create(entry, log));
+        await (log.created ? post(entry, log, postRequest) : create(entry, log));
         entry.sendFailures = 0;
       } catch (error) {
         if (generation === entry.generation) return handleFailure(entry, log, error as ApiError);
@@ -128,8 +143,7 @@ export function createQueue(
     else retry.later();
   });
 
-  // The wait lets the tap be drawn first.
-  shelf.stored.listen((entry) => dueLog(entry) && clock.after(0, () => void send(entry)));
+  shelf.stored.listen((entry) => dueLog(entry) && void send(entry));
 
   return { sendAll };
 }

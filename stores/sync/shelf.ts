@@ -1,7 +1,7 @@
 import { matchStatus } from '@club-scoreboard/core';
 import { z } from 'zod';
 
-import { createRetry, DAY_MS } from '@/services/clock';
+import { createRetry, DAY_MS, pause } from '@/services/clock';
 import { inTurnPer } from '@/services/inTurn';
 import { createSignal, type Signal } from '@/services/signal';
 
@@ -120,7 +120,7 @@ export function createShelf(
       .filter(({ own }) => !own);
     for (let from = 0; from < unread.length; from += READS_AT_ONCE) {
       // Pausing between slices keeps a board responsive while hundreds of matches are read.
-      if (from > 0) await new Promise<void>((resume) => clock.after(0, resume));
+      if (from > 0) await pause(clock);
       await load(...unread.slice(from, from + READS_AT_ONCE));
     }
   }

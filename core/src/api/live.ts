@@ -4,16 +4,24 @@ import type { MatchEvent } from '../match/events';
 import type { LiveScore } from '../match/score';
 import type { MatchStatus } from '../match/status';
 import type { TonightChange } from '../night/difference';
+import type { RequestOf, ResponseOf } from './endpoint';
 import type { ErrorBody } from './errors';
 import { idSchema } from './fields';
+import type { matchApi } from './matches';
 import type { Tonight } from './tonight';
 
 export const LIVE_PATH = '/api/live';
 
-export const deviceIdSchema = z.string().regex(/^[\w.:-]{1,100}$/, 'Send an X-Device-Id header');
+export const deviceIdSchema = z
+  .string()
+  .regex(/^[\w.:-]{1,100}$/, "Send an X-Device-Id header, or a socket's deviceId");
 
 /** The socket's `auth`. A signed-in socket hears its own account, and the clubs that it watches. */
-export const liveAuthSchema = z.object({ token: z.string().max(2000) });
+export const liveAuthSchema = z.object({
+  token: z.string().max(2000),
+  /** Only a socket that scores needs it. */
+  deviceId: deviceIdSchema.optional().catch(undefined),
+});
 
 export const watchSchema = z.object({ clubId: idSchema });
 
@@ -43,9 +51,16 @@ export interface ServerMessages {
   'account:changed': () => void;
 }
 
+export type EventsPost = RequestOf<typeof matchApi.postEvents>;
+export type EventsAck = ResponseOf<typeof matchApi.postEvents>;
+
+type Asks<Message, Answer> = (
+  message: Message,
+  reply: (answer: Answer | ErrorBody) => void,
+) => void;
+
 export interface ClientMessages {
-  'club:watch': (
-    message: z.input<typeof watchSchema>,
-    reply: (answer: { ok: true } | ErrorBody) => void,
-  ) => void;
+  'club:watch': Asks<z.input<typeof watchSchema>, { ok: true }>;
+  /** The route that posts events, without the cost of a request. */
+  'match:score': Asks<EventsPost, EventsAck>;
 }

@@ -8,7 +8,7 @@ import type { Readable } from 'node:stream';
 
 import type { Caller } from '../accounts/signIns';
 import type { Context } from '../context';
-import type { Membership } from './access';
+import { admit, type Membership } from './access';
 import { parseInput } from './errors';
 
 interface Admitted {
@@ -56,6 +56,21 @@ export function serve<E extends Endpoint>(
   handle: (call: Call<E>) => Promise<Answer<E>>,
 ): Route {
   return { endpoint, handle };
+}
+
+/** Access comes before the body, so that an outsider learns nothing from validation. */
+export async function callRoute(
+  context: Context,
+  { endpoint, handle }: Route,
+  caller: Caller | null,
+  request: { params?: unknown; query?: unknown; body?: unknown; ip: string },
+): Promise<unknown> {
+  const params = endpoint.params ? parseInput(endpoint.params, request.params) : {};
+  const membership =
+    caller && (await admit(context, endpoint, caller.userId, params as Record<string, string>));
+  const query = endpoint.query && parseInput(endpoint.query, request.query);
+  const body = endpoint.body && parseInput(endpoint.body, request.body);
+  return handle({ context, caller, membership, params, query, body, ip: request.ip } as never);
 }
 
 /** The caller's device, for the routes that need one. */

@@ -1,7 +1,7 @@
 import type { ClientMessages, ServerMessages } from '@club-scoreboard/core';
 import type { Server, Socket } from 'socket.io';
 
-import type { SignIn } from '../accounts/signIns';
+import type { Caller } from '../accounts/signIns';
 
 type Message<Name extends keyof ServerMessages> = Parameters<ServerMessages[Name]>;
 
@@ -9,8 +9,8 @@ interface ProcessMessages {
   relay: (room: string, name: keyof ServerMessages, message: Message<keyof ServerMessages>) => void;
 }
 
-export type LiveServer = Server<ClientMessages, ServerMessages, ProcessMessages, SignIn>;
-export type LiveSocket = Socket<ClientMessages, ServerMessages, ProcessMessages, SignIn>;
+export type LiveServer = Server<ClientMessages, ServerMessages, ProcessMessages, Caller>;
+export type LiveSocket = Socket<ClientMessages, ServerMessages, ProcessMessages, Caller>;
 
 interface Audience {
   emit: <Name extends keyof ServerMessages>(name: Name, ...message: Message<Name>) => void;

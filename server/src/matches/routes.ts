@@ -13,6 +13,10 @@ function scorerOf(caller: Caller): Required<Scorer> {
   return { userId: caller.userId, deviceId: deviceOf(caller) };
 }
 
+export const eventsRoute = serve(api.postEvents, async ({ context, params, body, caller }) => ({
+  ackedSeq: await postEvents(context, params.id, scorerOf(caller), body),
+}));
+
 export const matches: Feature = {
   routes: [
     serve(api.createCasualMatch, async ({ context, params, body, caller }) => {
@@ -23,9 +27,7 @@ export const matches: Feature = {
     serve(api.getMatch, async ({ context: { db }, params, caller }) =>
       presentMatch(db, await readMatch(db, params.id), caller),
     ),
-    serve(api.postEvents, async ({ context, params, body, caller }) => ({
-      ackedSeq: await postEvents(context, params.id, scorerOf(caller), body),
-    })),
+    eventsRoute,
     serve(api.takeOverMatch, async ({ context, params, body, caller, membership }) => {
       const match = await write(context, (tx) =>
         takeOver(tx, params.id, scorerOf(caller), membership, body.scorerTurn),

@@ -38,7 +38,7 @@ export class TestUser extends TestClient {
   }
 
   connect(): Promise<TestSocket> {
-    return connectSocket(this.url, this.token);
+    return connectSocket(this.url, this.token, this.deviceId);
   }
 }
 

@@ -16,10 +16,14 @@ export interface TestSocket {
 }
 
 /** Rejects with the server's refusal in `data`. */
-export async function connectSocket(url: string, token: string): Promise<TestSocket> {
+export async function connectSocket(
+  url: string,
+  token: string,
+  deviceId?: string,
+): Promise<TestSocket> {
   const socket: TestSocket['socket'] = io(url, {
     path: LIVE_PATH,
-    auth: { token },
+    auth: { token, deviceId },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

@@ -219,6 +219,7 @@ export class Evening {
       const phone = await new Phone(world, { random, adapt }).launch();
       this.users.set(await phone.signIn(user), user);
       phone.fate = this.fateAt(0.3);
+      phone.hasSocket = random() < 0.5;
     }
     this.phones = [...this.users.keys()];
   }

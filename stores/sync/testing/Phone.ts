@@ -1,4 +1,10 @@
-import type { CasualMatch, MatchAction, Side, User } from '@club-scoreboard/core';
+import {
+  api,
+  type CasualMatch,
+  type MatchAction,
+  type Side,
+  type User,
+} from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
 import { SINGLES as setup } from '@/server/src/testing/evening';
@@ -37,6 +43,8 @@ export class Phone {
   fate: Fate | ((request: Request) => Fate) = 'delivered';
   /** In characters. At 0 every write fails. */
   capacity = Infinity;
+  /** A socket's messages meet the same fates as requests, and nobody hears why one failed. */
+  hasSocket = false;
   clockError = 0;
   launches = 0;
   writesUnderWay = 0;
@@ -82,8 +90,13 @@ export class Phone {
       this.requests.push(request);
       return typeof this.fate === 'function' ? this.fate(request) : this.fate;
     };
+    const client = createClient(unreliableNetwork(world, fateOf, isAlive));
     const platform: Platform = {
-      client: createClient(unreliableNetwork(world, fateOf, isAlive)),
+      client,
+      postLive: async (post) => {
+        const quietly = client.callAs(this.device.account.store.getState());
+        return this.hasSocket ? quietly(api.postEvents, post).catch(() => null) : null;
+      },
       storage: createStorage(this.disk(isAlive), now),
       clock: {
         now,

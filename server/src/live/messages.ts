@@ -1,0 +1,56 @@
+import { type ClientMessages, watchSchema } from '@club-scoreboard/core';
+import { z } from 'zod';
+
+import { requireSignIn } from '../accounts/signIns';
+import type { Context } from '../context';
+import { requireMembership } from '../http/access';
+import { parseInput, toRefusal } from '../http/errors';
+import { callRoute, OK } from '../http/serve';
+import { eventsRoute } from '../matches/routes';
+import { Refusal } from '../Refusal';
+import { recheck } from './recheck';
+import { clubRoom, type LiveSocket } from './rooms';
+
+/** Of each kind, so that scoring never uses up what watching needs. */
+const MESSAGES_PER_MINUTE = 600;
+
+const requestSchema = z.looseObject({});
+
+type Handler = (context: Context, socket: LiveSocket, message: unknown) => Promise<unknown>;
+
+const HANDLERS: Record<keyof ClientMessages, Handler> = {
+  async 'club:watch'(context, socket, message) {
+    const { clubId } = parseInput(watchSchema, message);
+    await requireMembership(context.db, clubId, socket.data.userId);
+    if (!socket.connected) return OK;
+    await socket.join(clubRoom(clubId));
+    // A removal that committed during the check above found no room to leave.
+    await recheck(context, socket);
+    return OK;
+  },
+
+  async 'match:score'(context, { data: caller, handshake }, message) {
+    await requireSignIn(context, caller);
+    const request = { ...parseInput(requestSchema, message), ip: handshake.address };
+    return callRoute(context, eventsRoute, caller, request);
+  },
+};
+
+export function answerMessages(context: Context, socket: LiveSocket): void {
+  for (const [name, handle] of Object.entries(HANDLERS)) {
+    let allowance = { used: 0, expiresAt: 0 };
+    const answerTo = async (message: unknown): Promise<unknown> => {
+      if (allowance.expiresAt <= context.now()) {
+        allowance = { used: 0, expiresAt: context.now() + 60_000 };
+      }
+      if (++allowance.used > MESSAGES_PER_MINUTE) {
+        throw new Refusal('rate_limited', 'Too many messages. Wait a minute.');
+      }
+      return handle(context, socket, message);
+    };
+    socket.on(name as keyof ClientMessages, async (message: unknown, reply: unknown) => {
+      const answer = await answerTo(message).catch((error) => toRefusal(error, context.log).body);
+      if (typeof reply === 'function') reply(answer);
+    });
+  }
+}
