@@ -17,7 +17,7 @@ import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/useNotifier';
 import { useOfflineApp } from '@/hooks/useOfflineApp';
 import { useAccount } from '@/stores/account';
-import { startUp } from '@/stores/startUp';
+import { finishStartUp, startUp } from '@/stores/startUp';
 
 void SplashScreen.preventAutoHideAsync();
 // Phones do this by default. On the web it takes the other tabs out of the keyboard's reach.
@@ -38,7 +38,9 @@ export default function RootLayout(): ReactElement | null {
   const ready = useAccount((account) => account.ready) && hasFonts;
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    void finishStartUp();
   }, [ready]);
 
   if (!ready) return null;
@@ -67,6 +69,8 @@ export default function RootLayout(): ReactElement | null {
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  // Unsent scores must leave even if the first screen cannot be drawn.
+  useEffect(() => void finishStartUp(), []);
   return (
     <View className="flex-1 justify-center bg-page">
       <EmptyState

@@ -26,7 +26,7 @@ async function launch(serverUrl, files = new Map()) {
       getAllKeys: async () => [...files.keys()],
     },
   }));
-  await (await import('./startUp')).startUp();
+  await (await import('./startUp')).finishStartUp();
   const { device } = await import('./device');
   const { call } = await import('@/services/api');
   const live = await import('@/services/live');

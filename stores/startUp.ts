@@ -1,7 +1,7 @@
 import { api } from '@club-scoreboard/core';
 
 import { call } from '@/services/api';
-import { HOUR_MS } from '@/services/clock';
+import { HOUR_MS, pause, systemClock } from '@/services/clock';
 import * as live from '@/services/live';
 import { keepQueriesOnDevice, switchQueryCache } from '@/services/queryCache';
 import { refreshQueriesLive } from '@/services/queryRefresh';
@@ -47,7 +47,7 @@ function listen(): void {
   account.store.subscribe((now, before) => {
     if (now.user?.id !== before.user?.id) void switchAccount(now);
     if (now.serverUrl !== before.serverUrl) void connection.check();
-    followToken(now);
+    if (before.ready) followToken(now);
   });
   connection.recovered.listen(() => {
     live.reconnectLive();
@@ -66,16 +66,22 @@ async function start(): Promise<void> {
   await account.load();
   await switchAccount(account.store.getState());
   listen();
-  // Stored matches are read behind the first screen; a board reads its own match first.
   account.store.setState({ ready: true });
-  void connection.check();
-  void device.resync();
-  refreshUser();
 }
 
 let started: Promise<void> | undefined;
 
-/** Reads the device's storage and connects. It waits for no network. */
+/** Reads what the first screen needs from the device's storage. */
 export function startUp(): Promise<void> {
   return (started ??= start());
+}
+
+/** Connects and reads the stored matches, once the first screen is up. A board reads its own. */
+export async function finishStartUp(): Promise<void> {
+  await startUp();
+  await pause(systemClock);
+  followToken(account.store.getState());
+  void connection.check();
+  void device.resync();
+  refreshUser();
 }

@@ -5,7 +5,8 @@ import { useEffect, useState } from 'react';
 import { iconFont } from '@/components/ui';
 import { fonts } from '@/constants/theme';
 
-import { FONT_PATIENCE_MS } from './fontPatience';
+/** The fonts are in the app, and text drawn before them would keep the system's. */
+const FONT_PATIENCE_MS = 5000;
 
 /** Whether to draw: the fonts are in, or they are slow and the first screen goes on without them. */
 export function useAppFonts(): boolean {

@@ -112,6 +112,8 @@ export function createDevice(platform: Platform): Device {
   }
 
   account.store.subscribe(({ token, user }, before) => {
+    // A launch makes its own resync, after the first screen.
+    if (!before.ready) return;
     if (user?.id !== before.user?.id || (token && !before.token)) void resync();
   });
   connection.recovered.listen(resync);

@@ -111,6 +111,8 @@ export class Phone {
     this.platform = options.adapt?.(platform) ?? platform;
     this.device = createDevice(this.platform);
     await world.time.until(this.device.account.load());
+    this.device.account.store.setState({ ready: true });
+    void this.device.resync();
     await world.time.until(this.device.loadMatches());
     return this;
   }
