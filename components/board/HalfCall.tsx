@@ -12,7 +12,7 @@ import {
   type Setup,
   type Side,
 } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -20,6 +20,7 @@ import { useMatch } from '@/hooks/useMatch';
 
 import { BoardText } from './BoardText';
 import type { SideProps } from './Half';
+import { Zone } from './Zone';
 
 function callFor(setup: Setup, state: MatchState, side: Side): string | null {
   if (state.winner) return state.winner === side ? 'Winner' : null;
@@ -53,29 +54,31 @@ function GamesWon({ match, layout, side }: SideProps): ReactElement | null {
   );
 }
 
+/** Only the words, so that a point redraws no box around them. */
+function Call({ match, side }: SideProps): ReactNode {
+  return useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
+}
+
 /** Under the score: a pip for each game needed, and what the next point would win. */
 export function HalfCall({ height, ...props }: SideProps & { height: number }): ReactElement {
-  const { match, layout, side } = props;
-  const call = useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
+  const { match, layout } = props;
   const size = Math.round(layout.callSize * 0.85);
   // In table tennis the pips have a row of their own, which leaves the net's side free for "Deuce".
   const direction = match.setup.sport === 'tt' ? styles.column : styles.row;
   return (
-    <View style={[direction, { height, columnGap: size * 0.5 }]}>
+    <Zone size={{ width: '100%', height }} style={[direction, { columnGap: size * 0.5 }]}>
       <View style={{ height: size * 1.4, justifyContent: 'center' }}>
-        {call ? (
-          <BoardText size={size} style={styles.call}>
-            {call}
-          </BoardText>
-        ) : null}
+        <BoardText size={size} style={styles.call}>
+          <Call {...props} />
+        </BoardText>
       </View>
       <GamesWon {...props} />
-    </View>
+    </Zone>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   column: { alignItems: 'center' },
   pip: { borderRadius: 99, borderWidth: 2, borderColor: colors.surface },
   won: { backgroundColor: colors.surface },

@@ -1,5 +1,5 @@
 import { nameAt, seatsOfSide, sideName, SIDES, type Seat } from '@club-scoreboard/core';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Players } from '@/components/setup';
@@ -10,6 +10,7 @@ import { useMatch } from '@/hooks/useMatch';
 import { BoardText } from './BoardText';
 import { fitLine, fitText, linesIn, type Box } from './fitText';
 import type { SideProps } from './Half';
+import { Zone } from './Zone';
 
 interface TagFit {
   stacked: boolean;
@@ -48,6 +49,11 @@ function fitTags(players: Players, zone: Box, largest: number): TagFit {
   return size >= halved.size * 0.85 ? { stacked: false, cell: zone, padding, size } : halved;
 }
 
+/** Always there, since at deuce it would be built and dropped at every point. */
+const Bat = memo(function Bat({ size }: { size: number }): ReactElement {
+  return <Icon name="sports-tennis" size={size} color={colors.hall.DEFAULT} />;
+});
+
 interface TagProps {
   matchId: string;
   seat: Seat;
@@ -76,7 +82,9 @@ function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
         { ...room, paddingHorizontal: padding, borderRadius: size, gap: size * 0.2 },
       ]}
     >
-      {serves && <Icon name="sports-tennis" size={size} color={colors.hall.DEFAULT} />}
+      <View style={!serves && styles.hidden}>
+        <Bat size={size} />
+      </View>
       <BoardText
         size={size}
         color={serves ? colors.hall.DEFAULT : colors.surface}
@@ -95,22 +103,16 @@ export function NameTags({ match, layout, side, zone }: SideProps & { zone: Box 
   const largest = layout.callSize * Math.min(useWindowDimensions().fontScale, 1.5);
   const fit = useMemo(() => fitTags(players, zone, largest), [players, zone, largest]);
   return (
-    <View style={zone}>
-      {/* Out of the flow, so that a change of server lays out nothing else. */}
-      <View
-        className="web:contain-layout web:contain-size"
-        style={[styles.zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}
-      >
-        {seatsOfSide(side, setup.teamSize).map((seat) => (
-          <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
-        ))}
-      </View>
-    </View>
+    <Zone size={zone} style={[styles.zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}>
+      {seatsOfSide(side, setup.teamSize).map((seat) => (
+        <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
+      ))}
+    </Zone>
   );
 }
 
 const styles = StyleSheet.create({
-  zone: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  zone: { alignItems: 'center', justifyContent: 'center' },
   tag: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -122,4 +124,5 @@ const styles = StyleSheet.create({
   serves: { borderColor: colors.surface, backgroundColor: colors.surface },
   receives: { borderColor: colors.surface },
   name: { textAlign: 'center' },
+  hidden: { display: 'none' },
 });
