@@ -81,11 +81,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 });
 
 /** Opens `path` as a new device of that account, with a sign-in of its own and no forms to fill. */
-export async function signIn(page: Page, account: Account, path = '/') {
+export async function signIn(
+  page: Page,
+  account: Account,
+  path = '/',
+  deviceId: string = randomUUID(),
+) {
   const { token, user, url } = await signInByApi(account.server, account.phone);
   const { origin, href } = new URL(path, url);
   const value = {
-    deviceId: randomUUID(),
+    deviceId,
     chosenServerUrl: null,
     user,
     grant: { serverUrl: origin, token },
