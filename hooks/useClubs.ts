@@ -1,4 +1,11 @@
-import { api, type Announcement, type Club, type Member, type MyClub } from '@club-scoreboard/core';
+import {
+  api,
+  isStaff,
+  type Announcement,
+  type Club,
+  type Member,
+  type MyClub,
+} from '@club-scoreboard/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/services/ApiError';
@@ -28,6 +35,11 @@ export function useCurrentClubId(): string | null {
 
 export function useClub(clubId: string | null): Read<Club> {
   return useApiQuery(api.getClub, inClub(clubId));
+}
+
+export function useIsStaff(clubId: string | null): boolean {
+  const role = useClub(clubId).data?.myRole;
+  return role !== undefined && isStaff(role);
 }
 
 export function useMembers(clubId: string | null): Read<Member[]> {

@@ -5,7 +5,6 @@ import { device } from './device';
 import type { AccountState } from './sync/account';
 
 export { CAN_CHOOSE_SERVER } from '@/services/surroundings';
-export type { AccountState };
 
 export function useAccount<Part>(select: (account: AccountState) => Part): Part {
   return useStore(device.account.store, select);

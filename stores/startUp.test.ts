@@ -8,8 +8,10 @@ import { pointsForA, startCasualMatch } from '@/server/src/testing/evening';
 import { eventually } from '@/server/src/testing/process';
 import { soleTab } from '@/services/tabLocks';
 
+import { SINGLES } from './sync/testing/Phone';
+
 /** The whole app below the screens, freshly started, with its real socket and timers. */
-async function launch(serverUrl, files = new Map()) {
+async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
   vi.resetModules();
   vi.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
   vi.doMock('@/services/surroundings', () => ({
@@ -26,7 +28,8 @@ async function launch(serverUrl, files = new Map()) {
       getAllKeys: async () => [...files.keys()],
     },
   }));
-  await (await import('./startUp')).finishStartUp();
+  const steps = await import('./startUp');
+  await steps[upTo]();
   const { device } = await import('./device');
   const { call } = await import('@/services/api');
   const live = await import('@/services/live');
@@ -44,7 +47,7 @@ async function launch(serverUrl, files = new Map()) {
     return () => observer.getCurrentResult().data;
   }
   const cached = (endpoint, request) => queryClient.getQueryData(apiKey(endpoint, request));
-  return { device, live, files, show, cached, queryClient, apiKey };
+  return { ...steps, device, live, files, show, cached, queryClient, apiKey };
 }
 
 async function setUp() {
@@ -109,4 +112,26 @@ test('what was opened reads offline after a restart, within a bound, until sign-
   await again.device.signOut();
   expect(again.cached(api.getClub, { params })).toBeUndefined();
   await eventually(() => expect([...again.files.values()].join()).not.toContain('Riverside'));
+});
+
+test('a launch leaves stored matches until the first screen is up, and then sends them', async () => {
+  const { app, asha, url, stop, start } = await setUp();
+  await stop();
+  const id = app.device.startCasualMatch(SINGLES);
+  app.device.recordAction(id, { type: 'point', side: 'A' });
+  await app.device.sendPending();
+  const files = new Map(app.files);
+  app.device.forgetMatch(id);
+  await start();
+
+  const reads = vi.spyOn(files, 'get');
+  const again = await launch(url, files, 'startUp');
+  expect(again.device.account.store.getState()).toMatchObject({ ready: true, status: 'signedIn' });
+  expect(reads.mock.calls.join()).not.toContain(id);
+
+  await again.finishStartUp();
+  await eventually(() =>
+    expect(again.device.matches.getState().matches.get(id).sync).toBe('synced'),
+  );
+  expect((await asha.call(api.getMatch, { params: { id } })).events).toHaveLength(1);
 });

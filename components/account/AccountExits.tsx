@@ -5,7 +5,7 @@ import { Section } from '@/components/layout';
 import { Banner, ConfirmDialog } from '@/components/shared';
 import { Button } from '@/components/ui';
 import { deleteAccount, leaveAccount } from '@/hooks/accountActions';
-import { useDeviceMatchIds } from '@/hooks/useMatch';
+import { useDeviceMatchIds } from '@/hooks/useDeviceMatches';
 
 function Unsent({ fate }: { fate: string }): ReactElement | null {
   const count = useDeviceMatchIds('unsynced').length;

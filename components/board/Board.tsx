@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
-import { useDeviceMatchIds } from '@/hooks/useMatch';
+import { useDeviceMatchIds } from '@/hooks/useDeviceMatches';
 
 import { AdvanceBoard } from './AdvanceBoard';
 import { EntryBoard } from './EntryBoard';

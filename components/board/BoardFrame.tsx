@@ -17,7 +17,8 @@ import { FingerSurface } from './FingerSurface';
 import type { BoardProps } from './Half';
 import { MatchSwitcher } from './MatchSwitcher';
 import { leaveMatch, placeLabel } from './place';
-import { SyncBanner, SyncKey } from './SyncStatus';
+import { SyncBanner } from './SyncBanner';
+import { SyncKey } from './SyncKey';
 import { useIsTablet } from './useBoardLayout';
 
 export interface FrameProps extends BoardProps {

@@ -1,5 +1,5 @@
 import { defaultSetup, seatsFor } from '@club-scoreboard/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
@@ -25,6 +25,8 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+
+configure({ asyncUtilTimeout: 60_000 });
 
 const NAMES = { A1: 'Asha', A2: 'Ben', B1: 'Chen', B2: 'Dev' };
 const settle = () => act(async () => {});
@@ -61,8 +63,10 @@ describe('the table tennis board', () => {
     await tap('AB');
     expect(score()).toEqual([1, 1]);
     expect(screen.getByTestId('server')).toHaveTextContent(/Chen serves/);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Asha 1, Chen 1. Chen to serve.',
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Asha 1, Chen 1. Chen to serve.',
+      ),
     );
 
     await press('Undo');

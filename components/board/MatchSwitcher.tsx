@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { useDeviceMatchIds, useMatch } from '@/hooks/useMatch';
+import { useDeviceMatchIds } from '@/hooks/useDeviceMatches';
+import { useMatch } from '@/hooks/useMatch';
 
 import { BoardText } from './BoardText';
 

@@ -1,8 +1,14 @@
-import { nameAt, seatsOfSide, sideName, SIDES, type Seat } from '@club-scoreboard/core';
+import {
+  nameAt,
+  seatsOfSide,
+  sideName,
+  SIDES,
+  type Players,
+  type Seat,
+} from '@club-scoreboard/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Players } from '@/components/setup';
 import { Icon } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useMatch } from '@/hooks/useMatch';

@@ -1,4 +1,7 @@
+import { boardScore, progressLabel } from '@club-scoreboard/core';
+
 import type { IconName } from '@/components/ui';
+import { colors } from '@/constants/theme';
 import type { DeviceMatch } from '@/stores/matches';
 
 interface SyncLook {
@@ -77,4 +80,17 @@ const WATCHING_OFFLINE: SyncLook = {
 export function syncLook({ role, sync }: DeviceMatch, online: boolean): SyncLook {
   if (role === 'watcher' && !online) return WATCHING_OFFLINE;
   return role === 'open' ? OPEN_TO_CLAIM : SYNC_LOOKS[sync];
+}
+
+export const TONES = {
+  warning: { ground: colors.warning.soft, ink: colors.warning.DEFAULT },
+  error: { ground: colors.danger.soft, ink: colors.danger.dark },
+} as const;
+
+/** The score that this device had when it lost the match, for staff to enter as a correction. */
+export function lostScore({ setup, lostState }: DeviceMatch): string | null {
+  if (!lostState) return null;
+  const { A, B } = boardScore(setup, lostState);
+  const progress = lostState.games.length > 1 && progressLabel(setup, lostState);
+  return `This device had ${A}–${B}${progress ? ` (${progress})` : ''}`;
 }

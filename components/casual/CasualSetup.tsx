@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, Screen } from '@/components/layout';
+import { Card, Screen, TwoColumns } from '@/components/layout';
 import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
 import { Banner, ChoiceChips } from '@/components/shared';
 import { Button, Input, Text } from '@/components/ui';
@@ -93,17 +93,17 @@ export function CasualSetup(): ReactElement {
       title="Casual game"
       subtitle={user ? 'Private to your account' : 'No account or network needed'}
       footer={
-        <View className="w-full max-w-column gap-2 self-center">
+        <>
           <Banner tone="error" text={form.failure} />
           <Button label="Start" onPress={form.submit} />
-        </View>
+        </>
       }
     >
-      <View className={twoColumns ? 'flex-row items-start gap-3' : 'gap-3'}>
-        <Card className={twoColumns ? 'flex-1' : ''}>
+      <TwoColumns of="cards" sideBySide={twoColumns}>
+        <Card>
           <SetupPickers sports={SPORTS} value={setup} onChange={changeSetup} />
         </Card>
-        <Card className={twoColumns ? 'flex-1' : ''}>
+        <Card>
           <Text variant="label">Names</Text>
           <SeatsLayout setup={setup} renderSeat={nameField} />
           <ServePicker value={setup} onChange={changeSetup} players={players} />
@@ -117,7 +117,7 @@ export function CasualSetup(): ReactElement {
             />
           )}
         </Card>
-      </View>
+      </TwoColumns>
     </Screen>
   );
 }

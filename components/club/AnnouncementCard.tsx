@@ -1,10 +1,9 @@
 import type { Announcement } from '@club-scoreboard/core';
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/layout';
-import { ConfirmDialog, Menu, Pill } from '@/components/shared';
+import { ConfirmDialog, dayAndTime, Menu, Pill } from '@/components/shared';
 import { IconButton, Text } from '@/components/ui';
 import { deleteAnnouncement, editAnnouncement } from '@/hooks/clubActions';
 import { useTask } from '@/hooks/useTask';
@@ -30,7 +29,7 @@ export function AnnouncementCard({ clubId, post, mayEdit }: AnnouncementCardProp
     <Card testID="announcement" className="gap-0 pt-1">
       <View className="min-h-12 flex-row items-center gap-2">
         <Text variant="caption" className="flex-1">
-          {post.authorName} · {format(post.createdAt, 'd MMM, HH:mm')}
+          {post.authorName} · {dayAndTime(post.createdAt)}
         </Text>
         {post.pinned && <Pill tone="live" label="Pinned" />}
         {mayEdit && (

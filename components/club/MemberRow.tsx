@@ -1,9 +1,8 @@
 import type { Member } from '@club-scoreboard/core';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/layout';
-import { Avatar, Pill } from '@/components/shared';
+import { Avatar, dateAndTime, dayAndTime, fullDate, Pill } from '@/components/shared';
 import { Button, IconButton } from '@/components/ui';
 import { approveMember } from '@/hooks/clubActions';
 import { useTask } from '@/hooks/useTask';
@@ -26,7 +25,7 @@ export function RequestRow({
   return (
     <Row
       title={name}
-      subtitle={`Asked ${format(joinedAt, 'd MMM, HH:mm')}`}
+      subtitle={`Asked ${dayAndTime(joinedAt)}`}
       actions={
         <>
           <IconButton icon="close" label={`Reject ${name}`} onPress={onReject} />
@@ -60,7 +59,7 @@ export function MemberRow({
     <Row
       leading={<Avatar name={name} url={avatarUrl} />}
       title={isMe ? `${name} (you)` : name}
-      subtitle={`Joined ${format(joinedAt, hasNamesake ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy')}`}
+      subtitle={`Joined ${hasNamesake ? dateAndTime(joinedAt) : fullDate(joinedAt)}`}
       trailing={role !== 'member' && <Pill tone="live" label={ROLE_LABELS[role]} />}
       actions={
         onManage && <IconButton icon="more-vert" label={`Manage ${name}`} onPress={onManage} />

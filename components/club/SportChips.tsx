@@ -1,10 +1,8 @@
-import { SPORT_LABELS, type Sport } from '@club-scoreboard/core';
+import { SPORT_LABELS, SPORTS, type Sport } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip, Labelled } from '@/components/shared';
-
-export const SPORTS: readonly Sport[] = ['tt', 'carrom'];
 
 interface SportChipsProps {
   value: readonly Sport[];

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  SPORTS,
   STATION_NOUNS,
   type Club,
   type clubChangesSchema,
@@ -16,7 +17,7 @@ import { FormField } from '@/components/shared';
 import { IconButton } from '@/components/ui';
 import { newId } from '@/hooks/clubActions';
 
-import { SportChips, SPORTS } from './SportChips';
+import { SportChips } from './SportChips';
 
 export type ClubSettings = Required<Omit<z.infer<typeof clubChangesSchema>, 'rulesText'>>;
 

@@ -5,6 +5,7 @@ import {
   SIDES,
   targetOf,
   type MatchAction,
+  type Players,
   type Setup,
 } from '@club-scoreboard/core';
 import { useEffect, type ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { Banner, Stepper } from '@/components/shared';
 import { Button, Text } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';

@@ -3,6 +3,7 @@ import {
   scoreSchema,
   SEATS,
   SIDES,
+  type Players,
   type Queen,
   type Setup,
   type Side,
@@ -12,7 +13,7 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { SIDE_COLORS, sideOptions, type Players } from '@/components/setup';
+import { SIDE_COLORS, sideOptions } from '@/components/setup';
 import { Banner, ChoiceChips, Stepper } from '@/components/shared';
 import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';

@@ -1,6 +1,6 @@
-import { seatsFor, type Queen, type Setup } from '@club-scoreboard/core';
+import { seatsFor, type Players, type Queen, type Setup } from '@club-scoreboard/core';
 
-import { seatOptions, type Players } from '@/components/setup';
+import { seatOptions } from '@/components/setup';
 
 export const QUEEN_LABEL = 'Queen covered by';
 

@@ -2,8 +2,7 @@ import { SPORT_LABELS, SPORTS, type HistoryFilter } from '@club-scoreboard/core'
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { PeopleChips } from '@/components/night/PeopleChips';
-import { Menu, QueryState } from '@/components/shared';
+import { Menu, PeopleChips, QueryState } from '@/components/shared';
 import { Button, Dialog, Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useMembers } from '@/hooks/useClubs';

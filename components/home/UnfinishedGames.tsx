@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
 import { Banner } from '@/components/shared';
-import { useDeviceMatchIds, useMatch, useStorageNotice } from '@/hooks/useMatch';
+import { useDeviceMatchIds, useStorageNotice } from '@/hooks/useDeviceMatches';
+import { useMatch } from '@/hooks/useMatch';
 
 import { GameRow, Points } from './GameRow';
 

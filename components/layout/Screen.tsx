@@ -55,7 +55,9 @@ export function Screen({
           ) : (
             <View className={`${column} flex-1 gap-3 px-4 pt-4`}>{children}</View>
           )}
-          {footer && <View className={`${column} gap-2 px-4 pb-4 pt-2`}>{footer}</View>}
+          {footer && (
+            <View className="w-full max-w-column gap-2 self-center px-4 pb-4 pt-2">{footer}</View>
+          )}
         </View>
       </CountStale>
     </AboveKeyboard>

@@ -3,16 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { FormDialog, FormField, QueryState } from '@/components/shared';
+import {
+  DialogFailure,
+  FormDialog,
+  FormField,
+  PeopleChips,
+  QueryState,
+  toggled,
+  type Candidate,
+} from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
 import { useMembers } from '@/hooks/useClubs';
 import { useTask } from '@/hooks/useTask';
 import { checkIn, checkInGuest } from '@/stores/nightActions';
-
-import { DialogFailure } from './DialogFailure';
-import { PeopleChips, toggled, type Candidate } from './PeopleChips';
 
 interface AddDialogProps {
   night: Night;

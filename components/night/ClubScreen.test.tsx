@@ -49,6 +49,20 @@ test("shows the score, who is busy, and waiting times by the server's clock", as
   );
 });
 
+test('a large night lists every station and person', async () => {
+  const copies = (count, make) => Array.from({ length: count }, (_, index) => make(index + 1));
+  const [person, table] = [tonight.people[3], tonight.stations[1]];
+  fakeClub({
+    ...tonight,
+    queue: [],
+    people: copies(30, (number) => ({ ...person, checkInId: idOf(`person ${number}`) })),
+    stations: copies(15, (number) => ({ ...table, id: idOf(`table ${number}`) })),
+  });
+  renderWithOverlay(<ClubScreen clubId={CLUB_ID} />);
+  await waitFor(() => expect(screen.getAllByTestId('person')).toHaveLength(30));
+  await waitFor(() => expect(screen.getAllByTestId(/^station-/)).toHaveLength(15));
+});
+
 test('a point redraws only its own row', async () => {
   await showPanel();
   jest.mocked(layout.Row).mockClear();

@@ -12,7 +12,7 @@ import { showFailure } from '@/stores/toast';
 
 import { ClubMenu } from './ClubMenu';
 import { TonightPanel } from './TonightPanel';
-import { nightSummary } from './wording';
+import { attendanceLine } from './wording';
 
 export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
   const query = useNight(clubId);
@@ -31,7 +31,7 @@ export function ClubScreen({ clubId }: { clubId: string }): ReactElement {
       wide
       testID="club-screen"
       title={night?.club.name ?? 'Club'}
-      subtitle={night && nightSummary(night)}
+      subtitle={night && attendanceLine(night)}
       action={night && action}
       right={
         night && (

@@ -1,15 +1,13 @@
 import { isHere, queueFor, SPORT_LABELS, type Sport } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
-import { Segmented } from '@/components/shared';
+import { DialogFailure, PeopleChips, Segmented, toggled } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
 import { useTask } from '@/hooks/useTask';
 import { joinQueue } from '@/stores/nightActions';
 
-import { DialogFailure } from './DialogFailure';
-import { PeopleChips, toggled } from './PeopleChips';
 import { teamName } from './wording';
 
 const TEAM_SIZES = [

@@ -1,7 +1,6 @@
 import {
   fillsEverySeat,
   matchTitle,
-  WINNER_STAYS_SECONDS,
   type LineUp,
   type TonightStation,
 } from '@club-scoreboard/core';
@@ -10,14 +9,17 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { sizes } from '@/constants/theme';
+import { loserIds } from '@/hooks/night/afterMatch';
 import { openBoard, returnToClub } from '@/hooks/night/navigation';
-import { loserIds, useNextMatch, useRejoin } from '@/hooks/night/useNextMatch';
+import { useNextMatch } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
+import { useRejoin } from '@/hooks/night/useRejoin';
 import { useStationState } from '@/hooks/night/useStationState';
 import { useMatch } from '@/hooks/useMatch';
 import type { DeviceMatch } from '@/stores/matches';
 
-import { teamName } from './wording';
+import { Countdown } from './Countdown';
+import { teamName, withNames } from './wording';
 
 /** The foot of a club match's result screen. */
 export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement | null {
@@ -48,11 +50,7 @@ function WayBack({ note }: { note?: string }): ReactElement {
 
 function winnerStaysLabel(night: Night, { setup, players }: LineUp): string {
   if (!fillsEverySeat(players, setup.teamSize)) return 'Winner Stays: choose who is next';
-  const named = players.map(({ seat, checkInId }) => ({
-    seat,
-    name: teamName(night.people, [checkInId]),
-  }));
-  return `Winner Stays: ${matchTitle(named)}`;
+  return `Winner Stays: ${matchTitle(withNames(night.people, players))}`;
 }
 
 interface ChoicesProps {
@@ -134,26 +132,6 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
       {winnerStays}
       {others}
       {rejoin}
-    </View>
-  );
-}
-
-interface CountdownProps {
-  secondsLeft: number;
-  onStop: () => void;
-}
-
-function Countdown({ secondsLeft, onStop }: CountdownProps): ReactElement {
-  return (
-    <View className="flex-row items-center overflow-hidden rounded-lg bg-primary-wash pl-4">
-      <View
-        className="absolute inset-y-0 left-0 bg-primary-soft"
-        style={{ width: `${(secondsLeft / WINNER_STAYS_SECONDS) * 100}%` }}
-      />
-      <Text role="timer" variant="strong" className="flex-1 text-primary-dark">
-        Starts in {secondsLeft} s
-      </Text>
-      <Button variant="text" icon="pause" label="Wait" onPress={onStop} />
     </View>
   );
 }

@@ -3,20 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Section } from '@/components/layout';
-import { Avatar, Menu, type MenuItem } from '@/components/shared';
+import { Avatar, byName, Menu, type MenuItem } from '@/components/shared';
 import { Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
+import { useFirstThenAll } from '@/hooks/useFirstThenAll';
 import { checkOut, joinQueue } from '@/stores/nightActions';
 
 import { AddPeople } from './AddPeople';
-import { byName } from './byName';
 import { toastFailure } from './toastFailure';
 import { whereabouts } from './wording';
 
 export function PeopleSection({ night }: { night: Night }): ReactElement {
   const [menuId, setMenuId] = useState<string | null>(null);
   const here = night.people.filter(isHere).sort(byName);
+  const shown = useFirstThenAll(here, 24);
   const menuPerson = here.find((person) => person.checkInId === menuId);
 
   return (
@@ -28,7 +29,7 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
       )}
       {night.staff && <AddPeople night={night} />}
       <View className="flex-row flex-wrap">
-        {here.map((person) => (
+        {shown.map((person) => (
           <PersonTile
             key={person.checkInId}
             person={person}

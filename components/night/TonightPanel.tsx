@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TwoColumns } from '@/components/layout';
 import type { Night } from '@/hooks/night/useNight';
 
 import { Notices } from './Notices';
 import { PeopleSection } from './PeopleSection';
 import { QueueSection } from './QueueSection';
 import { StationsSection } from './StationsSection';
-import { TwoColumns } from './TwoColumns';
 
 export function TonightPanel({ night }: { night: Night }): ReactElement {
   return (

@@ -1,8 +1,8 @@
-import { hasStarted, isStaff } from '@club-scoreboard/core';
+import { hasStarted } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 
 import { returnToClub } from '@/hooks/night/navigation';
-import { useClub } from '@/hooks/useClubs';
+import { useIsStaff } from '@/hooks/useClubs';
 import { useMatch } from '@/hooks/useMatch';
 import { stopCountdown } from '@/stores/countdowns';
 import { getMatch } from '@/stores/matches';
@@ -29,11 +29,11 @@ export function useStationActions(matchId: string): StationActions {
     scoredHere: role === 'scorer',
     started: hasStarted(state),
   }));
-  const { data: club } = useClub(match?.club?.id ?? null);
+  const staff = useIsStaff(match?.club?.id ?? null);
   return useReleaseActions({
     match: match?.status === 'live' ? match : undefined,
     started: match?.started ?? true,
-    staff: club !== undefined && isStaff(club.myRole),
+    staff,
     scoredHere: match?.scoredHere ?? false,
     onReleased: leaveBoard,
   });

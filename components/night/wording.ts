@@ -4,19 +4,17 @@ import {
   isPointByPoint,
   type LiveScore,
   type Person,
+  type Players,
+  type SeatedPerson,
   type Setup,
   type Tonight,
 } from '@club-scoreboard/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
 
+import { clockTime } from '@/components/shared';
 import type { Night } from '@/hooks/night/useNight';
 
-export function clockTime(time: number): string {
-  return format(time, 'HH:mm');
-}
-
-export function nightSummary({ session, people, heardAt }: Night): string {
+export function attendanceLine({ session, people, heardAt }: Night): string {
   if (!session) return 'No night is open';
   const time = heardAt ? `as of ${clockTime(heardAt)}` : `closes ${clockTime(session.closesAt)}`;
   return `${people.filter(isHere).length} checked in · ${time}`;
@@ -27,6 +25,10 @@ export function teamName(people: readonly Person[], checkInIds: readonly string[
   return checkInIds
     .flatMap((id) => people.find((person) => person.checkInId === id)?.name ?? [])
     .join(' & ');
+}
+
+export function withNames(people: readonly Person[], players: readonly SeatedPerson[]): Players {
+  return players.map(({ seat, checkInId }) => ({ seat, name: teamName(people, [checkInId]) }));
 }
 
 export function waitingTime(joinedAt: number, now: number): string {

@@ -11,7 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 
 import { Row } from '@/components/layout';
-import { clockTime } from '@/components/night/wording';
+import { clockTime } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { addResult, newId } from '@/hooks/records/actions';
 import { showToast } from '@/stores/toast';

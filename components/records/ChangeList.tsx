@@ -1,13 +1,17 @@
-import { gamesPlayed, sideName, type MatchChange, type Outcome } from '@club-scoreboard/core';
+import {
+  gamesPlayed,
+  sideName,
+  type MatchChange,
+  type Outcome,
+  type Players,
+} from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/layout';
 import { queenLine } from '@/components/result/GameList';
-import type { Players } from '@/components/setup';
+import { dateAndTime } from '@/components/shared';
 import { Text } from '@/components/ui';
-
-import { dateAndTime } from './wording';
 
 const VERBS: Record<MatchChange['kind'], string> = {
   added: 'added this result',

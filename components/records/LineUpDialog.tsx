@@ -1,10 +1,8 @@
 import { seatsFor, sideOf, type NightRecord, type Seat, type Setup } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { PeopleChips, toggled } from '@/components/night/PeopleChips';
 import { SeatsLayout, SetupPickers, SIDE_COLORS } from '@/components/setup';
-import { Banner } from '@/components/shared';
+import { DialogFailure, PeopleChips, toggled } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useClub } from '@/hooks/useClubs';
 
@@ -45,11 +43,7 @@ export function LineUpDialog({ night, initial, onDone, onClose }: LineUpDialogPr
       onClose={onClose}
       footer={
         <>
-          {tried && !complete && (
-            <View className="w-full">
-              <Banner tone="error" text={`Choose ${seats.length} players`} />
-            </View>
-          )}
+          <DialogFailure text={tried && !complete ? `Choose ${seats.length} players` : null} />
           <Button variant="outline" label="Cancel" onPress={onClose} />
           <Button
             label="Next"

@@ -1,19 +1,20 @@
-import { formatLabel, MODE_LABELS, SPORT_LABELS } from '@club-scoreboard/core';
+import { formatLabel, MODE_LABELS, SPORT_LABELS, TEAM_SIZE_LABELS } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/layout';
 import { lengthLabel } from '@/components/result/lengthLabel';
+import { dateAndTime } from '@/components/shared';
 import { Text } from '@/components/ui';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-import { dateAndTime, wasAdded } from './wording';
+import { wasAdded } from './wording';
 
 function factsOf(match: RecordedMatch): [label: string, value: string | null | undefined][] {
   const { setup, club, startedAt, scorer } = match;
   const played = !wasAdded(match);
   return [
-    ['Sport', `${SPORT_LABELS[setup.sport]} · ${setup.teamSize === 1 ? 'Singles' : 'Doubles'}`],
+    ['Sport', `${SPORT_LABELS[setup.sport]} · ${TEAM_SIZE_LABELS[setup.teamSize]}`],
     ['Format', formatLabel(setup)],
     ['Mode', played ? MODE_LABELS[setup.mode] : null],
     ['Station', club?.stationLabel],

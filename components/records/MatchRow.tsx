@@ -13,14 +13,13 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/layout';
-import { clockTime } from '@/components/night/wording';
 import { SIDE_COLORS } from '@/components/setup';
-import { Pill } from '@/components/shared';
+import { clockTime, dateAndTime, Pill } from '@/components/shared';
 import { Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-import { dateAndTime, statusPill, wasAdded } from './wording';
+import { statusPill, wasAdded } from './wording';
 
 interface MatchRowProps {
   match: RecordedMatch;

@@ -8,8 +8,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Section } from '@/components/layout';
-import { SIDE_BY_SIDE_FROM } from '@/components/night/TwoColumns';
+import { Section, SIDE_BY_SIDE_FROM } from '@/components/layout';
 import { SportSwitch } from '@/components/setup';
 import { Banner, EmptyState } from '@/components/shared';
 import { useUnsyncedMatches } from '@/hooks/records/useUnsyncedMatches';

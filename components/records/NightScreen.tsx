@@ -2,11 +2,11 @@ import { nightLabel, type HistoryFilter, type NightRecord } from '@club-scoreboa
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
-import { clockTime } from '@/components/night/wording';
-import { QueryState } from '@/components/shared';
+import { clockTime, QueryState } from '@/components/shared';
 import { IconButton } from '@/components/ui';
 import { exportResults, shareNight } from '@/hooks/records/actions';
-import { useIsStaff, useNightRecord } from '@/hooks/records/reads';
+import { useNightRecord } from '@/hooks/records/reads';
+import { useIsStaff } from '@/hooks/useClubs';
 import { useTask } from '@/hooks/useTask';
 import { showFailure } from '@/stores/toast';
 

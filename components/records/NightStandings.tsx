@@ -8,7 +8,7 @@ import {
 } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
-import { TwoColumns } from '@/components/night/TwoColumns';
+import { TwoColumns } from '@/components/layout';
 
 import { StandingsTable, type Column } from './StandingsTable';
 

@@ -1,9 +1,16 @@
-import { gameNoun, nameAt, sideName, type Rally, type Setup } from '@club-scoreboard/core';
+import {
+  gameNoun,
+  nameAt,
+  sideName,
+  type Players,
+  type Rally,
+  type Setup,
+} from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/layout';
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { ChoiceChips } from '@/components/shared';
 import { Text } from '@/components/ui';
 

@@ -12,15 +12,14 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen, Section } from '@/components/layout';
-import { TwoColumns } from '@/components/night/TwoColumns';
+import { Screen, Section, TwoColumns } from '@/components/layout';
 import { FinalScore } from '@/components/result/FinalScore';
 import { GameList } from '@/components/result/GameList';
 import { LeadChart } from '@/components/result/LeadChart';
 import { Banner, Pill, QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { useIsStaff } from '@/hooks/records/reads';
 import { useMatchRecord, type RecordView } from '@/hooks/records/useMatchRecord';
+import { useIsStaff } from '@/hooks/useClubs';
 
 import { ChangeList } from './ChangeList';
 import { MatchDetails } from './MatchDetails';

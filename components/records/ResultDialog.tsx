@@ -7,6 +7,7 @@ import {
   scoreOf,
   type Entry,
   type Game,
+  type Players,
   type Setup,
 } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
@@ -14,7 +15,6 @@ import { useState, type ReactElement } from 'react';
 import { QuickScoreForm, SimpleBoardForm } from '@/components/entry';
 import { Row } from '@/components/layout';
 import { gameTitle, queenLine } from '@/components/result/GameList';
-import type { Players } from '@/components/setup';
 import { Banner, DiscardDialog } from '@/components/shared';
 import { Button, Dialog, Heading, Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';

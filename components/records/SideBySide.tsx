@@ -3,6 +3,7 @@ import {
   pointsOnServe,
   sideName,
   SIDES,
+  type Players,
   type Rally,
   type Side,
   type Tally,
@@ -11,7 +12,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/layout';
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { Text } from '@/components/ui';
 
 interface Figure {

@@ -1,5 +1,4 @@
 import type { MatchStatus } from '@club-scoreboard/core';
-import { format } from 'date-fns/format';
 
 import type { PillTone } from '@/components/shared';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
@@ -21,8 +20,4 @@ export function statusPill(match: RecordedMatch): (typeof STATUS_PILLS)[MatchSta
   return wasAdded(match) && match.status === 'corrected'
     ? { label: 'Added', tone: 'neutral' }
     : STATUS_PILLS[match.status];
-}
-
-export function dateAndTime(time: number): string {
-  return format(time, 'd MMM yyyy, HH:mm');
 }

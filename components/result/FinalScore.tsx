@@ -1,4 +1,4 @@
-import { sideName, SIDES, type Side } from '@club-scoreboard/core';
+import { sideName, SIDES, type Players, type Side } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { scoreSize } from '@/components/board/boardLayout';
 import type { Box } from '@/components/board/fitText';
 import { scoreType } from '@/components/board/scoreType';
 import { Card } from '@/components/layout';
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 

@@ -1,9 +1,16 @@
-import { gameNoun, nameAt, sideName, type Game, type Setup } from '@club-scoreboard/core';
+import {
+  gameNoun,
+  nameAt,
+  sideName,
+  type Game,
+  type Players,
+  type Setup,
+} from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/layout';
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { Text } from '@/components/ui';
 
 interface GameListProps {

@@ -3,6 +3,7 @@ import {
   sideName,
   SIDES,
   type MatchState,
+  type Players,
   type Setup,
   type Side,
 } from '@club-scoreboard/core';
@@ -11,7 +12,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/layout';
-import { SIDE_COLORS, type Players } from '@/components/setup';
+import { SIDE_COLORS } from '@/components/setup';
 import { Heading, Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { leaveMatch, placeLabel } from '@/components/board/place';
-import { Screen } from '@/components/layout';
+import { Screen, TwoColumns } from '@/components/layout';
 import { NextMatchChoices } from '@/components/night/NextMatchChoices';
 import { Button } from '@/components/ui';
 import { sizes } from '@/constants/theme';
@@ -91,14 +91,10 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
       title={winner ? winnerLabel(setup, players, winner) : noResult}
       subtitle={[placeLabel(match), lengthLabel(held), MARKS[status]].filter(Boolean).join(' · ')}
       action={action ? { ...action, variant: 'outline' } : undefined}
-      footer={
-        <View className="w-full max-w-column gap-2 self-center">
-          {club ? <NextMatchChoices matchId={id} /> : <CasualChoices match={match} />}
-        </View>
-      }
+      footer={club ? <NextMatchChoices matchId={id} /> : <CasualChoices match={match} />}
     >
-      <View className={twoColumns ? 'flex-row items-start gap-3' : 'gap-3'}>
-        <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
+      <TwoColumns of="cards" sideBySide={twoColumns}>
+        <>
           <FinalScore
             players={players}
             score={headlineScore(setup, games)}
@@ -106,8 +102,8 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
             box={scoreBox}
           />
           <ResultSync match={match} />
-        </View>
-        <View className={twoColumns ? 'flex-1 gap-3' : 'gap-3'}>
+        </>
+        <>
           {(games.length > 1 || setup.sport === 'carrom') && (
             <GameList setup={setup} players={players} games={games} />
           )}
@@ -118,8 +114,8 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
             label="Match record"
             onPress={() => router.navigate(`/record/${id}`)}
           />
-        </View>
-      </View>
+        </>
+      </TwoColumns>
     </Screen>
   );
 }

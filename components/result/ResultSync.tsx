@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { syncLook } from '@/components/board/syncLooks';
-import { lostScore, SyncDialog } from '@/components/board/SyncStatus';
+import { SyncDialog } from '@/components/board/SyncDialog';
+import { lostScore, syncLook } from '@/components/board/syncLooks';
 import { Banner } from '@/components/shared';
 import type { MatchFacts } from '@/hooks/board/useMatchFacts';
 import { useMatch } from '@/hooks/useMatch';

@@ -1,4 +1,4 @@
-import { formatLabel, MODE_LABELS } from '@club-scoreboard/core';
+import { formatLabel, MODE_LABELS, TEAM_SIZE_LABELS } from '@club-scoreboard/core';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { Row } from '@/components/layout';
@@ -13,7 +13,7 @@ export function FormatRow({ value, onChange }: ComponentProps<typeof SetupPicker
     <>
       <Row
         testID="format"
-        title={`${value.teamSize === 1 ? 'Singles' : 'Doubles'} · ${formatLabel(value)}`}
+        title={`${TEAM_SIZE_LABELS[value.teamSize]} · ${formatLabel(value)}`}
         subtitle={`${MODE_LABELS[value.mode]} mode`}
         trailing={
           <Text variant="strong" className="text-primary-dark">

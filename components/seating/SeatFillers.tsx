@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Section } from '@/components/layout';
 import { AddPeople } from '@/components/night/AddPeople';
-import { PeopleChips } from '@/components/night/PeopleChips';
 import { teamName } from '@/components/night/wording';
 import { SIDE_COLORS } from '@/components/setup';
+import { PeopleChips } from '@/components/shared';
 import { Button, Text } from '@/components/ui';
 
 import type { DraftProps } from './Seats';

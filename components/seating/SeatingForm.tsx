@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Screen, useStaleMark } from '@/components/layout';
-import { TwoColumns } from '@/components/night/TwoColumns';
+import { Screen, TwoColumns, useStaleMark } from '@/components/layout';
 import { Banner } from '@/components/shared';
 import { Button, Switch } from '@/components/ui';
 import type { Night } from '@/hooks/night/useNight';
@@ -53,7 +52,7 @@ export function SeatingForm({
       subtitle={missing > 0 ? `Pick ${missing} more` : 'Ready to start'}
       back="/club"
       footer={
-        <View className="w-full max-w-column gap-2 self-center">
+        <>
           {!seating.busy && (
             <TakenNotice night={night} station={station} afterMatchId={afterMatchId} />
           )}
@@ -68,7 +67,7 @@ export function SeatingForm({
               onPress={begin}
             />
           </View>
-        </View>
+        </>
       }
     >
       <StaleWhen stale={props.stale} />

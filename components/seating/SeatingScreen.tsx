@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
 import { EmptyState, QueryState, Spinner } from '@/components/shared';
-import { nextLineUp } from '@/hooks/night/useNextMatch';
+import { nextLineUp } from '@/hooks/night/afterMatch';
 import { useNight } from '@/hooks/night/useNight';
-import { useMatch, useOpenMatch } from '@/hooks/useMatch';
+import { useMatch } from '@/hooks/useMatch';
+import { useOpenMatch } from '@/hooks/useOpenMatch';
 
 import { SeatingForm } from './SeatingForm';
 

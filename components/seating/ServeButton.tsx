@@ -1,7 +1,7 @@
 import { nameAt, seatsFor, startState } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
-import { teamName } from '@/components/night/wording';
+import { withNames } from '@/components/night/wording';
 import { ServePicker } from '@/components/setup';
 import { Button, Dialog } from '@/components/ui';
 
@@ -13,10 +13,7 @@ export function ServeButton({ night, draft }: DraftProps): ReactElement {
   const close = (): void => setOpen(false);
   const { setup, players } = draft;
   const full = players.length === seatsFor(setup.teamSize).length;
-  const named = players.map(({ seat, checkInId }) => ({
-    seat,
-    name: teamName(night.people, [checkInId]),
-  }));
+  const named = withNames(night.people, players);
   return (
     <>
       <Button

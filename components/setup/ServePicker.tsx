@@ -7,6 +7,7 @@ import {
   startState,
   tossForServe,
   withFirstServer,
+  type Players,
   type Seat,
   type ServePair,
 } from '@club-scoreboard/core';
@@ -17,7 +18,7 @@ import { ChoiceChips } from '@/components/shared';
 import { Button } from '@/components/ui';
 
 import type { SetupProps } from './SetupPickers';
-import { seatOptions, SIDE_COLORS, type Players } from './sides';
+import { seatOptions, SIDE_COLORS } from './sides';
 
 interface ServeChoicesProps {
   pair: ServePair;

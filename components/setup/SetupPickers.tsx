@@ -8,6 +8,7 @@ import {
   MODES_BY_SPORT,
   TABLE_TENNIS_FORMATS,
   targetOf,
+  TEAM_SIZE_LABELS,
   VARIANT_LABELS,
   withTeamSize,
   type Mode,
@@ -26,10 +27,7 @@ export interface SetupProps {
   onChange: (setup: Setup) => void;
 }
 
-const TEAM_SIZES = [
-  { value: 1, label: 'Singles' },
-  { value: 2, label: 'Doubles' },
-] as const;
+const TEAM_SIZES = ([1, 2] as const).map((value) => ({ value, label: TEAM_SIZE_LABELS[value] }));
 
 const MODE_HINTS: Record<Mode, string> = {
   player: 'Tap each point. The board follows the serve.',

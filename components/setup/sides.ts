@@ -1,8 +1,6 @@
-import { nameAt, sideName, SIDES, type Seat, type Side } from '@club-scoreboard/core';
+import { nameAt, sideName, SIDES, type Players, type Seat, type Side } from '@club-scoreboard/core';
 
 import { colors } from '@/constants/theme';
-
-export type Players = readonly { seat: Seat; name: string }[];
 
 export const SIDE_COLORS: Record<Side, string> = { A: colors.side.a, B: colors.side.b };
 

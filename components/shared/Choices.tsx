@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 
 import { Labelled, type LabelledProps } from './Labelled';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

@@ -20,7 +20,9 @@ import { Text } from '@/components/ui';
 import { useClubStats } from '@/hooks/records/reads';
 import { useAccount } from '@/stores/account';
 
-import { Chemistry, FigureRow, TallyCard } from './parts';
+import { Chemistry } from './Chemistry';
+import { FigureRow } from './FigureRow';
+import { TallyCard } from './TallyCard';
 
 const FIRST_SHOWN = 10;
 

@@ -6,7 +6,9 @@ import { Section } from '@/components/layout';
 import { EmptyState, QueryState } from '@/components/shared';
 import { useMyStats } from '@/hooks/records/reads';
 
-import { Chemistry, FigureRow, TallyCard } from './parts';
+import { Chemistry } from './Chemistry';
+import { FigureRow } from './FigureRow';
+import { TallyCard } from './TallyCard';
 
 function MyFigures({ stats }: { stats: Stats }): ReactElement {
   const hasPlayed = SPORTS.some((sport) => stats[sport].players.length > 0);

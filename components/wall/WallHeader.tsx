@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { clockTime, nightSummary } from '@/components/night/wording';
+import { attendanceLine } from '@/components/night/wording';
+import { clockTime } from '@/components/shared';
 import { Icon, IconButton } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { goBack } from '@/hooks/goBack';
@@ -37,7 +38,7 @@ export function WallHeader({ night, stale, fontSize }: WallHeaderProps): ReactEl
             size={Math.max(14, fontSize * 0.8)}
             className="max-w-full font-normal text-hall-muted"
           >
-            {nightSummary(night)}
+            {attendanceLine(night)}
           </WallText>
         )}
       </View>

@@ -6,7 +6,8 @@ import { teamName } from '@/components/night/wording';
 import type { Night } from '@/hooks/night/useNight';
 
 import { useMeasuredSize } from './useMeasuredSize';
-import { LINE_HEIGHT, WallText } from './WallText';
+import { LINE_HEIGHT } from './wallLayout';
+import { WallText } from './WallText';
 
 interface WallQueueProps {
   night: Night;

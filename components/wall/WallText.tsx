@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Text } from '@/components/ui';
 
-export const LINE_HEIGHT = 1.25;
+import { LINE_HEIGHT } from './wallLayout';
 
 /** Its size comes from the room that it has, so the system's text size does not scale it again. */
 export function WallText({

@@ -47,6 +47,8 @@ export function wallLayout(count: number, area: Size): WallLayout {
   return { tile, gap, perPage, pages };
 }
 
+export const LINE_HEIGHT = 1.25;
+
 export interface TileType {
   label: number;
   name: number;
@@ -64,7 +66,7 @@ export function tileType({ width, height }: Size): TileType {
   return {
     label,
     name,
-    nameLines: Math.max(1, Math.floor(sideHeight / (name * 1.25))),
+    nameLines: Math.max(1, Math.floor(sideHeight / (name * LINE_HEIGHT))),
     score: Math.min(sideHeight * 0.85, width * 0.22),
     padding,
   };

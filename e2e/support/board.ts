@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { button } from '.';
 
-export const NAMES = { A1: 'Asha', A2: 'Ben', B1: 'Chen', B2: 'Dev' };
+const NAMES = { A1: 'Asha', A2: 'Ben', B1: 'Chen', B2: 'Dev' };
 
 export function radio(page: Pick<Page, 'getByRole'>, name: string, group?: string) {
   const scope = group ? page.getByRole('radiogroup', { name: group, exact: true }) : page;

@@ -1,8 +1,6 @@
-import { api, isStaff } from '@club-scoreboard/core';
-
 import { useAccount } from '@/stores/account';
 
-import { useApiQuery } from '../useApiQuery';
+import { useIsStaff } from '../useClubs';
 import { useMatch } from '../useMatch';
 import type { MatchFacts } from './useMatchFacts';
 
@@ -11,9 +9,6 @@ export function useMayTakeOver({ id, club, role }: MatchFacts): boolean {
   const elsewhere = role === 'watcher' || role === 'lost';
   const userId = useAccount((account) => account.user?.id);
   const isOwn = useMatch(id, (match) => match.scorer?.userId === userId) ?? false;
-  const { data } = useApiQuery(
-    api.getClub,
-    club && elsewhere ? { params: { clubId: club.id } } : null,
-  );
-  return elsewhere && (!club || isOwn || (data !== undefined && isStaff(data.myRole)));
+  const staff = useIsStaff(club && elsewhere ? club.id : null);
+  return elsewhere && (!club || isOwn || staff);
 }

@@ -1,49 +1,27 @@
 import {
   fillsEverySeat,
-  matchWinner,
-  queueFor,
   rematchLineUp,
-  sideOf,
   WINNER_STAYS_SECONDS,
-  winnerStaysLineUp,
   type LineUp,
   type TonightStation,
 } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useTask, type Task } from '@/hooks/useTask';
 import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
-import { freeStation, joinQueue } from '@/stores/nightActions';
+import { freeStation } from '@/stores/nightActions';
 import { expectSecondTap } from '@/stores/secondTap';
 import { showFailure } from '@/stores/toast';
 
+import { loserIds, nextLineUp } from './afterMatch';
 import { returnToClub, seatingHref } from './navigation';
-import { useAttemptId } from './useAttemptId';
 import { useCountdown } from './useCountdown';
 import { useInForeground } from './useInForeground';
 import type { Night } from './useNight';
 import { useSeating } from './useSeating';
 import { useStationState } from './useStationState';
-
-/** Who plays next if the winners stay; null for a match that nobody won. */
-export function nextLineUp(night: Night, match: DeviceMatch): LineUp | null {
-  const winner = matchWinner(match.setup, match.games);
-  // Until the finish has synced, the panel still has its players at the station.
-  const people = night.people.map((person) =>
-    person.matchId === match.id ? { ...person, matchId: null } : person,
-  );
-  return winner && winnerStaysLineUp({ people, queue: night.queue }, match, winner);
-}
-
-export function loserIds(match: DeviceMatch): string[] {
-  const winner = matchWinner(match.setup, match.games);
-  return match.players.flatMap(({ seat, checkInId }) =>
-    winner && checkInId && sideOf(seat) !== winner ? [checkInId] : [],
-  );
-}
 
 type Choice = 'winnerStays' | 'rematch' | 'free';
 
@@ -99,26 +77,4 @@ function useCountdownDue(night: Night, match: DeviceMatch, station: TonightStati
   const held = useStationState(station) === 'held' && station.matchId === match.id;
   const syncedHere = match.role === 'scorer' && match.sync === 'synced';
   return night.club.winnerStays && syncedHere && held && online && inForeground && !stopped;
-}
-
-export interface Rejoin extends Task<[]> {
-  allowed: boolean;
-  waiting: boolean;
-}
-
-/** Puts the losers of a match at the back of the queue. */
-export function useRejoin(night: Night, match: DeviceMatch): Rejoin {
-  const idFor = useAttemptId();
-  const { sport } = match.setup;
-  const checkInIds = loserIds(match);
-  const team = { sport, checkInIds };
-  const task = useTask(() => joinQueue(night.club.id, { ...team, id: idFor(team) }), showFailure);
-  const mine = checkInIds.some((id) => id === night.me?.checkInId);
-  return {
-    ...task,
-    allowed: checkInIds.length > 0 && (night.staff || mine),
-    waiting: queueFor(night, sport).some((entry) =>
-      entry.checkInIds.some((id) => checkInIds.includes(id)),
-    ),
-  };
 }

@@ -1,6 +1,5 @@
 import {
   api,
-  isStaff,
   type HistoryFilter,
   type MatchSummary,
   type NightListing,
@@ -10,7 +9,6 @@ import {
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
-import { useClub } from '@/hooks/useClubs';
 import type { ApiError } from '@/services/ApiError';
 
 export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, ApiError>;
@@ -40,9 +38,4 @@ export function useMyStats(): UseQueryResult<Stats, ApiError> {
 
 export function useClubStats(clubId: string): UseQueryResult<Stats, ApiError> {
   return useApiQuery(api.getClubStats, { params: { clubId } });
-}
-
-export function useIsStaff(clubId: string | null): boolean {
-  const role = useClub(clubId).data?.myRole;
-  return role !== undefined && isStaff(role);
 }

@@ -2,7 +2,8 @@ import { api, type MatchRecord, type MatchState } from '@club-scoreboard/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useMatch, useOpenMatch } from '@/hooks/useMatch';
+import { useMatch } from '@/hooks/useMatch';
+import { useOpenMatch } from '@/hooks/useOpenMatch';
 import { useAccount } from '@/stores/account';
 import type { DeviceMatch } from '@/stores/matches';
 

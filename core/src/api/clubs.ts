@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { sportSchema } from '../match/setup';
+import { SPORTS, sportSchema } from '../match/setup';
 import { endpoint } from './endpoint';
 import { clubParams, idSchema, lineSchema, okSchema, paragraphsSchema, timeSchema } from './fields';
 
@@ -79,7 +79,7 @@ export const clubChangesSchema = z
       .min(1, 'Choose at least one sport')
       .refine(
         (stations) =>
-          sportSchema.options.every(
+          SPORTS.every(
             (sport) =>
               stations.filter((station) => station.sport === sport).length <=
               LIMITS.stationsPerSport,

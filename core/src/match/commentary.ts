@@ -1,11 +1,9 @@
 import { bestOf, isPointByPoint } from './formats';
-import { nameAt, sideName } from './labels';
+import { nameAt, sideName, type Players } from './labels';
 import { headlineScore, liveScore, stakes } from './score';
-import { otherSide, SIDES, type Seat, type Side } from './seats';
+import { otherSide, SIDES, type Side } from './seats';
 import type { Setup } from './setup';
 import { currentGame, scoreOf, type MatchState } from './state';
-
-type Players = readonly { seat: Seat; name: string }[];
 
 export const STAKE_LABELS = { game: 'Game point', match: 'Match point' } as const;
 

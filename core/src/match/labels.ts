@@ -6,6 +6,8 @@ export const SPORT_LABELS: Record<Sport, string> = { tt: 'Table tennis', carrom:
 
 export const STATION_NOUNS: Record<Sport, string> = { tt: 'Table', carrom: 'Board' };
 
+export const TEAM_SIZE_LABELS: Record<Setup['teamSize'], string> = { 1: 'Singles', 2: 'Doubles' };
+
 export const MODE_LABELS: Record<Mode, string> = {
   player: 'Player',
   quick: 'Quick',
@@ -30,17 +32,14 @@ export function formatLabel(setup: Setup): string {
   return carromVariant === 'standard' ? format : `${format} · ${VARIANT_LABELS[carromVariant]}`;
 }
 
-interface NamedSeat {
-  seat: Seat;
-  name: string;
-}
+export type Players = readonly { seat: Seat; name: string }[];
 
-export function nameAt(players: readonly NamedSeat[], seat: Seat): string {
+export function nameAt(players: Players, seat: Seat): string {
   return players.find((player) => player.seat === seat)?.name ?? seat;
 }
 
 /** Such as "Asha & Ben". */
-export function sideName(players: readonly NamedSeat[], side: Side): string {
+export function sideName(players: Players, side: Side): string {
   return players
     .filter((player) => sideOf(player.seat) === side)
     .sort((first, second) => (first.seat < second.seat ? -1 : 1))
@@ -49,7 +48,7 @@ export function sideName(players: readonly NamedSeat[], side: Side): string {
 }
 
 /** Such as "Asha & Ben vs Chen & Dev". */
-export function matchTitle(players: readonly NamedSeat[]): string {
+export function matchTitle(players: Players): string {
   const title = `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
   // A first name in a right-to-left script would turn the line, and so swap the sides of its score.
   return /^\P{L}*[\u0590-\u08FF]/u.test(title) ? `\u200E${title}` : title;

@@ -4,7 +4,7 @@ import { liveScore } from '../match/score';
 import type { Side } from '../match/seats';
 import type { Setup } from '../match/setup';
 
-export const SINGLES: Setup = { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 };
+const SINGLES: Setup = { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 };
 export const EVENING = Date.UTC(2026, 5, 5, 19);
 
 /** A valid id, the same for the same word. */

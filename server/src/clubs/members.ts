@@ -7,7 +7,7 @@ import { memberLeft } from '../nights/clubChanges';
 import { Refusal } from '../Refusal';
 import { lockClub, tellClub, tellUser } from './changes';
 import { numberMember } from './namesakes';
-import { listMyClubs, STANDINGS } from './read';
+import { listMyClubs, readClubName, STANDINGS } from './read';
 
 function findMember(
   { db }: Context,
@@ -102,11 +102,7 @@ export async function otherRoles({ db }: Context, member: Membership): Promise<R
 
 export async function checkNotLastOwner(context: Context, member: Membership): Promise<void> {
   if (member.role !== 'owner' || (await otherRoles(context, member)).includes('owner')) return;
-  const { name } = await context.db
-    .selectFrom('clubs')
-    .select('name')
-    .where('id', '=', member.clubId)
-    .executeTakeFirstOrThrow();
+  const name = await readClubName(context.db, member.clubId);
   throw new Refusal('last_owner', `${name} needs an owner. Make someone else an owner first.`);
 }
 

@@ -1,22 +1,29 @@
 import {
   closingTime,
-  type Club,
   distinctName,
   isStaff,
+  SPORTS,
+  type Club,
   type Member,
   type MyClub,
   type Sport,
-  sportSchema,
 } from '@club-scoreboard/core';
 
 import type { Context } from '../context';
+import type { Database } from '../database/open';
 import type { Membership } from '../http/access';
+import { findOpenSession } from '../nights/openSession';
 
 type Standing = Member['status'];
 export const STANDINGS: Standing[] = ['pending', 'active'];
 
 function sportsOf(stations: { sport: Sport }[]): Sport[] {
-  return sportSchema.options.filter((sport) => stations.some((one) => one.sport === sport));
+  return SPORTS.filter((sport) => stations.some((one) => one.sport === sport));
+}
+
+export async function readClubName(db: Database, clubId: string): Promise<string> {
+  const club = db.selectFrom('clubs').select('name').where('id', '=', clubId);
+  return (await club.executeTakeFirstOrThrow()).name;
 }
 
 async function countRequests({ db }: Context, clubId: string): Promise<number> {
@@ -56,12 +63,7 @@ export async function readClub(context: Context, { clubId, role }: Membership): 
 
 /** The user ids of the people at tonight's session, null for guests; or null with none open. */
 async function whoIsHere({ db, now }: Context, clubId: string): Promise<(string | null)[] | null> {
-  const session = await db
-    .selectFrom('sessions')
-    .select(['id', 'openedAt'])
-    .where('clubId', '=', clubId)
-    .where('closedAt', 'is', null)
-    .executeTakeFirst();
+  const session = await findOpenSession(db, clubId);
   if (!session || closingTime(session.openedAt) <= now()) return null;
   const people = await db
     .selectFrom('checkIns')

@@ -1,11 +1,11 @@
 import {
+  SPORTS,
+  STATION_NOUNS,
   type api,
   type Club,
   type ParsedRequestOf,
   type Sport,
-  sportSchema,
   type Station,
-  STATION_NOUNS,
 } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
@@ -24,15 +24,13 @@ type ClubChanges = ParsedRequestOf<typeof api.changeClub>['body'];
 
 function firstStations({ sports, tableCount, boardCount }: NewClub): Station[] {
   const counts: Record<Sport, number | undefined> = { tt: tableCount, carrom: boardCount };
-  return sportSchema.options
-    .filter((sport) => sports.includes(sport))
-    .flatMap((sport) =>
-      Array.from({ length: counts[sport] ?? 0 }, (_, index) => ({
-        id: randomUUID(),
-        sport,
-        label: `${STATION_NOUNS[sport]} ${index + 1}`,
-      })),
-    );
+  return SPORTS.filter((sport) => sports.includes(sport)).flatMap((sport) =>
+    Array.from({ length: counts[sport] ?? 0 }, (_, index) => ({
+      id: randomUUID(),
+      sport,
+      label: `${STATION_NOUNS[sport]} ${index + 1}`,
+    })),
+  );
 }
 
 export async function createClub(tx: Transaction, userId: string, club: NewClub): Promise<Club> {

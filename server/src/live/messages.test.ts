@@ -1,4 +1,3 @@
-import { api } from '@club-scoreboard/core';
 import { describe, expect, test } from 'vitest';
 
 import { TOKEN_LIFE_MS } from '../accounts/signIns';

@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
+import { readClubName } from '../clubs/read';
 import type { Database } from '../database/open';
 import type { MatchRow } from '../database/tables';
 import type { Download } from '../http/serve';
 import { presentSummaries } from '../matches/present';
 import { CSV_HEAD, toCsv } from './csv';
-import { readClubName, readSession } from './nights';
+import { readSession } from './nights';
 
 /** A SQLite query blocks the process, so a page is as long as a point may have to wait. */
 const MATCHES_PER_PAGE = 50;

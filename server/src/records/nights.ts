@@ -8,6 +8,7 @@ import {
 } from '@club-scoreboard/core';
 import { type RawBuilder, sql } from 'kysely';
 
+import { readClubName } from '../clubs/read';
 import type { Database } from '../database/open';
 import type { SessionRow } from '../database/tables';
 import { presentSummaries } from '../matches/present';
@@ -73,11 +74,6 @@ export async function readSession(db: Database, clubId: string, id: string): Pro
     .executeTakeFirst();
   if (!session) throw new Refusal('not_found', 'Night not found');
   return session;
-}
-
-export async function readClubName(db: Database, clubId: string): Promise<string> {
-  const club = db.selectFrom('clubs').select('name').where('id', '=', clubId);
-  return (await club.executeTakeFirstOrThrow()).name;
 }
 
 export async function readNight(db: Database, clubId: string, id: string): Promise<NightRecord> {

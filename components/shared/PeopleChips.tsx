@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/shared';
 import { Input, Text } from '@/components/ui';
 
 import { byName } from './byName';
+import { Chip } from './Choices';
 
 export interface Candidate {
   id: string;

@@ -1,0 +1,95 @@
+import { matchTitle } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/components/layout';
+import { Menu, Pill, type PillTone } from '@/components/shared';
+import { IconButton, Text } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { openBoard } from '@/hooks/night/navigation';
+import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
+import type { Night } from '@/hooks/night/useNight';
+
+import { useReleaseActions } from './useReleaseActions';
+import { progress, shownScore } from './wording';
+
+function pillOf(match: LiveMatch): { label: string; tone: PillTone } {
+  if (match.status === 'abandoned') return { label: 'Abandoned', tone: 'neutral' };
+  if (match.status !== 'live') return { label: 'Finished', tone: 'neutral' };
+  if (!match.scorer) return { label: 'Needs a scorer', tone: 'warning' };
+  return { label: match.scoredHere ? 'You score' : 'Live', tone: 'live' };
+}
+
+interface LiveMatchRowProps {
+  night: Night;
+  matchId: string;
+  label: string;
+}
+
+export function LiveMatchRow({ night, matchId, label }: LiveMatchRowProps): ReactElement | null {
+  const match = useLiveMatch(night.club.id, matchId);
+  if (!match) return null;
+  const { A, B } = shownScore(match.setup, match.score);
+  const stage = progress(match.setup, match.score);
+
+  return (
+    <Row
+      testID={`station-${label}`}
+      title={label}
+      subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
+      onPress={() => openBoard(matchId)}
+      trailing={
+        <View className={`items-end gap-0.5 ${night.staff ? '-mr-4' : ''}`}>
+          <Text variant="score" className="text-2xl leading-7" maxFontSizeMultiplier={1.4}>
+            {A}–{B}
+          </Text>
+          <Pill {...pillOf(match)} />
+        </View>
+      }
+      actions={night.staff && <StationMenu night={night} match={match} label={label} />}
+    />
+  );
+}
+
+interface StationMenuProps {
+  night: Night;
+  match: LiveMatch;
+  label: string;
+}
+
+function StationMenu({ night, match, label }: StationMenuProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const { points, games } = match.score;
+  const { items, dialogs } = useReleaseActions({
+    match,
+    started: points.A + points.B + games.A + games.B > 0,
+    staff: night.staff,
+    scoredHere: match.scoredHere,
+  });
+  return (
+    <>
+      <IconButton
+        icon="more-vert"
+        label={`Options for ${label}`}
+        color={colors.muted}
+        className="-mr-2"
+        onPress={() => setOpen(true)}
+      />
+      <Menu
+        open={open}
+        title={label}
+        onClose={() => setOpen(false)}
+        items={[
+          ...items,
+          {
+            label: 'Open the board',
+            icon: 'scoreboard',
+            hint: match.scorer ? `${match.scorer.name} keeps the score` : undefined,
+            onPress: () => openBoard(match.id),
+          },
+        ]}
+      />
+      {dialogs}
+    </>
+  );
+}
