@@ -1,5 +1,5 @@
 import { button, expect, expectAccessible, signIn, test } from './support';
-import { expectScore, startCasual, tapHalves } from './support/board';
+import { expectScore, loseScoreMessages, startCasual, tapHalves } from './support/board';
 
 test('Home says when another device took over a game that had unsent points', async ({
   page,
@@ -14,6 +14,7 @@ test('Home says when another device took over a game that had unsent points', as
   const tablet = await openDevice(asha);
   await button(tablet, /1–0\s*Live/).click();
 
+  await loseScoreMessages(page);
   await page.route('**/api/matches/**', (route) => route.abort());
   await page.getByTestId('half-A').click();
   await button(page, 'Back').click();

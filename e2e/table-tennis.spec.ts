@@ -117,7 +117,9 @@ test('the toss and the chosen receiver open a doubles game', async ({ page }) =>
   await button(page, 'Start').click();
 
   await expect(server(page)).toContainText('Player 4 serves');
-  await expect(page.getByTestId('receiver')).toHaveText('Player 2 receives');
+  await expect(page.getByTestId('receiver')).toHaveText('Player 2 receives', {
+    useInnerText: true,
+  });
   await expect(button(page, 'Point for Asha & Player 2')).toBeVisible();
 });
 
@@ -231,7 +233,7 @@ test('a wrong server is corrected with the points standing, and that can be undo
   await drum(page, button(page, 'Save'), 2);
   await page.clock.resume();
   await expect(server(page)).toContainText('Dev serves');
-  await expect(page.getByTestId('receiver')).toHaveText('Ben receives');
+  await expect(page.getByTestId('receiver')).toHaveText('Ben receives', { useInnerText: true });
   await expectScore(page, 1, 0);
   await button(page, 'Undo').click();
   await expect(server(page)).toContainText('Asha serves');

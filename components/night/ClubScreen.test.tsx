@@ -55,6 +55,7 @@ test('a large night lists every station and person', async () => {
   fakeClub({
     ...tonight,
     queue: [],
+    matches: [],
     people: copies(30, (number) => ({ ...person, checkInId: idOf(`person ${number}`) })),
     stations: copies(15, (number) => ({ ...table, id: idOf(`table ${number}`) })),
   });
