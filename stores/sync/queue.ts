@@ -84,6 +84,7 @@ export function createQueue(
   async function sendLive(entry: Entry): Promise<void> {
     for (let log = dueLog(entry); log?.created; log = dueLog(entry)) {
       if (!connection.store.getState().online || !(await post(entry, log, postLive))) return;
+      entry.sendFailures = 0;
     }
   }
 
