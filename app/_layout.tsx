@@ -14,8 +14,8 @@ import { EmptyState, ToastHost } from '@/components/shared';
 import { GestureRoot } from '@/components/shared/drag/GestureRoot';
 import { BehindDialogs, Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useNotifier } from '@/hooks/useNotifier';
-import { useOfflineApp } from '@/hooks/useOfflineApp';
+import { useNotifier } from '@/hooks/club/useNotifier';
+import { useOfflineApp } from '@/hooks/device/useOfflineApp';
 import { useAccount } from '@/stores/account';
 import { finishStartUp, startUp } from '@/stores/startUp';
 

@@ -6,7 +6,7 @@ import {
   type User,
 } from '@club-scoreboard/core';
 
-import { call } from './api';
+import { call } from './client/api';
 
 export type SignInAddress = RequestOf<typeof api.requestSignIn>['body'];
 export type SignInProof = RequestOf<typeof api.verifySignIn>['body'];

@@ -1,7 +1,7 @@
 import { api, type Announcement } from '@club-scoreboard/core';
 
-import { call } from './api';
-import { refetchApi } from './queries';
+import { call } from './client/api';
+import { refetchApi } from './client/queries';
 
 type Draft = Pick<Announcement, 'body' | 'pinned'>;
 

@@ -1,7 +1,7 @@
 import { api, type Club, type MyClub, type RequestOf } from '@club-scoreboard/core';
 
-import { call } from './api';
-import { refetchApi, setApiData } from './queries';
+import { call } from './client/api';
+import { refetchApi, setApiData } from './client/queries';
 
 export type NewClub = RequestOf<typeof api.createClub>['body'];
 export type ClubChanges = RequestOf<typeof api.changeClub>['body'];

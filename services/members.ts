@@ -1,7 +1,7 @@
 import { api, type Role } from '@club-scoreboard/core';
 
-import { call } from './api';
-import { refetchApi } from './queries';
+import { call } from './client/api';
+import { refetchApi } from './client/queries';
 
 async function refreshAfter(change: Promise<unknown>): Promise<void> {
   await change;

@@ -1,6 +1,6 @@
 import { api, type Tonight } from '@club-scoreboard/core';
 
-import { apiKey, queryClient, setApiData } from './queries';
+import { apiKey, queryClient, setApiData } from './client/queries';
 
 export interface SavedTonight {
   tonight: Tonight;

@@ -7,9 +7,9 @@ import {
   type NightRecord,
 } from '@club-scoreboard/core';
 
-import { call } from './api';
-import { refetchApi, setApiData } from './queries';
-import { saveCsv } from './saveCsv';
+import { call } from './client/api';
+import { refetchApi, setApiData } from './client/queries';
+import { saveCsv } from './platform/saveCsv';
 
 type MatchIds = { clubId: string; matchId: string };
 

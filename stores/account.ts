@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { device } from './device';
 import type { AccountState } from './sync/account';
 
-export { CAN_CHOOSE_SERVER } from '@/services/surroundings';
+export { CAN_CHOOSE_SERVER } from '@/services/platform/environment';
 
 export function useAccount<Part>(select: (account: AccountState) => Part): Part {
   return useStore(device.account.store, select);

@@ -1,9 +1,9 @@
-import { client } from '@/services/api';
-import { systemClock } from '@/services/clock';
-import { storage } from '@/services/deviceStorage';
-import { newId } from '@/services/ids';
-import { postLive } from '@/services/live';
-import { DEFAULT_SERVER_URL, tabLocks } from '@/services/surroundings';
+import { client } from '@/services/client/api';
+import { systemClock } from '@/services/platform/clock';
+import { storage } from '@/services/platform/deviceStorage';
+import { newId } from '@/services/platform/ids';
+import { postLive } from '@/services/client/live';
+import { DEFAULT_SERVER_URL, tabLocks } from '@/services/platform/environment';
 
 import { createDevice } from './sync/createDevice';
 

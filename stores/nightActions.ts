@@ -1,6 +1,6 @@
 import { api, localDateOf, type QueueEntry, type Seating } from '@club-scoreboard/core';
 
-import { call } from '@/services/api';
+import { call } from '@/services/client/api';
 
 import { adoptMatch, forgetMatch, sendPending } from './matches';
 import { receiveTonight } from './tonight';

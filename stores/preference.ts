@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
 
-import { storage } from '@/services/deviceStorage';
+import { storage } from '@/services/platform/deviceStorage';
 
 import { device } from './device';
 

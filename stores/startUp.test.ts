@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestClub, startTestServer, testFolder } from '@/server/src/testing';
 import { pointsForA, startCasualMatch } from '@/server/src/testing/evening';
 import { eventually } from '@/server/src/testing/process';
-import { soleTab } from '@/services/tabLocks';
+import { soleTab } from '@/services/platform/tabLocks';
 
 import { SINGLES } from './sync/testing/Phone';
 
@@ -14,7 +14,7 @@ import { SINGLES } from './sync/testing/Phone';
 async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
   vi.resetModules();
   vi.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
-  vi.doMock('@/services/surroundings', () => ({
+  vi.doMock('@/services/platform/environment', () => ({
     DEFAULT_SERVER_URL: serverUrl,
     tabLocks: soleTab,
     onWake: () => {},
@@ -31,9 +31,9 @@ async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
   const steps = await import('./startUp');
   await steps[upTo]();
   const { device } = await import('./device');
-  const { call } = await import('@/services/api');
-  const live = await import('@/services/live');
-  const { apiKey, queryClient } = await import('@/services/queries');
+  const { call } = await import('@/services/client/api');
+  const live = await import('@/services/client/live');
+  const { apiKey, queryClient } = await import('@/services/client/queries');
   onTestFinished(live.closeSocket);
 
   /** A read that is on screen. */

@@ -1,11 +1,11 @@
 import { api } from '@club-scoreboard/core';
 
-import { call } from '@/services/api';
-import { HOUR_MS, pause, systemClock } from '@/services/clock';
-import * as live from '@/services/live';
-import { keepQueriesOnDevice, switchQueryCache } from '@/services/queryCache';
-import { refreshQueriesLive } from '@/services/queryRefresh';
-import { onNetworkLost, onWake } from '@/services/surroundings';
+import { call } from '@/services/client/api';
+import { HOUR_MS, pause, systemClock } from '@/services/platform/clock';
+import * as live from '@/services/client/live';
+import { keepQueriesOnDevice, switchQueryCache } from '@/services/client/queryCache';
+import { refreshQueriesLive } from '@/services/client/queryRefresh';
+import { onNetworkLost, onWake } from '@/services/platform/environment';
 
 import { device } from './device';
 import { loadPreferences } from './preference';

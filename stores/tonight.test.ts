@@ -2,15 +2,15 @@ import { diffTonight } from '@club-scoreboard/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { CLUB_ID, EVENING, matchAt, scoreMessage, tonightWith } from '@/core/src/testing/tonight';
-import { ApiError } from '@/services/ApiError';
-import { queryClient } from '@/services/queries';
+import { ApiError } from '@/services/client/ApiError';
+import { queryClient } from '@/services/client/queries';
 
 import { device } from './device';
 import { followTonight, receiveTonight, refreshTonight, useTonight } from './tonight';
 
 const { call, listeners } = vi.hoisted(() => ({ call: vi.fn(), listeners: {} }));
-vi.mock('@/services/api', () => ({ call }));
-vi.mock('@/services/live', () => ({
+vi.mock('@/services/client/api', () => ({ call }));
+vi.mock('@/services/client/live', () => ({
   onLive: (name, listener) => (listeners[name] = listener),
   onResync: (listener) => (listeners.resync = listener),
   onInterruption: (listener) => (listeners.interruption = listener),

@@ -11,10 +11,10 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { call } from '@/services/api';
-import { ApiError, OFFLINE_MESSAGE } from '@/services/ApiError';
-import { createRetry, systemClock } from '@/services/clock';
-import { onInterruption, onLive, onResync, watchClub } from '@/services/live';
+import { call } from '@/services/client/api';
+import { ApiError, OFFLINE_MESSAGE } from '@/services/client/ApiError';
+import { createRetry, systemClock } from '@/services/platform/clock';
+import { onInterruption, onLive, onResync, watchClub } from '@/services/client/live';
 import { dropSavedTonight, readSavedTonight, saveTonight } from '@/services/nights';
 
 import { device } from './device';

@@ -5,8 +5,8 @@ import { readdirSync } from 'node:fs';
 import { format } from 'node:util';
 import { AppState, Dimensions } from 'react-native';
 
-import { signInWith } from '@/hooks/accountActions';
-import { call } from '@/services/api';
+import { signInWith } from '@/hooks/account/actions';
+import { call } from '@/services/client/api';
 import { setServerAddress } from '@/stores/account';
 import { startUp } from '@/stores/startUp';
 
@@ -20,14 +20,14 @@ jest.mock('react-native-screens', () => ({
   ...jest.requireActual('react-native-screens'),
   enableScreens: jest.fn(),
 }));
-jest.mock('@/services/api', () => {
+jest.mock('@/services/client/api', () => {
   const client = jest
-    .requireActual('@/services/client')
+    .requireActual('@/services/client/createClient')
     .createClient(jest.requireActual('./demoServer').overHttp);
-  return { ...jest.requireActual('@/services/api'), client, call: client.call };
+  return { ...jest.requireActual('@/services/client/api'), client, call: client.call };
 });
-jest.mock('@/services/live', () => ({
-  ...jest.requireActual('@/services/live'),
+jest.mock('@/services/client/live', () => ({
+  ...jest.requireActual('@/services/client/live'),
   connectLive: jest.fn(),
 }));
 

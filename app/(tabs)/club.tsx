@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ClubScreen, NoClubScreen } from '@/components/night/ClubScreen';
-import { useCurrentClubId } from '@/hooks/useClubs';
+import { TonightScreen, NoClubScreen } from '@/components/night/TonightScreen';
+import { useCurrentClubId } from '@/hooks/club/useClubs';
 
 export default function ClubTab(): ReactElement {
   const clubId = useCurrentClubId();
-  return clubId ? <ClubScreen key={clubId} clubId={clubId} /> : <NoClubScreen />;
+  return clubId ? <TonightScreen key={clubId} clubId={clubId} /> : <NoClubScreen />;
 }

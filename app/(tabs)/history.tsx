@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { HistoryScreen } from '@/components/history/HistoryScreen';
-import { useCurrentClubId } from '@/hooks/useClubs';
+import { useCurrentClubId } from '@/hooks/club/useClubs';
 
 export default function HistoryTab(): ReactElement {
   const clubId = useCurrentClubId();

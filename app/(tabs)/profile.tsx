@@ -7,7 +7,7 @@ import { Memberships } from '@/components/account/Memberships';
 import { Row, Screen } from '@/components/layout';
 import { Avatar, FormDialog, FormField } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { saveDisplayName } from '@/hooks/accountActions';
+import { saveDisplayName } from '@/hooks/account/actions';
 import { useAccount } from '@/stores/account';
 
 export default function ProfileTab(): ReactElement | null {

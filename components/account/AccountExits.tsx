@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Section } from '@/components/layout';
 import { Banner, ConfirmDialog } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { deleteAccount, leaveAccount } from '@/hooks/accountActions';
-import { useDeviceMatchIds } from '@/hooks/useDeviceMatches';
+import { deleteAccount, leaveAccount } from '@/hooks/account/actions';
+import { useDeviceMatchIds } from '@/hooks/device/useDeviceMatches';
 
 function Unsent({ fate }: { fate: string }): ReactElement | null {
   const count = useDeviceMatchIds('unsynced').length;

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormField, Segmented } from '@/components/shared';
-import { requestSignIn, type Delivery, type SignInAddress } from '@/hooks/accountActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { requestSignIn, type Delivery, type SignInAddress } from '@/hooks/account/actions';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 
 import { Submit } from './Submit';
 

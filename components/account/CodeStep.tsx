@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import { Banner, FormField } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { requestSignIn, signInWith } from '@/hooks/accountActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useTask } from '@/hooks/useTask';
+import { requestSignIn, signInWith } from '@/hooks/account/actions';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure, showToast } from '@/stores/toast';
 
 import type { Sent } from './AddressStep';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout';
 import { EmptyState } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { signInWith } from '@/hooks/accountActions';
-import { useTask } from '@/hooks/useTask';
+import { signInWith } from '@/hooks/account/actions';
+import { useTask } from '@/hooks/shared/useTask';
 import { CAN_CHOOSE_SERVER, useAccount } from '@/stores/account';
 
 import { OpenInApp } from './OpenInApp';

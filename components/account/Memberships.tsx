@@ -5,8 +5,8 @@ import { ROLE_LABELS, sportsLabel } from '@/components/club/labels';
 import { Row, Section } from '@/components/layout';
 import { ConfirmDialog, QueryState } from '@/components/shared';
 import { Button, Text } from '@/components/ui';
-import { leaveClub } from '@/hooks/clubActions';
-import { useMyClubs } from '@/hooks/useClubs';
+import { leaveClub } from '@/hooks/club/actions';
+import { useMyClubs } from '@/hooks/club/useClubs';
 
 export function Memberships(): ReactElement {
   const clubs = useMyClubs();

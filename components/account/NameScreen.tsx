@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Card, Screen } from '@/components/layout';
 import { FormField } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { leaveAccount, saveDisplayName } from '@/hooks/accountActions';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { leaveAccount, saveDisplayName } from '@/hooks/account/actions';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 
 import { Submit } from './Submit';
 

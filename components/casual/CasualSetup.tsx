@@ -8,7 +8,7 @@ import { Card, Screen, TwoColumns } from '@/components/layout';
 import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
 import { Banner, ChoiceChips } from '@/components/shared';
 import { Button, Input, Text } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useAccount } from '@/stores/account';
 import { startCasualMatch } from '@/stores/matches';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/layout';
 import { ConfirmDialog, dayAndTime, Menu, Pill } from '@/components/shared';
 import { IconButton, Text } from '@/components/ui';
-import { deleteAnnouncement, editAnnouncement } from '@/hooks/clubActions';
-import { useTask } from '@/hooks/useTask';
+import { deleteAnnouncement, editAnnouncement } from '@/hooks/club/actions';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 import { AnnouncementDialog } from './AnnouncementDialog';

@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 
 import { FormDialog, FormField } from '@/components/shared';
 import { Switch } from '@/components/ui';
-import { editAnnouncement, newId, postAnnouncement } from '@/hooks/clubActions';
+import { editAnnouncement, newId, postAnnouncement } from '@/hooks/club/actions';
 
 interface AnnouncementDialogProps {
   clubId: string;

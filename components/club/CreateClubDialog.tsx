@@ -5,7 +5,7 @@ import type { z } from 'zod';
 
 import { FormDialog, FormField, Stepper } from '@/components/shared';
 import { Button, Dialog } from '@/components/ui';
-import { createClub, openClub } from '@/hooks/clubActions';
+import { createClub, openClub } from '@/hooks/club/actions';
 
 import { Invitation } from './Invitation';
 import { SportChips } from './SportChips';

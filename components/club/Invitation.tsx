@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { copyInviteCode, shareInvitation } from '@/hooks/clubActions';
-import { useTask } from '@/hooks/useTask';
+import { copyInviteCode, shareInvitation } from '@/hooks/club/actions';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 export function Invitation({

@@ -2,7 +2,7 @@ import { api } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
 import { FormDialog, FormField } from '@/components/shared';
-import { joinClub } from '@/hooks/clubActions';
+import { joinClub } from '@/hooks/club/actions';
 import { showToast } from '@/stores/toast';
 
 async function join({ code }: { code: string }): Promise<void> {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog, Menu, type MenuItem } from '@/components/shared';
 import type { IconName } from '@/components/ui';
-import { changeRole, removeMember } from '@/hooks/clubActions';
+import { changeRole, removeMember } from '@/hooks/club/actions';
 
 const ROLES: { role: Role; label: string; icon: IconName; hint: string }[] = [
   {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Card, RowGap, Section } from '@/components/layout';
 import { ConfirmDialog } from '@/components/shared';
-import { renewInviteCode } from '@/hooks/clubActions';
+import { renewInviteCode } from '@/hooks/club/actions';
 import { useAccount } from '@/stores/account';
 
 import { Invitation } from './Invitation';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layout';
 import { Avatar, dateAndTime, dayAndTime, fullDate, Pill } from '@/components/shared';
 import { Button, IconButton } from '@/components/ui';
-import { approveMember } from '@/hooks/clubActions';
-import { useTask } from '@/hooks/useTask';
+import { approveMember } from '@/hooks/club/actions';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 import { ROLE_LABELS } from './labels';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Card, Section } from '@/components/layout';
 import { FormDialog, FormField } from '@/components/shared';
 import { Text } from '@/components/ui';
-import { changeClub } from '@/hooks/clubActions';
+import { changeClub } from '@/hooks/club/actions';
 
 const schema = z.object({ rulesText: rulesTextSchema });
 

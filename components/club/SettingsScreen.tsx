@@ -5,9 +5,9 @@ import { Controller } from 'react-hook-form';
 import { Card, Screen } from '@/components/layout';
 import { Banner, DiscardDialog, FormField } from '@/components/shared';
 import { Button, Switch } from '@/components/ui';
-import { changeClub } from '@/hooks/clubActions';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { changeClub } from '@/hooks/club/actions';
+import { useLeaveGuard } from '@/hooks/shared/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { showToast } from '@/stores/toast';
 
 import { StationFields, type ClubSettings } from './StationFields';

@@ -15,7 +15,7 @@ import type { z } from 'zod';
 import { Card, Section } from '@/components/layout';
 import { FormField } from '@/components/shared';
 import { IconButton } from '@/components/ui';
-import { newId } from '@/hooks/clubActions';
+import { newId } from '@/hooks/club/actions';
 
 import { SportChips } from './SportChips';
 

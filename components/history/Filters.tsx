@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Menu, PeopleChips, QueryState } from '@/components/shared';
 import { Button, Dialog, Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useMembers } from '@/hooks/useClubs';
+import { useMembers } from '@/hooks/club/useClubs';
 
 const ANY_SPORT = 'Both sports';
 const ANY_PLAYER = 'Any player';

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout';
 import { Segmented } from '@/components/shared';
 import { exportResults } from '@/hooks/records/actions';
-import { useClub } from '@/hooks/useClubs';
-import { useTask } from '@/hooks/useTask';
+import { useClub } from '@/hooks/club/useClubs';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 import { Filters } from './Filters';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
-import { useGamesElsewhere } from '@/hooks/useGamesElsewhere';
+import { useGamesElsewhere } from '@/hooks/device/useGamesElsewhere';
 
 import { GameRow, Points } from './GameRow';
 

@@ -8,8 +8,8 @@ import { JoinClubDialog } from '@/components/club/JoinClubDialog';
 import { Row, Section } from '@/components/layout';
 import { Avatar, Banner, EmptyState, Pill, QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { openClub } from '@/hooks/clubActions';
-import { useClub, useMyClubs } from '@/hooks/useClubs';
+import { openClub } from '@/hooks/club/actions';
+import { useClub, useMyClubs } from '@/hooks/club/useClubs';
 
 function Requests({ clubId }: { clubId: string }): ReactElement | null {
   const club = useClub(clubId).data;

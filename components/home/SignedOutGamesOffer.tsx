@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/layout';
 import { Button, Heading, Text } from '@/components/ui';
-import { useSignedOutGames } from '@/hooks/useSignedOutGames';
-import { useTask } from '@/hooks/useTask';
+import { useSignedOutGames } from '@/hooks/device/useSignedOutGames';
+import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 export function SignedOutGamesOffer(): ReactElement | null {

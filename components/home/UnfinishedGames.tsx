@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
 import { Banner } from '@/components/shared';
-import { useDeviceMatchIds, useStorageNotice } from '@/hooks/useDeviceMatches';
-import { useMatch } from '@/hooks/useMatch';
+import { useDeviceMatchIds, useStorageNotice } from '@/hooks/device/useDeviceMatches';
+import { useMatch } from '@/hooks/device/useMatch';
 
 import { GameRow, Points } from './GameRow';
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Heading, IconButton, Text, type ButtonProps } from '@/components/ui';
-import { goBack } from '@/hooks/goBack';
+import { goBack } from '@/hooks/shared/goBack';
 import { useConnection } from '@/stores/connection';
 
 export interface HeaderProps {

@@ -15,8 +15,8 @@ import {
 import { Button, Dialog, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
-import { useMembers } from '@/hooks/useClubs';
-import { useTask } from '@/hooks/useTask';
+import { useMembers } from '@/hooks/club/useClubs';
+import { useTask } from '@/hooks/shared/useTask';
 import { checkIn, checkInGuest } from '@/stores/nightActions';
 
 interface AddDialogProps {

@@ -5,7 +5,7 @@ import { DialogFailure, PeopleChips, Segmented, toggled } from '@/components/sha
 import { Button, Dialog, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
-import { useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/shared/useTask';
 import { joinQueue } from '@/stores/nightActions';
 
 import { teamName } from './wording';

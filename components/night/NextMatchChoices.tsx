@@ -15,7 +15,7 @@ import { useNextMatch } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
 import { useRejoin } from '@/hooks/night/useRejoin';
 import { useStationState } from '@/hooks/night/useStationState';
-import { useMatch } from '@/hooks/useMatch';
+import { useMatch } from '@/hooks/device/useMatch';
 import type { DeviceMatch } from '@/stores/matches';
 
 import { Countdown } from './Countdown';

@@ -6,7 +6,7 @@ import { Pressable } from 'react-native';
 import { Card } from '@/components/layout';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useAnnouncements } from '@/hooks/useClubs';
+import { useAnnouncements } from '@/hooks/club/useClubs';
 
 interface Notice {
   icon: IconName;

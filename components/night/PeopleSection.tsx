@@ -7,7 +7,7 @@ import { Avatar, byName, Menu, type MenuItem } from '@/components/shared';
 import { Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
+import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { checkOut, joinQueue } from '@/stores/nightActions';
 
 import { AddPeople } from './AddPeople';

@@ -8,7 +8,7 @@ import { ConfirmDialog, Pill } from '@/components/shared';
 import { seatingHref } from '@/hooks/night/navigation';
 import type { Night } from '@/hooks/night/useNight';
 import { useStationState } from '@/hooks/night/useStationState';
-import { useFirstThenAll } from '@/hooks/useFirstThenAll';
+import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { checkIn } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 

@@ -1,4 +1,4 @@
-import { messageOf } from '@/hooks/useTask';
+import { messageOf } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 /** For work that has no form to show its failure in. */

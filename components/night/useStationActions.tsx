@@ -2,8 +2,8 @@ import { hasStarted } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 
 import { returnToClub } from '@/hooks/night/navigation';
-import { useIsStaff } from '@/hooks/useClubs';
-import { useMatch } from '@/hooks/useMatch';
+import { useIsStaff } from '@/hooks/club/useClubs';
+import { useMatch } from '@/hooks/device/useMatch';
 import { stopCountdown } from '@/stores/countdowns';
 import { getMatch } from '@/stores/matches';
 

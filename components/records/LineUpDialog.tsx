@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { SeatsLayout, SetupPickers, SIDE_COLORS } from '@/components/setup';
 import { DialogFailure, PeopleChips, toggled } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
-import { useClub } from '@/hooks/useClubs';
+import { useClub } from '@/hooks/club/useClubs';
 
 export interface NamedLineUp {
   setup: Setup;

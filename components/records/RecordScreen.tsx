@@ -19,7 +19,7 @@ import { LeadChart } from '@/components/result/LeadChart';
 import { Banner, Pill, QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
 import { useMatchRecord, type RecordView } from '@/hooks/records/useMatchRecord';
-import { useIsStaff } from '@/hooks/useClubs';
+import { useIsStaff } from '@/hooks/club/useClubs';
 
 import { ChangeList } from './ChangeList';
 import { MatchDetails } from './MatchDetails';

@@ -12,13 +12,13 @@ import {
 } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
-import { QuickScoreForm, SimpleBoardForm } from '@/components/entry';
+import { QuickScoreForm, SimpleBoardForm } from '@/components/scoreForms';
 import { Row } from '@/components/layout';
 import { gameTitle, queenLine } from '@/components/result/GameList';
 import { Banner, DiscardDialog } from '@/components/shared';
 import { Button, Dialog, Heading, Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/shared/useTask';
 
 const SAVE = 'Save result';
 

@@ -6,13 +6,13 @@ import { Share } from 'react-native';
 
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { StatsScreen } from '@/components/stats/StatsScreen';
-import { call } from '@/services/api';
-import { queryClient } from '@/services/queries';
+import { call } from '@/services/client/api';
+import { queryClient } from '@/services/client/queries';
 import { accountStore } from '@/stores/account';
 import { recordAction, startCasualMatch } from '@/stores/matches';
 import { renderWithOverlay } from '@/test/render';
 
-import { NightScreen } from './NightScreen';
+import { NightRecordScreen } from './NightRecordScreen';
 import { RecordScreen } from './RecordScreen';
 
 jest.mock('expo-router', () => ({
@@ -20,8 +20,14 @@ jest.mock('expo-router', () => ({
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('@/services/api', () => ({ ...jest.requireActual('@/services/api'), call: jest.fn() }));
-jest.mock('@/services/live', () => ({ ...jest.requireActual('@/services/live'), watchClub() {} }));
+jest.mock('@/services/client/api', () => ({
+  ...jest.requireActual('@/services/client/api'),
+  call: jest.fn(),
+}));
+jest.mock('@/services/client/live', () => ({
+  ...jest.requireActual('@/services/client/live'),
+  watchClub() {},
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const size = (width, height) => () => ({ x: 0, y: 0, width, height });
   return {
@@ -105,7 +111,7 @@ it('lists nights, and exports through the share sheet with a byte order mark', a
 it("shows a night's standings, shares them, and adds a result", async () => {
   signIn();
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  renderWithOverlay(<NightScreen clubId="club" sessionId="night" filter={{}} />);
+  renderWithOverlay(<NightRecordScreen clubId="club" sessionId="night" filter={{}} />);
   expect(await screen.findByLabelText('1. Asha, Won 1, Lost 0, Margin +4')).toBeOnTheScreen();
   await press('Share the summary');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('1. Asha: 1 won') });

@@ -2,9 +2,9 @@ import { sideName, SIDES, type Players, type Side } from '@club-scoreboard/core'
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { scoreSize } from '@/components/board/boardLayout';
-import type { Box } from '@/components/board/fitText';
-import { scoreType } from '@/components/board/scoreType';
+import { scoreSize } from '@/components/scoreboard/frame/scoreboardLayout';
+import type { Box } from '@/components/scoreboard/text/fitText';
+import { scoreType } from '@/components/scoreboard/text/scoreType';
 import { Card } from '@/components/layout';
 import { SIDE_COLORS } from '@/components/setup';
 import { Icon, Text } from '@/components/ui';

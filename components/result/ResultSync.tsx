@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { SyncDialog } from '@/components/board/SyncDialog';
-import { lostScore, syncLook } from '@/components/board/syncLooks';
+import { SyncDialog } from '@/components/scoreboard/syncStatus/SyncDialog';
+import { lostScore, syncLook } from '@/components/scoreboard/syncStatus/syncLooks';
 import { Banner } from '@/components/shared';
-import type { MatchFacts } from '@/hooks/board/useMatchFacts';
-import { useMatch } from '@/hooks/useMatch';
+import type { MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
+import { useMatch } from '@/hooks/device/useMatch';
 
 /** Whether the result has reached the server. It is always there, so nothing below it moves. */
 export function ResultSync({ match }: { match: MatchFacts }): ReactElement | null {

@@ -5,8 +5,8 @@ import { Screen } from '@/components/layout';
 import { EmptyState, QueryState, Spinner } from '@/components/shared';
 import { nextLineUp } from '@/hooks/night/afterMatch';
 import { useNight } from '@/hooks/night/useNight';
-import { useMatch } from '@/hooks/useMatch';
-import { useOpenMatch } from '@/hooks/useOpenMatch';
+import { useMatch } from '@/hooks/device/useMatch';
+import { useOpenMatch } from '@/hooks/device/useOpenMatch';
 
 import { SeatingForm } from './SeatingForm';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, Dialog, Text } from '@/components/ui';
-import { useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/shared/useTask';
 
 import { Banner } from './Banner';
 

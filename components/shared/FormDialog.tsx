@@ -2,7 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { Button, Dialog } from '@/components/ui';
-import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from '@/hooks/useSchemaForm';
+import {
+  useSchemaForm,
+  type SchemaForm,
+  type SchemaFormOptions,
+} from '@/hooks/shared/useSchemaForm';
 
 import { Banner } from './Banner';
 import { DiscardDialog } from './ConfirmDialog';

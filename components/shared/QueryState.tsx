@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStaleMark } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { messageOf } from '@/hooks/useTask';
+import { messageOf } from '@/hooks/shared/useTask';
 import { useConnection } from '@/stores/connection';
 
 import { EmptyState } from './EmptyState';

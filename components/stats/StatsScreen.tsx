@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
 import { EmptyState, Segmented } from '@/components/shared';
-import { useClub } from '@/hooks/useClubs';
+import { useClub } from '@/hooks/club/useClubs';
 
 import { ClubStats } from './ClubStats';
 import { MyStats } from './MyStats';

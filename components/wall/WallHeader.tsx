@@ -5,9 +5,9 @@ import { attendanceLine } from '@/components/night/wording';
 import { clockTime } from '@/components/shared';
 import { Icon, IconButton } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { goBack } from '@/hooks/goBack';
+import { goBack } from '@/hooks/shared/goBack';
 import type { Night } from '@/hooks/night/useNight';
-import { useFullScreen } from '@/hooks/useFullScreen';
+import { useFullScreen } from '@/hooks/scoreboard/useFullScreen';
 
 import { WallText } from './WallText';
 

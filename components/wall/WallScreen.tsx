@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout';
 import { QueryState } from '@/components/shared';
 import { useNight } from '@/hooks/night/useNight';
-import { useStayAwake } from '@/hooks/useStayAwake';
+import { useStayAwake } from '@/hooks/scoreboard/useStayAwake';
 
 import { StationGrid } from './StationGrid';
 import { WallHeader } from './WallHeader';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { newId } from '@/services/ids';
+import { newId } from '@/services/platform/ids';
 
 /** Gives equal requests the same id, so that a retry after a lost reply does nothing twice. */
 export function useAttemptId(): (request: unknown) => string {

@@ -1,7 +1,7 @@
 import { liveScore, type MatchSummary } from '@club-scoreboard/core';
 import { useIsFocused } from '@react-navigation/native';
 
-import { useMatch } from '@/hooks/useMatch';
+import { useMatch } from '@/hooks/device/useMatch';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 
 export interface LiveMatch extends MatchSummary {

@@ -2,7 +2,7 @@ import { isHere, isStaff, type Club, type Person, type Tonight } from '@club-sco
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useClub } from '@/hooks/useClubs';
+import { useClub } from '@/hooks/club/useClubs';
 import { useAccount } from '@/stores/account';
 import { followTonight, refreshTonight, useTonight } from '@/stores/tonight';
 

@@ -1,6 +1,6 @@
 import { queueFor } from '@club-scoreboard/core';
 
-import { useTask, type Task } from '@/hooks/useTask';
+import { useTask, type Task } from '@/hooks/shared/useTask';
 import type { DeviceMatch } from '@/stores/matches';
 import { joinQueue } from '@/stores/nightActions';
 import { showFailure } from '@/stores/toast';

@@ -2,7 +2,7 @@ import type { Seating } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useTask, type Task } from '@/hooks/useTask';
+import { useTask, type Task } from '@/hooks/shared/useTask';
 import { seatPlayers } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 

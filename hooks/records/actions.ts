@@ -1,9 +1,9 @@
 import { nightSummary, type NightRecord } from '@club-scoreboard/core';
 
-import { shareText } from '@/services/shareText';
+import { shareText } from '@/services/platform/shareText';
 import { showToast } from '@/stores/toast';
 
-export { newId } from '@/services/ids';
+export { newId } from '@/services/platform/ids';
 export { addResult, correctResult, exportResults, setVoided } from '@/services/records';
 
 export async function shareNight(night: NightRecord): Promise<void> {

@@ -8,8 +8,8 @@ import {
 } from '@club-scoreboard/core';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
-import type { ApiError } from '@/services/ApiError';
+import { useApiPages, useApiQuery } from '@/hooks/shared/useApiQuery';
+import type { ApiError } from '@/services/client/ApiError';
 
 export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, ApiError>;
 

@@ -1,9 +1,9 @@
 import { api, type MatchRecord, type MatchState } from '@club-scoreboard/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useMatch } from '@/hooks/useMatch';
-import { useOpenMatch } from '@/hooks/useOpenMatch';
+import { useApiQuery } from '@/hooks/shared/useApiQuery';
+import { useMatch } from '@/hooks/device/useMatch';
+import { useOpenMatch } from '@/hooks/device/useOpenMatch';
 import { useAccount } from '@/stores/account';
 import type { DeviceMatch } from '@/stores/matches';
 

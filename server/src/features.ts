@@ -1,12 +1,14 @@
 import { accounts } from './accounts/routes';
 import { announcements } from './announcements/routes';
 import { clubs } from './clubs/routes';
+import { groups } from './groups/routes';
 import type { Feature } from './http/serve';
+import { imports } from './imports/routes';
 import { matches } from './matches/routes';
-import { nights } from './nights/routes';
-import { queue } from './queue/routes';
+import { night } from './night/routes';
+import { players } from './players/routes';
 import { records } from './records/routes';
-import { seating } from './seating/routes';
+import { screens } from './screens/routes';
 import { stats } from './stats/routes';
 
 export const features: Feature[] = [
@@ -16,10 +18,12 @@ export const features: Feature[] = [
 
   matches,
 
-  nights,
-  queue,
-  seating,
+  night,
 
   records,
   stats,
+  screens,
+  players,
+  imports,
+  groups,
 ];

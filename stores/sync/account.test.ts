@@ -2,7 +2,7 @@ import { api } from '@club-scoreboard/core';
 import { expect, test } from 'vitest';
 
 import { TestClient } from '@/server/src/testing';
-import { DAY_MS } from '@/services/clock';
+import { DAY_MS } from '@/services/platform/clock';
 
 import { Phone } from './testing/Phone';
 import { setUp } from './testing/setUp';

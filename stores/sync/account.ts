@@ -3,11 +3,11 @@ import { jwtDecode } from 'jwt-decode';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiError } from '@/services/ApiError';
-import type { Identity } from '@/services/client';
-import { createRetry, DAY_MS, HOUR_MS } from '@/services/clock';
-import { inTurn } from '@/services/inTurn';
-import { serverUrlFrom } from '@/services/serverAddress';
+import type { ApiError } from '@/services/client/ApiError';
+import type { Identity } from '@/services/client/createClient';
+import { createRetry, DAY_MS, HOUR_MS } from '@/services/platform/clock';
+import { inTurn } from '@/services/platform/inTurn';
+import { serverUrlFrom } from '@/services/client/serverAddress';
 
 import type { Platform } from './platform';
 

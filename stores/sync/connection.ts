@@ -1,9 +1,9 @@
 import { api } from '@club-scoreboard/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createRetry } from '@/services/clock';
-import { inTurn } from '@/services/inTurn';
-import { createSignal, type Signal } from '@/services/signal';
+import { createRetry } from '@/services/platform/clock';
+import { inTurn } from '@/services/platform/inTurn';
+import { createSignal, type Signal } from '@/services/platform/signal';
 
 import type { Platform } from './platform';
 

@@ -1,22 +1,22 @@
 import { matchStatus, type MatchScored } from '@club-scoreboard/core';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { DAY_MS } from '@/services/clock';
-import { inTurn } from '@/services/inTurn';
+import { DAY_MS } from '@/services/platform/clock';
+import { inTurn } from '@/services/platform/inTurn';
 
 import { ACCOUNT_KEY, createAccount, type Account } from './account';
 import { createConnection, type Connection } from './connection';
-import { replaceLog, scoringLog, type Entry } from './entry';
-import { createFollower } from './follower';
-import { createLedger, type MatchesState } from './ledger';
+import { replaceLog, scoringLog, type Entry } from './knownMatch';
+import { createServerUpdates } from './serverUpdates';
+import { createMatchStore, type MatchesState } from './matchStore';
 import { isUnsent, lastActiveAt, logPrefix, matchIdOf } from './log';
 import type { Platform } from './platform';
-import { createQueue } from './queue';
+import { createOutbox } from './outbox';
 import { createScoring, type Scoring } from './scoring';
-import { createShelf } from './shelf';
+import { createLogStorage } from './logStorage';
 import { createSignedOutGames, type SignedOutGames } from './signedOutGames';
 
-/** One installation of the app: its account, its matches and its queue. */
+/** One installation of the app: its account, its matches and its outbox. */
 export interface Device extends Scoring, SignedOutGames {
   account: Account;
   connection: Connection;
@@ -48,15 +48,15 @@ export function createDevice(platform: Platform): Device {
 
   const account = createAccount(platform);
   const connection = createConnection(platform);
-  const ledger = createLedger(platform, account, connection);
-  const shelf = createShelf(platform, account, ledger, isOpen);
-  const follower = createFollower(platform, ledger, shelf);
-  const parts = { account, ledger, shelf, follower };
-  const queue = createQueue(platform, parts, connection);
+  const matchStore = createMatchStore(platform, account, connection);
+  const logStorage = createLogStorage(platform, account, matchStore, isOpen);
+  const serverUpdates = createServerUpdates(platform, matchStore, logStorage);
+  const parts = { account, matchStore, logStorage, serverUpdates };
+  const outbox = createOutbox(platform, parts, connection);
   const accountEntries = (): Entry[] =>
-    ledger.all().filter(({ ownerId }) => ownerId !== null && ownerId === ledger.userId());
+    matchStore.all().filter(({ ownerId }) => ownerId !== null && ownerId === matchStore.userId());
 
-  const loadMatches = inTurn(shelf.loadAll);
+  const loadMatches = inTurn(logStorage.loadAll);
 
   /** On screen, or in play here, where a take-over or a closed night should show. */
   function isFollowed({ id, own }: Entry): boolean {
@@ -69,34 +69,38 @@ export function createDevice(platform: Platform): Device {
   const resync = inTurn(async () => {
     await loadMatches();
     // A tab that was frozen has not heard what other tabs wrote.
-    await shelf.load(...ledger.all().filter((entry) => entry.own && isOpen(entry.id)));
+    await logStorage.load(...matchStore.all().filter((entry) => entry.own && isOpen(entry.id)));
     await Promise.all([
-      queue.sendAll(),
+      outbox.sendAll(),
       account.maintain(),
-      ...accountEntries().filter(isFollowed).map(follower.refresh),
+      ...accountEntries().filter(isFollowed).map(serverUpdates.refresh),
     ]);
-    await shelf.prune();
+    await logStorage.prune();
   });
 
   async function loadOne(id: string): Promise<Entry> {
-    await Promise.all([ledger.userId(), null].map((owner) => shelf.load(ledger.entry(owner, id))));
-    return ledger.find(id);
+    await Promise.all(
+      [matchStore.userId(), null].map((owner) => logStorage.load(matchStore.entry(owner, id))),
+    );
+    return matchStore.find(id);
   }
 
   async function scoreInThisTab(id: string): Promise<void> {
     const entry = await loadOne(id);
     if (scoringLog(entry)) tabLocks.take(entry.key);
-    ledger.publish(entry);
+    matchStore.publish(entry);
   }
 
   function open(id: string, { board }: { board: boolean }): () => void {
     const screen = { id, board };
     screens.add(screen);
-    ledger.setFailure(id, null);
-    void (board ? scoreInThisTab(id) : loadOne(id)).then(() => follower.refresh(ledger.find(id)));
+    matchStore.setFailure(id, null);
+    void (board ? scoreInThisTab(id) : loadOne(id)).then(() =>
+      serverUpdates.refresh(matchStore.find(id)),
+    );
     return () => {
       screens.delete(screen);
-      if (!hasBoard(id)) tabLocks.release(ledger.find(id).key);
+      if (!hasBoard(id)) tabLocks.release(matchStore.find(id).key);
     };
   }
 
@@ -107,8 +111,8 @@ export function createDevice(platform: Platform): Device {
       entry.seen = null;
       if (deleted) replaceLog(entry, null);
     }
-    if (deleted) await Promise.all(leaving.map(shelf.save));
-    await shelf.prune(0);
+    if (deleted) await Promise.all(leaving.map(logStorage.save));
+    await logStorage.prune(0);
   }
 
   account.store.subscribe(({ token, user }, before) => {
@@ -120,42 +124,43 @@ export function createDevice(platform: Platform): Device {
 
   /** A tab that was closed may have left events unsent. */
   function sendIfFree(key: string): void {
-    if (tabLocks.holder(key) === 'none') void queue.sendAll();
+    if (tabLocks.holder(key) === 'none') void outbox.sendAll();
   }
 
   tabLocks.onChange((key) => {
     if (key === ACCOUNT_KEY) return void account.load();
-    for (const ownerId of new Set([ledger.userId(), null])) {
+    for (const ownerId of new Set([matchStore.userId(), null])) {
       if (!key.startsWith(logPrefix(ownerId))) continue;
-      const entry = ledger.entry(ownerId, matchIdOf(key));
-      if (tabLocks.holder(key) === 'this') void shelf.save(entry);
-      else void shelf.load(entry).then(() => sendIfFree(key));
+      const entry = matchStore.entry(ownerId, matchIdOf(key));
+      if (tabLocks.holder(key) === 'this') void logStorage.save(entry);
+      else void logStorage.load(entry).then(() => sendIfFree(key));
     }
   });
 
   return {
     ...createScoring(platform, parts),
-    ...createSignedOutGames(ledger, shelf),
+    ...createSignedOutGames(matchStore, logStorage),
     account,
     connection,
-    matches: ledger.store,
+    matches: matchStore.store,
     resync,
     loadMatches,
     open,
     scoreInThisTab,
     signOut,
-    refresh: (id) => follower.refresh(ledger.find(id)),
+    refresh: (id) => serverUpdates.refresh(matchStore.find(id)),
     async sendPending() {
-      await shelf.settled();
-      await queue.sendAll();
+      await logStorage.settled();
+      await outbox.sendAll();
     },
     countUnsent: () => accountEntries().filter(({ own }) => own && isUnsent(own.log)).length,
     hearScored(message) {
-      if (isOpen(message.matchId)) follower.hearScored(ledger.find(message.matchId), message);
+      if (isOpen(message.matchId))
+        serverUpdates.hearScored(matchStore.find(message.matchId), message);
     },
     hearChanged({ matchId }) {
-      if (isOpen(matchId) || ledger.store.getState().matches.get(matchId)?.role === 'scorer') {
-        void follower.refresh(ledger.find(matchId));
+      if (isOpen(matchId) || matchStore.store.getState().matches.get(matchId)?.role === 'scorer') {
+        void serverUpdates.refresh(matchStore.find(matchId));
       }
     },
   };

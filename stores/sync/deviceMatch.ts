@@ -6,7 +6,7 @@ import {
   type MatchSummary,
 } from '@club-scoreboard/core';
 
-import { scoringLog, type Entry } from './entry';
+import { scoringLog, type Entry } from './knownMatch';
 import { droppedAt, isUnsent, lastActiveAt } from './log';
 
 /** Only a `scorer` may score. `open` waits for a claim; `lost` was this device's until taken. */

@@ -23,10 +23,10 @@ export const matchLogSchema = z.object({
   mySeat: seatSchema.nullable(),
   scorer: matchSummarySchema.shape.scorer,
   scorerTurn: z.int(),
-  /** Whether the server knows the match. If not, its creation is first in the queue. */
+  /** Whether the server knows the match. If not, its creation is first in the outbox. */
   created: z.boolean(),
   events: z.array(matchEventSchema),
-  /** The events after this one are the queue. */
+  /** The events after this one are the outbox. */
   ackedSeq: z.int(),
   /** When another scorer was found to have it. From then on nothing of it is queued. */
   lostAt: z.number().nullable(),

@@ -1,9 +1,9 @@
 import type { EventsAck, EventsPost } from '@club-scoreboard/core';
 
-import type { Client } from '@/services/client';
-import type { Clock } from '@/services/clock';
-import type { DeviceStorage } from '@/services/storage';
-import type { TabLocks } from '@/services/tabLocks';
+import type { Client } from '@/services/client/createClient';
+import type { Clock } from '@/services/platform/clock';
+import type { DeviceStorage } from '@/services/platform/storage';
+import type { TabLocks } from '@/services/platform/tabLocks';
 
 /** All that a device takes from its surroundings, so that tests can run several in one process. */
 export interface Platform {

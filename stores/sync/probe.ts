@@ -1,4 +1,4 @@
-import { type Clock, createRetry } from '@/services/clock';
+import { type Clock, createRetry } from '@/services/platform/clock';
 
 import type { Connection } from './connection';
 

@@ -10,11 +10,11 @@ import {
   type MatchAction,
 } from '@club-scoreboard/core';
 
-import type { ApiError } from '@/services/ApiError';
+import type { ApiError } from '@/services/client/ApiError';
 
-import { replaceLog, scoringLog } from './entry';
+import { replaceLog, scoringLog } from './knownMatch';
 import type { Platform } from './platform';
-import type { QueueParts } from './queue';
+import type { OutboxParts } from './outbox';
 
 /** What a scorer can do. */
 export interface Scoring {
@@ -31,9 +31,9 @@ export interface Scoring {
   forgetMatch: (id: string) => void;
 }
 
-export function createScoring(platform: Platform, parts: QueueParts): Scoring {
+export function createScoring(platform: Platform, parts: OutboxParts): Scoring {
   const { client, clock, tabLocks } = platform;
-  const { account, ledger, shelf, follower } = parts;
+  const { account, matchStore, logStorage, serverUpdates } = parts;
   // A clock set before 1970 must not get a point refused.
   const now = (): number => Math.max(0, Math.round(clock.now()));
 
@@ -42,7 +42,7 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
     if (!checked.success) throw new Error(checked.error.issues[0]?.message);
     const { setup, players } = checked.data;
     const { user } = account.store.getState();
-    const entry = ledger.entry(ledger.userId(), platform.newId());
+    const entry = matchStore.entry(matchStore.userId(), platform.newId());
     replaceLog(entry, {
       setup,
       players: players.map(({ seat, name, isMe }) => ({
@@ -62,16 +62,16 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
       lostAt: null,
       marks: {},
     });
-    void shelf.save(entry);
+    void logStorage.save(entry);
     return entry.id;
   }
 
   function recordAction(id: string, action: MatchAction): string | null {
-    const entry = ledger.find(id);
+    const entry = matchStore.find(id);
     if (!entry.own || !scoringLog(entry)) return 'Scored elsewhere';
     const holder = tabLocks.holder(entry.key);
     if (holder === 'other') {
-      ledger.publish(entry);
+      matchStore.publish(entry);
       return 'This match is being scored in another tab';
     }
     const { log, state } = entry.own;
@@ -88,45 +88,45 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
       log: { ...log, events: [...log.events, event.data] },
       state: applyAction(log.setup, state, action),
     };
-    void shelf.save(entry);
+    void logStorage.save(entry);
     return null;
   }
 
   async function takeOver(id: string): Promise<void> {
-    const entry = ledger.find(id);
+    const entry = matchStore.find(id);
     const params = { id };
-    await shelf.load(entry);
+    await logStorage.load(entry);
     const { scorerTurn } = entry.seen?.match ?? (await client.call(api.getMatch, { params }));
     const { generation } = entry;
     try {
       const match = await client.call(api.takeOverMatch, { params, body: { scorerTurn } });
       tabLocks.take(entry.key);
-      if (generation === entry.generation) follower.receive(entry, match);
-      else await follower.refresh(entry);
+      if (generation === entry.generation) serverUpdates.receive(entry, match);
+      else await serverUpdates.refresh(entry);
     } catch (error) {
       // The turn may be old, or only the answer may have been lost.
-      if (!(error as ApiError).offline) await follower.refresh(entry);
+      if (!(error as ApiError).offline) await serverUpdates.refresh(entry);
       if (!scoringLog(entry)) throw error;
     }
   }
 
   async function goOnFromServer(id: string): Promise<void> {
-    const entry = ledger.find(id);
+    const entry = matchStore.find(id);
     const match = await client.call(api.getMatch, { params: { id } }).catch((error: ApiError) => {
       if (!error.outOfReach) throw error;
-      ledger.setFailure(id, error);
+      matchStore.setFailure(id, error);
       return null;
     });
     if (!match) return forgetMatch(id);
     if (match.scoredHere) replaceLog(entry, null);
-    follower.receive(entry, match);
+    serverUpdates.receive(entry, match);
   }
 
   function forgetMatch(id: string): void {
-    const entry = ledger.find(id);
+    const entry = matchStore.find(id);
     replaceLog(entry, null);
     entry.seen = null;
-    void shelf.save(entry);
+    void logStorage.save(entry);
   }
 
   return {
@@ -136,10 +136,10 @@ export function createScoring(platform: Platform, parts: QueueParts): Scoring {
     goOnFromServer,
     forgetMatch,
     adoptMatch(match) {
-      const entry = ledger.find(match.id);
+      const entry = matchStore.find(match.id);
       // A slow answer may be older than what the device has learnt meanwhile.
-      if (entry.own) void follower.refresh(entry);
-      else if (entry.ownerId !== null) follower.receive(entry, match);
+      if (entry.own) void serverUpdates.refresh(entry);
+      else if (entry.ownerId !== null) serverUpdates.receive(entry, match);
     },
   };
 }

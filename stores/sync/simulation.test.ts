@@ -40,7 +40,7 @@ test('a seed always plays the same evening', async () => {
   expect(await simulate(7, 2)).toEqual(await simulate(7, 2));
 });
 
-describe('the simulation catches a queue that', () => {
+describe('the simulation catches a outbox that', () => {
   const withPost = (post) => (platform) => {
     const { call } = platform.client;
     const broken = (endpoint, request) =>

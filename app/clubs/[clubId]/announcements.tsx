@@ -7,7 +7,7 @@ import { AnnouncementDialog } from '@/components/club/AnnouncementDialog';
 import { RulesSection } from '@/components/club/RulesSection';
 import { Screen, Section } from '@/components/layout';
 import { EmptyState, QueryState } from '@/components/shared';
-import { useAnnouncements, useClub } from '@/hooks/useClubs';
+import { useAnnouncements, useClub } from '@/hooks/club/useClubs';
 
 export default function AnnouncementsRoute(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();

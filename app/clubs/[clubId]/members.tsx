@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MemberList } from '@/components/club/MemberList';
 import { Screen } from '@/components/layout';
 import { QueryState } from '@/components/shared';
-import { useClub, useMembers } from '@/hooks/useClubs';
+import { useClub, useMembers } from '@/hooks/club/useClubs';
 
 export default function MembersRoute(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();

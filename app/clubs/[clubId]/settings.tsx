@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { SettingsScreen } from '@/components/club/SettingsScreen';
 import { Screen } from '@/components/layout';
 import { EmptyState, QueryState } from '@/components/shared';
-import { useClub } from '@/hooks/useClubs';
+import { useClub } from '@/hooks/club/useClubs';
 
 export default function SettingsRoute(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();

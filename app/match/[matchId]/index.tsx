@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MatchScreen } from '@/components/board/MatchScreen';
+import { MatchScreen } from '@/components/scoreboard/MatchScreen';
 
 export default function MatchRoute(): ReactElement {
   const { matchId } = useLocalSearchParams<{ matchId: string }>();

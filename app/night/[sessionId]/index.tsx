@@ -2,8 +2,8 @@ import type { HistoryFilter } from '@club-scoreboard/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NightScreen } from '@/components/records/NightScreen';
-import { useCurrentClubId, useMyClubs } from '@/hooks/useClubs';
+import { NightRecordScreen } from '@/components/records/NightRecordScreen';
+import { useCurrentClubId, useMyClubs } from '@/hooks/club/useClubs';
 
 type Params = HistoryFilter & { sessionId: string; clubId?: string };
 
@@ -13,7 +13,7 @@ export default function NightRoute(): ReactElement {
   const { sessionId, clubId = currentClubId, sport, playerId } = useLocalSearchParams<Params>();
   if (!clubId && !isPending) return <Redirect href="/history" />;
   return (
-    <NightScreen
+    <NightRecordScreen
       key={sessionId}
       clubId={clubId}
       sessionId={sessionId}

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { CLUB_ID, EVENING, idOf } from '@/core/src/testing/tonight';
-import * as apiService from '@/services/api';
-import { queryClient } from '@/services/queries';
+import * as apiService from '@/services/client/api';
+import { queryClient } from '@/services/client/queries';
 import { useStoppedCountdowns } from '@/stores/countdowns';
 import { device } from '@/stores/device';
 import { useTonight } from '@/stores/tonight';
@@ -17,8 +17,8 @@ jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
   useIsFocused: () => true,
 }));
-jest.mock('@/services/api', () => {
-  const actual = jest.requireActual('@/services/api');
+jest.mock('@/services/client/api', () => {
+  const actual = jest.requireActual('@/services/client/api');
   const call = jest.fn();
   return { ...actual, call, client: { ...actual.client, call } };
 });

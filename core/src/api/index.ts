@@ -1,9 +1,13 @@
 import { accountApi } from './accounts';
 import { announcementApi } from './announcements';
 import { clubApi } from './clubs';
+import { groupApi } from './groups';
+import { importApi } from './imports';
 import { matchApi } from './matches';
 import { nightApi } from './nights';
+import { playerApi } from './players';
 import { recordApi } from './records';
+import { screenApi } from './screens';
 import { statsApi } from './stats';
 
 export * from './accounts';
@@ -12,10 +16,14 @@ export * from './clubs';
 export * from './endpoint';
 export * from './errors';
 export * from './fields';
+export * from './groups';
+export * from './imports';
 export * from './live';
 export * from './matches';
 export * from './nights';
+export * from './players';
 export * from './records';
+export * from './screens';
 export * from './stats';
 export * from './tonight';
 
@@ -27,5 +35,9 @@ export const api = {
   ...matchApi,
   ...nightApi,
   ...recordApi,
+  ...groupApi,
+  ...importApi,
+  ...playerApi,
+  ...screenApi,
   ...statsApi,
 };

@@ -5,7 +5,7 @@ import { lockClub, tellClub, tellUser } from '../clubs/changes';
 import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from '../clubs/members';
 import type { Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
-import { userRenamed } from '../nights/clubChanges';
+import { userRenamed } from '../night/clubChanges';
 import { forgetCasualRivalries } from '../stats/tallies';
 import { readUser } from './users';
 

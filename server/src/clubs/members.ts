@@ -3,7 +3,7 @@ import { LIMITS, type MyClub, type Role } from '@club-scoreboard/core';
 import type { Context, Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
 import { type Membership, requireMembership, requireStaff } from '../http/access';
-import { memberLeft } from '../nights/clubChanges';
+import { memberLeft } from '../night/clubChanges';
 import { Refusal } from '../Refusal';
 import { lockClub, tellClub, tellUser } from './changes';
 import { numberMember } from './namesakes';

@@ -12,7 +12,7 @@ import {
 import type { Context } from '../context';
 import type { Database } from '../database/open';
 import type { Membership } from '../http/access';
-import { findOpenSession } from '../nights/openSession';
+import { findOpenSession } from '../night/openSession';
 
 type Standing = Member['status'];
 export const STANDINGS: Standing[] = ['pending', 'active'];

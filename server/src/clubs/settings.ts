@@ -12,7 +12,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../context';
 import { toFlag } from '../database/flag';
 import type { Membership } from '../http/access';
-import { publishTonight } from '../nights/tonight';
+import { publishTonight } from '../night/tonight';
 import { lockClub, tellClub, tellUser } from './changes';
 import { newInviteCode } from './inviteCodes';
 import { checkRoomForClub } from './members';

@@ -1,7 +1,7 @@
 import type { Station } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
-import { retireStations } from '../nights/clubChanges';
+import { retireStations } from '../night/clubChanges';
 import { Refusal } from '../Refusal';
 
 /** Makes the club's stations match the list. One that is left out stays on record, as removed. */

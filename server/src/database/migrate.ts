@@ -1,16 +1,18 @@
-import { sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
 import { OperatorError } from '../OperatorError';
 import type { Mode } from '../settings';
 import { FORMAT_1 } from './format1';
+import { FORMAT_2 } from './format2';
+import type { MigrationStep } from './migrationStep';
 import type { Database } from './open';
 import type { MetaRow } from './tables';
 
 type Engine = 'sqlite' | 'postgres';
 
 /** Entry n holds the statements, valid on both engines, that turn format n into format n + 1. */
-const MIGRATIONS: string[][] = [FORMAT_1];
+const MIGRATIONS: MigrationStep[][] = [FORMAT_1, FORMAT_2];
 
 export const FORMAT = MIGRATIONS.length;
 
@@ -54,6 +56,10 @@ export function migrate(
     if (meta.mode !== mode) throw new OperatorError(WRONG_MODE[mode]);
     if (meta.format === format) return meta;
     for (const statement of MIGRATIONS.slice(meta.format, format).flat()) {
+      if (typeof statement !== 'string') {
+        await statement(db as unknown as Kysely<unknown>);
+        continue;
+      }
       // PostgreSQL has no such clause, and SQLite writes one tree fewer with it.
       const text = engine === 'postgres' ? statement.replace(/ without rowid$/, '') : statement;
       await sql.raw(text).execute(db);

@@ -8,7 +8,7 @@ import { judgeBatch } from './batch';
 import { appendToLog, readEvents, readLogState, setupOf } from './log';
 import { lockMatch } from './rows';
 import { isScoredBy, type Scorer, scoredElsewhere } from './scorer';
-import { deriveAndStore } from './settle';
+import { deriveAndStore } from './update';
 
 export interface Batch {
   events: MatchEvent[];

@@ -3,10 +3,10 @@ import { isStaff } from '@club-scoreboard/core';
 import type { Transaction } from '../context';
 import type { MatchRow } from '../database/tables';
 import { type Membership, requirePlayer } from '../http/access';
-import { publishTonight } from '../nights/tonight';
+import { publishTonight } from '../night/tonight';
 import { Refusal } from '../Refusal';
 import { lockMatch } from './rows';
-import { settleMatch } from './settle';
+import { updateMatch } from './update';
 
 /** An account on one device: two devices on one account are two scorers. */
 export interface Scorer {
@@ -48,7 +48,7 @@ export async function takeOver(
   if (match.status !== 'live' && match.status !== 'abandoned') {
     throw new Refusal('match_not_live', 'This match is over');
   }
-  const taken = await settleMatch(tx, match, {
+  const taken = await updateMatch(tx, match, {
     scorerId: taker.userId,
     scorerDevice: taker.deviceId,
     scorerTurn: match.scorerTurn + 1,

@@ -13,8 +13,8 @@ import type { Membership } from '../http/access';
 import { insertMatch } from '../matches/insert';
 import { setupOf } from '../matches/log';
 import { lockMatch, readMatch } from '../matches/rows';
-import { settleMatch } from '../matches/settle';
-import { listPeople } from '../nights/people';
+import { updateMatch } from '../matches/update';
+import { listPeople } from '../night/people';
 import { Refusal } from '../Refusal';
 import { logChange } from './changes';
 import { readSession } from './nights';
@@ -41,7 +41,7 @@ export async function correctResult(
   const before = ofClub(await lockMatch(tx, matchId), staff);
   const correction = toCorrection(setupOf(before), entries);
   if (before.correction === correction && !before.voided) return before;
-  const after = await settleMatch(tx, before, { correction, voided: 0 });
+  const after = await updateMatch(tx, before, { correction, voided: 0 });
   await logChange(tx, { kind: 'corrected', userId: staff.userId, before, after });
   return after;
 }
@@ -59,7 +59,7 @@ export async function setVoided(
   }
   // Its players have moved on, so an Undo by its scorer must not make a restored match live.
   const releasedAt = before.releasedAt ?? tx.now();
-  const after = await settleMatch(tx, before, { voided: voided ? 1 : 0, releasedAt });
+  const after = await updateMatch(tx, before, { voided: voided ? 1 : 0, releasedAt });
   await logChange(tx, {
     kind: voided ? 'voided' : 'restored',
     userId: staff.userId,

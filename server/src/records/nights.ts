@@ -12,7 +12,7 @@ import { readClubName } from '../clubs/read';
 import type { Database } from '../database/open';
 import type { SessionRow } from '../database/tables';
 import { presentSummaries } from '../matches/present';
-import { listPeople } from '../nights/people';
+import { listPeople } from '../night/people';
 import { Refusal } from '../Refusal';
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
 

@@ -12,9 +12,9 @@ import { deepStrictEqual } from 'node:assert';
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createTestClub } from '@/server/src/testing/club';
-import type { ApiError } from '@/services/ApiError';
-import type { Call } from '@/services/client';
-import { DAY_MS } from '@/services/clock';
+import type { ApiError } from '@/services/client/ApiError';
+import type { Call } from '@/services/client/createClient';
+import { DAY_MS } from '@/services/platform/clock';
 
 import { FAULTS, LATE_MS, type Fate } from './network';
 import { Phone, type PhoneOptions } from './Phone';

@@ -8,9 +8,9 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { SINGLES as setup } from '@/server/src/testing/evening';
-import { createClient } from '@/services/client';
-import { createStorage, type Disk } from '@/services/storage';
-import { soleTab } from '@/services/tabLocks';
+import { createClient } from '@/services/client/createClient';
+import { createStorage, type Disk } from '@/services/platform/storage';
+import { soleTab } from '@/services/platform/tabLocks';
 
 import { createDevice, type Device } from '../createDevice';
 import type { Platform } from '../platform';

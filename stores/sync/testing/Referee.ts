@@ -93,7 +93,7 @@ export class Referee {
     );
     deepStrictEqual(match.games, replay(match.setup, actionsOf(match.events)).games);
     for (const board of phones.flatMap((phone) => phone.match(id) ?? [])) {
-      ok(!board.unsent, 'A queue is stuck');
+      ok(!board.unsent, 'A outbox is stuck');
       if (board.role !== 'scorer' || board.scorerTurn !== match.scorerTurn) continue;
       deepStrictEqual(board.events, match.events, "The scorer's log differs from the server's");
       deepStrictEqual(board.state.games, match.games);

@@ -7,7 +7,7 @@ import { text } from 'node:stream/consumers';
 import { openSignIn } from '@/server/src/accounts/signIns';
 import { ensureUser } from '@/server/src/accounts/users';
 import { startTestServer, TestClock, type TestServer } from '@/server/src/testing/server';
-import { createClient, type Call } from '@/services/client';
+import { createClient, type Call } from '@/services/client/createClient';
 
 import { requestOf, responseOf, type Reply, type Request } from './network';
 import { Timeline } from './Timeline';

@@ -1,7 +1,0 @@
-import type { TextStyle } from 'react-native';
-
-import { SCORE_LINE } from './boardLayout';
-
-export function scoreType(fontSize: number): TextStyle {
-  return { fontSize, lineHeight: fontSize * SCORE_LINE };
-}

@@ -1,8 +1,0 @@
-/** Out of sight, but not of a screen reader's reach, as `opacity: 0` would be on iOS. */
-export const UNSEEN = {
-  position: 'absolute',
-  width: 1,
-  height: 1,
-  overflow: 'hidden',
-  fontSize: 1,
-} as const;

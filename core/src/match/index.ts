@@ -1,0 +1,14 @@
+export * from './checkAction';
+export * from './commentary';
+export * from './events';
+export * from './formats';
+export * from './labels';
+export * from './leads';
+export * from './replay';
+export * from './score';
+export * from './seats';
+export * from './setup';
+export * from './setupChoices';
+export * from './state';
+export * from './status';
+export { checkFinalScore } from './tableTennis';

@@ -1,0 +1,5 @@
+export * from './entries';
+export * from './rallies';
+export * from './ranking';
+export * from './standings';
+export * from './wording';

@@ -1,0 +1,53 @@
+import type { Role, Sport } from '@club-scoreboard/core';
+
+import type { Flag, Json, Time } from './columns';
+
+export interface ClubRow {
+  id: string;
+  name: string;
+  inviteCode: string;
+  autoApprove: Flag;
+  winnerStays: Flag;
+  rulesText: string;
+  createdAt: Time;
+  /** Raising it locks the club's night for the transaction, and versions the tonight panel. */
+  version: number;
+}
+
+/** Key: club and user. */
+export interface MembershipRow {
+  clubId: string;
+  userId: string;
+  role: Role;
+  /** `removed` is by staff, and needs approval to return; `left` is by choice. */
+  status: 'pending' | 'active' | 'left' | 'removed';
+  joinedAt: Time;
+  /** 2 for the club's second member of this name. */
+  namesake: number;
+}
+
+export interface StationRow {
+  id: string;
+  clubId: string;
+  sport: Sport;
+  label: string;
+  position: number;
+  lastSetup: Json | null;
+  removedAt: Time | null;
+}
+
+export interface AnnouncementRow {
+  id: string;
+  clubId: string;
+  authorId: string;
+  body: string;
+  pinned: Flag;
+  createdAt: Time;
+}
+
+export interface ClubTables {
+  clubs: ClubRow;
+  memberships: MembershipRow;
+  stations: StationRow;
+  announcements: AnnouncementRow;
+}

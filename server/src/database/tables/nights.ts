@@ -1,0 +1,72 @@
+import type { Sport } from '@club-scoreboard/core';
+
+import type { Json, Time } from './columns';
+
+/** Unique: one row per club without `closedAt`. */
+export interface SessionRow {
+  id: string;
+  clubId: string;
+  date: string;
+  openedBy: string;
+  openedAt: Time;
+  closedAt: Time | null;
+}
+
+/** Unique: session and user. */
+export interface CheckInRow {
+  id: string;
+  sessionId: string;
+  userId: string | null;
+  guestName: string | null;
+  /** 1, or 2 and up for a later arrival with the same name. */
+  namesake: number;
+  checkedInAt: Time;
+  checkedOutAt: Time | null;
+}
+
+export interface QueueEntryRow {
+  id: string;
+  sessionId: string;
+  sport: Sport;
+  position: number;
+  joinedAt: Time;
+}
+
+/** Key: check-in and sport, so a person waits once per sport. */
+export interface QueuePlaceRow {
+  entryId: string;
+  checkInId: string;
+  sport: Sport;
+}
+
+/** Key: station, so it has one match. */
+export interface StationUseRow {
+  stationId: string;
+  matchId: string;
+  heldUntil: Time | null;
+}
+
+/** Key: check-in, so a person sits in one live match. */
+export interface SeatUseRow {
+  checkInId: string;
+  matchId: string;
+}
+
+/** What cancelling a seating has to put back. It outlives a cancelled match, but not the night. */
+export interface SeatingRow {
+  matchId: string;
+  sessionId: string;
+  afterMatchId: string | null;
+  /** The queue entries that the players were taken from. */
+  takenPlaces: Json;
+}
+
+export interface NightTables {
+  sessions: SessionRow;
+  checkIns: CheckInRow;
+  queueEntries: QueueEntryRow;
+  queuePlaces: QueuePlaceRow;
+  stationUses: StationUseRow;
+  seatUses: SeatUseRow;
+  seatings: SeatingRow;
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../http/serve';
+
+export const imports: Feature = { routes: [] };

@@ -1,8 +1,0 @@
-import { createClient } from './client';
-
-export { ApiError } from './ApiError';
-
-export const client = createClient();
-
-/** Calls a route of the contract as the signed-in account. Throws an `ApiError`. */
-export const { call } = client;
