@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { chromiumPath } from './lib/chromium.mjs';
+import { CHROMIUM } from './lib/chromium.mjs';
 import { inRoot } from './lib/run.mjs';
 
 const read = (file) => readFileSync(inRoot(file), 'utf8');
@@ -19,7 +19,7 @@ const PICTURES = [
   { file: 'public/icons/512.png', side: 512, mark: 70, ground: TEAL },
 ];
 
-const browser = await chromium.launch({ executablePath: chromiumPath() });
+const browser = await chromium.launch(CHROMIUM);
 const page = await browser.newPage();
 for (const { file, side, mark, ground, radius = 0 } of PICTURES) {
   await page.setViewportSize({ width: side, height: side });
