@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { SPORTS, sportSchema } from '../match/setup';
+import { setupSchema, SPORTS, sportSchema, type Setup, type Sport } from '../match/setup';
+import { defaultSetup } from '../match/setupChoices';
 import { endpoint } from './endpoint';
 import { clubParams, idSchema, lineSchema, okSchema, paragraphsSchema, timeSchema } from './fields';
 
@@ -53,13 +54,37 @@ export const newClubSchema = z
 export const stationSchema = z.object({ id: idSchema, sport: sportSchema, label: z.string() });
 export type Station = z.infer<typeof stationSchema>;
 
+function usualGameSchema(sport: Sport): z.ZodOptional<typeof setupSchema> {
+  return setupSchema
+    .refine((setup) => setup.sport === sport, 'That game belongs to the other sport')
+    .optional();
+}
+
+const usualGamesSchema = z.object({ tt: usualGameSchema('tt'), carrom: usualGameSchema('carrom') });
+
+/** The settings that decide how a night runs. */
+export const nightRulesSchema = z.object({
+  winnerStays: z.boolean(),
+  winnerStaysCap: z
+    .literal([2, 3])
+    .nullable()
+    .describe('Winners come off after this many wins in a row; null for no cap.'),
+  rejoinQueue: z.boolean().describe('Those who come off rejoin Up Next.'),
+  usualGames: usualGamesSchema.describe('What the stations of each sport start from.'),
+});
+export type NightRules = z.infer<typeof nightRulesSchema>;
+
+export function usualGame({ usualGames }: Pick<NightRules, 'usualGames'>, sport: Sport): Setup {
+  return usualGames[sport] ?? defaultSetup(sport);
+}
+
 export const clubSchema = z.object({
   id: idSchema,
   name: z.string(),
   sports: z.array(sportSchema),
   stations: z.array(stationSchema),
   autoApprove: z.boolean(),
-  winnerStays: z.boolean(),
+  ...nightRulesSchema.shape,
   rulesText: z.string(),
   createdAt: timeSchema,
   myRole: roleSchema,
@@ -72,7 +97,7 @@ export const clubChangesSchema = z
   .object({
     name: clubNameSchema,
     autoApprove: z.boolean(),
-    winnerStays: z.boolean(),
+    ...nightRulesSchema.shape,
     rulesText: rulesTextSchema,
     stations: z
       .array(stationSchema.extend({ label: stationLabelSchema }))

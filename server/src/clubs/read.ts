@@ -13,6 +13,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/open';
 import type { Membership } from '../http/access';
 import { findOpenSession } from '../night/openSession';
+import { NIGHT_RULE_COLUMNS, nightRulesOf } from './nightRules';
 
 type Standing = Member['status'];
 export const STANDINGS: Standing[] = ['pending', 'active'];
@@ -39,7 +40,8 @@ async function countRequests({ db }: Context, clubId: string): Promise<number> {
 export async function readClub(context: Context, { clubId, role }: Membership): Promise<Club> {
   const club = await context.db
     .selectFrom('clubs')
-    .select(['id', 'name', 'inviteCode', 'autoApprove', 'winnerStays', 'rulesText', 'createdAt'])
+    .select(['id', 'name', 'inviteCode', 'autoApprove', 'rulesText', 'createdAt'])
+    .select(NIGHT_RULE_COLUMNS)
     .where('id', '=', clubId)
     .executeTakeFirstOrThrow();
   const stations = await context.db
@@ -54,7 +56,7 @@ export async function readClub(context: Context, { clubId, role }: Membership): 
     stations,
     sports: sportsOf(stations),
     autoApprove: club.autoApprove === 1,
-    winnerStays: club.winnerStays === 1,
+    ...nightRulesOf(club),
     myRole: role,
     inviteCode: isStaff(role) ? club.inviteCode : null,
     pendingRequests: isStaff(role) ? await countRequests(context, clubId) : 0,

@@ -16,6 +16,7 @@ import { publishTonight } from '../night/tonight';
 import { lockClub, tellClub, tellUser } from './changes';
 import { newInviteCode } from './inviteCodes';
 import { checkRoomForClub } from './members';
+import { readNightRules } from './nightRules';
 import { readClub } from './read';
 import { saveStations } from './stations';
 
@@ -44,6 +45,8 @@ export async function createClub(tx: Transaction, userId: string, club: NewClub)
       inviteCode: newInviteCode(),
       autoApprove: 0,
       winnerStays: 0,
+      rejoinQueue: 1,
+      usualGames: '{}',
       rulesText: '',
       createdAt: tx.now(),
       version: 0,
@@ -61,18 +64,31 @@ export async function createClub(tx: Transaction, userId: string, club: NewClub)
 export async function changeClub(
   tx: Transaction,
   staff: Membership,
-  { stations, autoApprove, winnerStays, ...texts }: ClubChanges & { inviteCode?: string },
+  { stations, usualGames, ...changes }: ClubChanges & { inviteCode?: string },
 ): Promise<Club> {
   const { clubId } = staff;
   await lockClub(tx, clubId);
-  const columns = { ...texts, autoApprove: toFlag(autoApprove), winnerStays: toFlag(winnerStays) };
-  if (Object.values(columns).some((value) => value !== undefined)) {
-    await tx.db.updateTable('clubs').set(columns).where('id', '=', clubId).execute();
+  const before = await readNightRules(tx.db, clubId);
+  await tx.db
+    .updateTable('clubs')
+    .set({
+      ...changes,
+      autoApprove: toFlag(changes.autoApprove),
+      winnerStays: toFlag(changes.winnerStays),
+      rejoinQueue: toFlag(changes.rejoinQueue),
+      usualGames: JSON.stringify({ ...before.usualGames, ...usualGames }),
+    })
+    .where('id', '=', clubId)
+    .execute();
+  for (const sport of SPORTS.filter((one) => usualGames?.[one])) {
+    await tx.db
+      .updateTable('stations')
+      .set({ lastSetup: null })
+      .where((eb) => eb.and({ clubId, sport }))
+      .execute();
   }
-  if (stations) {
-    await saveStations(tx, clubId, stations);
-    await publishTonight(tx, clubId);
-  }
+  if (stations) await saveStations(tx, clubId, stations);
+  await publishTonight(tx, clubId);
   tellClub(tx, clubId, 'details');
   return readClub(tx, staff);
 }

@@ -8,6 +8,10 @@ export interface ClubRow {
   inviteCode: string;
   autoApprove: Flag;
   winnerStays: Flag;
+  winnerStaysCap: 2 | 3 | null;
+  rejoinQueue: Flag;
+  /** A setup for each sport that has one. */
+  usualGames: Json;
   rulesText: string;
   createdAt: Time;
   /** Raising it locks the club's night for the transaction, and versions the tonight panel. */
