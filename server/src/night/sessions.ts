@@ -8,7 +8,7 @@ import type { Membership } from '../http/access';
 import { lockMatch } from '../matches/rows';
 import { updateMatch } from '../matches/update';
 import { Refusal } from '../Refusal';
-import { findOpenSession } from './openSession';
+import { findOpenSession } from '../clubs/openSession';
 import { publishTonight, readTonight } from './tonight';
 
 /** Live matches become abandoned and keep their scorers, so a late finish still lands. */

@@ -8,7 +8,7 @@ import {
 import type { Context, Transaction } from '../context';
 import { presentSummaries } from '../matches/present';
 import { listQueue } from './queue/entries';
-import { findOpenSession } from './openSession';
+import { findOpenSession } from '../clubs/openSession';
 import { listPeople } from './people';
 import { pushTonight } from './push';
 import { listStations } from './stations';

@@ -61,6 +61,11 @@ export interface SeatingRow {
   takenPlaces: Json;
 }
 
+/** A match that was cancelled or deleted on purpose, as against one that a restore lost. */
+export interface RemovedMatchRow {
+  id: string;
+}
+
 export interface NightTables {
   sessions: SessionRow;
   checkIns: CheckInRow;
@@ -69,4 +74,5 @@ export interface NightTables {
   stationUses: StationUseRow;
   seatUses: SeatUseRow;
   seatings: SeatingRow;
+  removedMatches: RemovedMatchRow;
 }

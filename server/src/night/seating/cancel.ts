@@ -4,6 +4,7 @@ import { tellClub } from '../../clubs/changes';
 import type { Transaction } from '../../context';
 import type { MatchRow, SeatingRow } from '../../database/tables';
 import type { Membership } from '../../http/access';
+import { noteRemoved } from '../../http/removedMatches';
 import { announceChange } from '../../matches/announce';
 import { readLogState } from '../../matches/log';
 import { findMatch } from '../../matches/rows';
@@ -60,6 +61,7 @@ async function withdraw(
     return;
   }
   await tx.db.deleteFrom('matches').where('id', '=', match.id).execute();
+  await noteRemoved(tx, match.id);
   announceChange(tx, { ...match, version: match.version + 1 });
   tellClub(tx, actor.clubId, 'records');
 }

@@ -2,7 +2,7 @@ import { STATION_HOLD_MS } from '@club-scoreboard/core';
 
 import type { Transaction } from '../../context';
 import type { MatchRow } from '../../database/tables';
-import { findOpenSession } from '../openSession';
+import { findOpenSession } from '../../clubs/openSession';
 import { listStations } from '../stations';
 import { publishTonight } from '../tonight';
 
