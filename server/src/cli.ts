@@ -6,6 +6,7 @@ import { description, version } from '../../package.json';
 import { backUp } from './backup/backup';
 import { moveToPostgres, restore, type RestoreOptions } from './backup/restore';
 import { runServer } from './cli/serve';
+import { takenAt } from './database/files';
 import { OperatorError } from './OperatorError';
 import { readSettings, type Settings } from './settings';
 
@@ -19,12 +20,16 @@ Settings are environment variables:
   SMTP_URL, MAIL_FROM  send sign-in mail; without them it is printed here
   SMS_WEBHOOK_URL, SMS_WEBHOOK_TOKEN
                        send sign-in texts; without them they are printed here
+  PHONE_COUNTRY        the country of numbers typed without a code, such as GB
   TRUST_PROXY          addresses of your reverse proxies, such as loopback
   REQUESTS_PER_MINUTE  for each account; default 6000
   LOG_LEVEL            silent, error, warn (default) or info
   WEB_DIR              another build of the web app to serve`;
 
 const FORCE = ['--force', 'replace existing data, after saving it in DATA_DIR'] as const;
+
+const UNDONE = `Staff's changes, removals and sign-outs since then are undone: make them again.
+Phones send the matches that they scored since then when the app is next opened.`;
 
 function settings(): Settings {
   return readSettings(process.env, 'real');
@@ -65,6 +70,8 @@ program
   .option(...FORCE)
   .action(async (file: string, options: RestoreOptions) => {
     report('Restored.', await restore(settings(), resolve(file), options));
+    const time = takenAt(file).toISOString().slice(0, 16).replace('T', ' ');
+    console.log(`The backup was made on ${time} UTC.\n${UNDONE}`);
   });
 
 program

@@ -3,7 +3,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Signer } from './accounts/signer';
 import type { Database } from './database/open';
 import { inSharedCommit } from './database/sharedCommit';
+import { noteFailedWrite } from './database/writable';
 import type { Live } from './live/rooms';
+import type { Reactions } from './reactions';
+import { Refusal } from './Refusal';
 import type { Settings } from './settings';
 
 /** Everything that a feature may touch. */
@@ -13,6 +16,7 @@ export interface Context {
   /** The server's clock, in epoch ms. */
   now: () => number;
   live: Live;
+  reactions: Reactions<Transaction>;
   log: FastifyBaseLogger;
   signer: Signer;
   /** Where people reach the server: `PUBLIC_URL`, or else the address that it listens on. */
@@ -45,6 +49,7 @@ export async function write<Result>(
       ? context.db.transaction().execute(run)
       : inSharedCommit(context.db, run));
   } catch (error) {
+    if (!(error instanceof Refusal)) noteFailedWrite(context.db);
     if (retries === 0 || (error as { code?: string }).code !== POSTGRES_DEADLOCK) throw error;
     return write(context, work, retries - 1);
   }

@@ -14,6 +14,7 @@ import { recheckSockets } from './live/recheck';
 import { createLive } from './live/rooms';
 import { blame } from './OperatorError';
 import type { Settings } from './settings';
+import { reactions } from './wiring';
 
 /** How long requests under way get to finish at shutdown. */
 const GRACE_MS = 5000;
@@ -48,6 +49,7 @@ export async function startServer(
     settings,
     now,
     print,
+    reactions,
     live: createLive(io, Boolean(pool)),
     log: app.log,
     signer: createSigner(meta.secret),

@@ -1,10 +1,10 @@
-import { existsSync, renameSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 
+import { copyDatabase, saveCopy } from '../database/files';
 import { checkFormat, migrate } from '../database/migrate';
 import { connect, type Place } from '../database/open';
 import { blame, OperatorError } from '../OperatorError';
-import { postgresBatches, replaceRows, tablesOf } from './copyRows';
-import { seal, snapshot, withDraft } from './files';
+import { copyToSqlite } from './copyRows';
 
 async function snapshotPostgres(place: Place, file: string): Promise<void> {
   const { db: source } = connect(place);
@@ -16,8 +16,8 @@ async function snapshotPostgres(place: Place, file: string): Promise<void> {
       .execute(async (db) => {
         const meta = await db.selectFrom('meta').selectAll().executeTakeFirstOrThrow();
         checkFormat(meta.format);
-        await migrate(target, 'sqlite', meta.mode, meta.format);
-        await replaceRows(target, await tablesOf(target), (table) => postgresBatches(db, table));
+        await migrate(target, 'sqlite', meta.mode, { format: meta.format });
+        await copyToSqlite(db, target);
       });
   } catch (error) {
     throw blame('Cannot back up DATABASE_URL', error);
@@ -29,10 +29,6 @@ async function snapshotPostgres(place: Place, file: string): Promise<void> {
 /** Writes everything to one new SQLite file, whichever engine holds it. The server may be running. */
 export async function backUp(place: Place, file: string): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
-  await withDraft(file, async (draft) => {
-    if (place.databaseUrl) await snapshotPostgres(place, draft);
-    else snapshot(place.databaseFile, draft);
-    seal(draft);
-    renameSync(draft, file);
-  });
+  if (place.databaseUrl) await saveCopy(file, (draft) => snapshotPostgres(place, draft));
+  else await copyDatabase(place.databaseFile, file);
 }

@@ -2,12 +2,12 @@ import { existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { checkNotInUse, moveDatabase, seal, snapshot, withDraft } from '../database/files';
 import { openStorage, type Place, type Storage } from '../database/open';
 import { hasRunningServer } from '../live/cluster';
 import { OperatorError } from '../OperatorError';
 import { backUp } from './backup';
-import { replaceRows, sqliteBatches, tablesOf } from './copyRows';
-import { checkNotInUse, moveDatabase, seal, snapshot, withDraft } from './files';
+import { copyToPostgres } from './copyRows';
 
 export interface RestoreOptions {
   force?: boolean;
@@ -56,7 +56,7 @@ async function restorePostgres(
     // A copy, since opening it brings it to the current format.
     const copy = join(folder, 'copy.sqlite');
     const { mode } = snapshot(file, copy);
-    const { db } = (source = await openStorage({ databaseFile: copy, mode }));
+    source = await openStorage({ databaseFile: copy, mode });
     target = await openStorage({ ...place, mode });
     const hasData = await target.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
     if (hasData) checkAsked('DATABASE_URL', options);
@@ -65,7 +65,7 @@ async function restorePostgres(
     }
     const aside = hasData ? asideName(place) : null;
     if (aside) await backUp(place, aside);
-    await replaceRows(target.db, await tablesOf(db), (table) => sqliteBatches(db, table));
+    await copyToPostgres(source.db, target.db);
     return aside;
   } finally {
     await Promise.all([source?.db.destroy(), target?.db.destroy()]);

@@ -37,11 +37,12 @@ test.each([
   expect(readFileSync(place.databaseFile).equals(before)).toBe(true);
 });
 
-test('a migration that fails halfway leaves nothing behind', async () => {
+test('a migration that fails halfway leaves none of its steps behind', async () => {
   const place = { databaseFile: join(testFolder(), 'club.sqlite'), mode: 'real' };
   const { db } = connect(place);
   await sql`create table matches (id text)`.execute(db);
   await expect(openStorage(place)).rejects.toThrow('already exists');
-  expect((await db.introspection.getTables()).map(({ name }) => name)).toEqual(['matches']);
+  expect((await db.introspection.getTables()).map(({ name }) => name)).toEqual(['matches', 'meta']);
+  expect(await db.selectFrom('meta').select('format').execute()).toEqual([{ format: 0 }]);
   await db.destroy();
 });

@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 
 import { blame } from '../OperatorError';
 import type { Mode, Settings } from '../settings';
+import { copyDatabase } from './files';
 import { migrate } from './migrate';
 import { createPool } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -31,7 +32,7 @@ export function connect(place: Place, onError: OnError = () => undefined): Conne
   return { db: new Kysely({ dialect }), pool };
 }
 
-/** Connects, and brings the data to the current format. */
+/** Connects, and brings the data to the current format. A SQLite file is copied before that. */
 export async function openStorage(
   place: Place & { mode: Mode },
   onError?: OnError,
@@ -39,7 +40,12 @@ export async function openStorage(
   let connection: Connection | undefined;
   try {
     connection = connect(place, onError);
-    const meta = await migrate(connection.db, connection.pool ? 'postgres' : 'sqlite', place.mode);
+    const { databaseFile: file, mode } = place;
+    const meta = connection.pool
+      ? await migrate(connection.db, 'postgres', mode)
+      : await migrate(connection.db, 'sqlite', mode, {
+          beforeConverting: (format) => copyDatabase(file, `${file}.format-${format}`),
+        });
     return { ...connection, meta };
   } catch (error) {
     await connection?.db.destroy();

@@ -1,6 +1,7 @@
 import { ACCOUNT_STEPS } from './accounts';
 import { CLUB_STEPS } from './clubs';
 import { GROUP_STEPS } from './groups';
+import { HEALTH_STEPS } from './health';
 import { IMPORT_STEPS } from './imports';
 import { MATCH_STEPS } from './matches';
 import { NIGHT_STEPS } from './nights';
@@ -18,4 +19,5 @@ export const FORMAT_2 = [
   ...GROUP_STEPS,
   ...SCREEN_STEPS,
   ...IMPORT_STEPS,
+  ...HEALTH_STEPS,
 ];

@@ -37,4 +37,6 @@ export interface Tables
     ScreenTables,
     ImportTables {
   meta: MetaRow;
+  /** One row, which the health check rewrites. */
+  writeCheck: { filler: string };
 }
