@@ -8,7 +8,7 @@ module.exports = {
   theme: {
     extend: {
       colors,
-      fontFamily: { score: [fonts.score] },
+      fontFamily: { score: [fonts.score], digits: [fonts.digits] },
       maxWidth: { column: `${sizes.column}px`, wide: `${sizes.wide}px` },
     },
   },

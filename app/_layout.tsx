@@ -12,7 +12,7 @@ import { AccountGate } from '@/components/account/AccountGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
 import { EmptyState, ToastHost } from '@/components/shared';
 import { GestureRoot } from '@/components/shared/drag/GestureRoot';
-import { BehindDialogs, Button } from '@/components/ui';
+import { BehindDialogs, Button, TapWatcher } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/club/useNotifier';
 import { useOfflineApp } from '@/hooks/device/useOfflineApp';
@@ -47,21 +47,23 @@ export default function RootLayout(): ReactElement | null {
   return (
     <GestureRoot style={{ flex: 1 }}>
       <StatusBar style="dark" />
-      <OverlayProvider>
-        <BehindDialogs>
-          <Stack
-            screenLayout={({ route, children }) =>
-              NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
-            }
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.page },
-              // From iOS 26 a swipe anywhere goes back, so a tap that slides would leave the board.
-              gestureEnabled: !route.name.startsWith('match/'),
-            })}
-          />
-        </BehindDialogs>
-      </OverlayProvider>
+      <TapWatcher>
+        <OverlayProvider>
+          <BehindDialogs>
+            <Stack
+              screenLayout={({ route, children }) =>
+                NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
+              }
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                contentStyle: { backgroundColor: colors.page },
+                // From iOS 26 a swipe anywhere goes back, so a tap that slides would leave the board.
+                gestureEnabled: !route.name.startsWith('match/'),
+              })}
+            />
+          </BehindDialogs>
+        </OverlayProvider>
+      </TapWatcher>
       <ToastHost />
       <Background />
     </GestureRoot>

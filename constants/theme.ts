@@ -28,7 +28,8 @@ export const colors = {
   },
 } as const;
 
-export const fonts = { score: 'SpaceMonoBold' } as const;
+/** `digits` is for scores read from the far end of a table: heavy, plain and of equal width. */
+export const fonts = { score: 'SpaceMonoBold', digits: 'ArchivoBlack' } as const;
 
 export const shadows = {
   card: '0px 1px 4px rgba(0, 0, 0, 0.08)',

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@/components/ui';
+import { acceptPress, Icon, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -19,6 +19,7 @@ export default function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      screenListeners={{ tabPress: (event) => acceptPress() || event.preventDefault() }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary.DEFAULT,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text, type IconName } from '@/components/ui';
+import { Icon, Pressable, Text, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
 
 import { Card } from './Card';

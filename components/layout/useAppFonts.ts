@@ -1,3 +1,4 @@
+import { ArchivoBlack_400Regular } from '@expo-google-fonts/archivo-black/400Regular';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
@@ -10,7 +11,11 @@ const FONT_PATIENCE_MS = 5000;
 
 /** Whether to draw: the fonts are in, or they are slow and the first screen goes on without them. */
 export function useAppFonts(): boolean {
-  const [loaded, error] = useFonts({ [fonts.score]: SpaceMono_700Bold, ...iconFont });
+  const [loaded, error] = useFonts({
+    [fonts.score]: SpaceMono_700Bold,
+    [fonts.digits]: ArchivoBlack_400Regular,
+    ...iconFont,
+  });
   const [waited, setWaited] = useState(false);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { ArchivoBlack_400Regular } from '@expo-google-fonts/archivo-black/400Regular';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { FontDisplay, loadAsync } from 'expo-font';
 
@@ -7,6 +8,7 @@ import { fonts } from '@/constants/theme';
 // A score is drawn in another font while its own is late or missing.
 loadAsync({
   [fonts.score]: { uri: SpaceMono_700Bold, display: FontDisplay.SWAP },
+  [fonts.digits]: { uri: ArchivoBlack_400Regular, display: FontDisplay.SWAP },
   ...iconFont,
 }).catch(() => {});
 

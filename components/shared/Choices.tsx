@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 
 import { Labelled, type LabelledProps } from './Labelled';
+import { NameText } from './NameText';
 
 interface Option<Value> {
   value: Value;
@@ -89,13 +90,7 @@ export function Chip({
           color={checked ? colors.surface : colors.chip.ink}
         />
       )}
-      <Text
-        variant="label"
-        numberOfLines={1}
-        className={`shrink ${checked ? 'text-white' : 'text-chip-ink'}`}
-      >
-        {label}
-      </Text>
+      <NameText name={label} variant="label" className={checked ? 'text-white' : 'text-chip-ink'} />
     </Pressable>
   );
 }

@@ -12,6 +12,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  needsConnection?: boolean;
   /** The dialog closes when this succeeds, and shows the message of what it throws. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -28,6 +29,7 @@ function OpenConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   danger,
+  needsConnection,
   onConfirm,
   onClose,
   children,
@@ -49,6 +51,7 @@ function OpenConfirmDialog({
             variant={danger ? 'danger' : 'primary'}
             label={confirmLabel}
             busy={busy}
+            needsConnection={needsConnection}
             onPress={run}
           />
         </>

@@ -11,10 +11,13 @@ import {
 import { Banner } from './Banner';
 import { DiscardDialog } from './ConfirmDialog';
 
-interface FormDialogProps<
-  Values extends FieldValues,
-  Parsed extends FieldValues,
-> extends SchemaFormOptions<Values, Parsed> {
+interface FormDialogProps<Values extends FieldValues, Parsed extends FieldValues> extends Omit<
+  SchemaFormOptions<Values, Parsed>,
+  'onSubmit'
+> {
+  /** `changed` has only the fields that differ from what the form opened with, or last saved. */
+  onSubmit: (values: Parsed, changed: Partial<Parsed>) => unknown;
+  needsConnection?: boolean;
   open: boolean;
   title: string;
   submitLabel: string;
@@ -22,7 +25,13 @@ interface FormDialogProps<
   children: (form: SchemaForm<Values, Parsed>) => ReactNode;
 }
 
-/** Starts afresh each time that it opens, and closes when `onSubmit` succeeds. */
+const same = (first: unknown, second: unknown): boolean =>
+  JSON.stringify(first) === JSON.stringify(second);
+
+/**
+ * Starts afresh each time that it opens. It closes when `onSubmit` succeeds, unless more was typed
+ * while that ran.
+ */
 export function FormDialog<Values extends FieldValues, Parsed extends FieldValues>(
   props: FormDialogProps<Values, Parsed>,
 ): ReactElement | null {
@@ -32,6 +41,7 @@ export function FormDialog<Values extends FieldValues, Parsed extends FieldValue
 function OpenFormDialog<Values extends FieldValues, Parsed extends FieldValues>({
   title,
   submitLabel,
+  needsConnection,
   schema,
   defaultValues,
   onSubmit,
@@ -39,30 +49,46 @@ function OpenFormDialog<Values extends FieldValues, Parsed extends FieldValues>(
   children,
 }: FormDialogProps<Values, Parsed>): ReactElement {
   const [asking, setAsking] = useState(false);
-  const form = useSchemaForm({
+  const [savedEarlier, setSavedEarlier] = useState(false);
+  const [opening] = useState(defaultValues);
+  const form: SchemaForm<Values, Parsed> = useSchemaForm({
     schema,
-    defaultValues,
+    defaultValues: opening,
     onSubmit: async (values) => {
-      await onSubmit(values);
-      onClose();
+      const typed = structuredClone(form.getValues());
+      const before: FieldValues = form.formState.defaultValues ?? {};
+      const changed = Object.entries(values).filter(([name]) => !same(typed[name], before[name]));
+      await onSubmit(values, Object.fromEntries(changed) as Partial<Parsed>);
+      if (same(form.getValues(), typed)) return onClose();
+      form.reset(typed, { keepValues: true });
+      setSavedEarlier(true);
     },
   });
   const { isDirty } = form.formState;
+  const cancel = (): void => (isDirty || savedEarlier ? setAsking(!asking) : onClose());
 
   return (
     <>
       <Dialog
         open
         title={title}
-        onClose={() => (isDirty ? setAsking(!asking) : onClose())}
+        onClose={cancel}
         footer={
           <>
-            <Button variant="outline" label="Cancel" onPress={onClose} />
-            <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+            <Button variant="outline" label="Cancel" onPress={cancel} />
+            <Button
+              label={submitLabel}
+              busy={form.busy}
+              needsConnection={needsConnection}
+              onPress={form.submit}
+            />
           </>
         }
       >
         {children(form)}
+        {savedEarlier && !form.failure && (
+          <Banner text="Saved, but not what you typed while it was saving." />
+        )}
         <Banner tone="error" text={form.failure} />
       </Dialog>
       <DiscardDialog open={asking} onConfirm={onClose} onClose={() => setAsking(false)} />

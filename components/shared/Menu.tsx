@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, Dialog, Icon, Text, type IconName } from '@/components/ui';
+import { Button, Dialog, Icon, Pressable, Text, type IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
+import { useConnection } from '@/stores/connection';
 
 export interface MenuItem {
   label: string;
@@ -10,6 +11,8 @@ export interface MenuItem {
   onPress: () => unknown;
   hint?: string;
   danger?: boolean;
+  /** Greys it while offline, and says why. */
+  needsConnection?: boolean;
 }
 
 interface MenuProps {
@@ -20,8 +23,11 @@ interface MenuProps {
   onClose: () => void;
 }
 
+const OFFLINE = { icon: 'cloud-off', hint: 'Needs a connection', color: colors.muted } as const;
+
 /** A list of actions. It closes, then runs the one that was chosen. */
 export function Menu({ open, title, items, onClose }: MenuProps): ReactElement {
+  const isOffline = useConnection(({ online }) => open && !online);
   return (
     <Dialog
       open={open}
@@ -32,7 +38,10 @@ export function Menu({ open, title, items, onClose }: MenuProps): ReactElement {
       <View className="-mx-2">
         {items.map((item) => {
           if (!item) return null;
-          const color = item.danger ? colors.danger.DEFAULT : colors.ink;
+          const { icon, hint, color } =
+            isOffline && item.needsConnection
+              ? OFFLINE
+              : { ...item, color: item.danger ? colors.danger.DEFAULT : colors.ink };
           return (
             <Pressable
               key={item.label}
@@ -43,10 +52,10 @@ export function Menu({ open, title, items, onClose }: MenuProps): ReactElement {
               }}
               className="min-h-12 flex-row items-center gap-3 rounded-lg p-2 active:bg-chip"
             >
-              <Icon name={item.icon} color={color} />
+              <Icon name={icon} color={color} />
               <View className="flex-1">
                 <Text style={{ color }}>{item.label}</Text>
-                {item.hint ? <Text variant="caption">{item.hint}</Text> : null}
+                {hint ? <Text variant="caption">{hint}</Text> : null}
               </View>
             </Pressable>
           );

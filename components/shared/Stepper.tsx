@@ -1,4 +1,4 @@
-import { LIMITS } from '@club-scoreboard/core';
+import { LIMITS, numberIn } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,11 +13,6 @@ interface StepperProps extends LabelledProps {
   min?: number;
   max?: number;
   testID?: string;
-}
-
-function numberIn(typed: string): number {
-  const digits = typed.normalize('NFKC').trim();
-  return /^\d*$/.test(digits) ? Number(digits) : NaN;
 }
 
 export function Stepper({
@@ -37,12 +32,14 @@ export function Stepper({
     setTyped(text);
     onChange(numberIn(text));
   };
+  const plain = Number.isNaN(value) ? '' : String(value);
   const { label, error } = labelled;
 
   return (
     <Labelled {...labelled}>
       <View className="flex-row items-center gap-2">
         <IconButton
+          repeatable
           icon="remove"
           label={`Decrease ${label}`}
           className="bg-chip"
@@ -55,12 +52,13 @@ export function Stepper({
           inputMode="numeric"
           selectTextOnFocus
           invalid={Boolean(error)}
-          value={typed !== null && Object.is(numberIn(typed), value) ? typed : String(value)}
+          value={typed !== null && Object.is(numberIn(typed), value) ? typed : plain}
           onChangeText={type}
           maxFontSizeMultiplier={1.3}
           className="w-20 shrink px-1 py-1 text-center font-score text-[24px]"
         />
         <IconButton
+          repeatable
           icon="add"
           label={`Increase ${label}`}
           className="bg-chip"

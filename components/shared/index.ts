@@ -9,6 +9,7 @@ export { FormDialog } from './FormDialog';
 export { FormField } from './FormField';
 export { Labelled } from './Labelled';
 export { Menu, type MenuItem } from './Menu';
+export { NameText } from './NameText';
 export { PeopleChips, toggled, type Candidate } from './PeopleChips';
 export { Pill, type PillTone } from './Pill';
 export { QueryState, Spinner } from './QueryState';

@@ -1,11 +1,13 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { useConnection } from '@/stores/connection';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 
 const Base = createButton({ Root: Pressable, Text, Group: View, Spinner: ActivityIndicator, Icon });
@@ -20,6 +22,7 @@ const buttonStyle = tva({
       danger: 'bg-danger active:bg-danger-dark',
       dangerOutline: 'border border-outline bg-surface active:bg-danger-soft',
       dark: 'bg-hall-key active:bg-muted',
+      offline: 'border border-dashed border-field bg-chip',
     },
     disabled: { true: 'opacity-40', false: 'opacity-100' },
   },
@@ -32,19 +35,25 @@ const INK = {
   danger: colors.surface,
   dangerOutline: colors.danger.DEFAULT,
   dark: colors.surface,
+  offline: colors.chip.ink,
 } as const;
 
-type PressProps = Pick<PressableProps, 'testID' | 'aria-label' | 'className' | 'style'> & {
+type PressProps = Pick<
+  PressableProps,
+  'testID' | 'aria-label' | 'className' | 'style' | 'repeatable'
+> & {
   onPress: () => void;
   disabled?: boolean;
 };
 
 export interface ButtonProps extends PressProps {
   label: string;
-  variant?: keyof typeof INK;
+  variant?: Exclude<keyof typeof INK, 'offline'>;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** Greys it while offline. A press still tries, since the network may be back, and fails with the reason. */
+  needsConnection?: boolean;
 }
 
 export function Button({
@@ -52,22 +61,26 @@ export function Button({
   variant = 'primary',
   icon,
   busy = false,
+  needsConnection = false,
   disabled = false,
   className,
   onPress,
   ...props
 }: ButtonProps): ReactElement {
-  const color = INK[variant];
+  const offline = useConnection(({ online }) => needsConnection && !online);
+  const look = offline ? ({ variant: 'offline', icon: 'cloud-off' } as const) : { variant, icon };
+  const color = INK[look.variant];
   return (
     <Base
       aria-busy={busy}
+      accessibilityHint={offline ? 'Needs a connection' : undefined}
       isDisabled={disabled}
       onPress={() => busy || onPress()}
-      className={buttonStyle({ variant, disabled, class: className })}
+      className={buttonStyle({ variant: look.variant, disabled, class: className })}
       {...props}
     >
       {busy && <Base.Spinner aria-hidden color={color} />}
-      {icon && !busy && <Icon name={icon} size={20} color={color} />}
+      {look.icon && !busy && <Icon name={look.icon} size={20} color={color} />}
       <Base.Text variant="strong" className="min-w-0 shrink text-center" style={{ color }}>
         {label}
       </Base.Text>

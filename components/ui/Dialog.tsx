@@ -1,13 +1,14 @@
 import { createModal } from '@gluestack-ui/core/modal/creator';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/constants/theme';
 
 import { AboveKeyboard, useCramped, useKeyboardOpen } from './AboveKeyboard';
 import { useCountAsOpen } from './BehindDialogs';
+import { Pressable } from './Pressable';
 import { Heading } from './Text';
 
 const Modal = createModal({
@@ -20,7 +21,6 @@ const Modal = createModal({
   CloseButton: Pressable,
 });
 
-const DOUBLE_TAP_MS = 400;
 const MARGIN = 16;
 
 interface DialogProps {
@@ -51,10 +51,7 @@ function OpenDialog({
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
-  const [openedAt] = useState(Date.now);
-  // The second tap of a double tap on the opening button lands on the backdrop.
   const closeFromBackdrop = (): void => {
-    if (Date.now() - openedAt <= DOUBLE_TAP_MS) return;
     // A number pad has no key that puts it away.
     if (useKeyboardOpen.getState()) Keyboard.dismiss();
     else onClose();

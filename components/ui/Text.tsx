@@ -16,12 +16,21 @@ const textStyle = tva({
   },
 });
 
+// The app's lines run left to right, also those that start with a name in Arabic or Hebrew.
+const LEFT_TO_RIGHT = { writingDirection: 'ltr' } as const;
+
 export interface TextProps extends NativeTextProps {
   variant?: 'body' | 'strong' | 'label' | 'caption' | 'score';
 }
 
-export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
-  return <NativeText className={textStyle({ variant, class: className })} {...props} />;
+export function Text({ variant = 'body', className, style, ...props }: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={textStyle({ variant, class: className })}
+      style={[LEFT_TO_RIGHT, style]}
+      {...props}
+    />
+  );
 }
 
 const headingStyle = tva({
@@ -33,12 +42,13 @@ interface HeadingProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Heading({ level = 2, className, ...props }: HeadingProps): ReactElement {
+export function Heading({ level = 2, className, style, ...props }: HeadingProps): ReactElement {
   return (
     <NativeText
       role="heading"
       aria-level={level}
       className={headingStyle({ level, class: className })}
+      style={[LEFT_TO_RIGHT, style]}
       {...props}
     />
   );

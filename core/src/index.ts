@@ -5,3 +5,4 @@ export * from './match';
 export * from './night';
 export * from './players';
 export * from './records';
+export * from './text';

@@ -1,21 +1,38 @@
-import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { useContext, useEffect, useId, useMemo, useRef, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type View, type ViewProps } from 'react-native';
 
-import { FingersContext } from './FingerSurface';
+import { acceptPress } from '@/components/ui';
+
+import type { Target } from './fingers';
+import { SurfaceContext } from './FingerSurface';
 
 export interface PointButtonProps extends ViewProps {
   onPress: () => void;
+  disabled?: boolean;
 }
 
-/** The board's `FingerSurface` counts its touches, so that two which overlap are both points. */
+/** A button that counts every tap, also while another finger is down. It needs a `FingerSurface`. */
 export function PointButton({ onPress, className = '', ...props }: PointButtonProps): ReactElement {
-  const fingers = useContext(FingersContext);
+  const id = useId();
+  const surface = useContext(SurfaceContext);
   const view = useRef<View>(null);
-  const target = useRef({ view: null as View | null, press: onPress });
+  const action = useRef<(() => void) | null>(null);
   useEffect(() => {
-    target.current = { view: view.current, press: onPress };
-    return fingers?.add(target);
-  }, [fingers, onPress]);
+    action.current = props.disabled ? null : onPress;
+    return () => void (action.current = null);
+  }, [onPress, props.disabled]);
+
+  const target = useMemo<Target>(
+    () => ({
+      press: () => acceptPress(id) && action.current?.(),
+      ifInside: ({ x, y }, then) =>
+        view.current?.measure((_x, _y, width, height, left, top) => {
+          if (x >= left && x < left + width && y >= top && y < top + height) then();
+        }),
+    }),
+    [id],
+  );
+  useEffect(() => surface?.add(target), [surface, target]);
 
   // TalkBack and a keyboard press with no touch.
   const pressUntouched = (event?: GestureResponderEvent): void => {
@@ -25,7 +42,7 @@ export function PointButton({ onPress, className = '', ...props }: PointButtonPr
     <Pressable
       ref={view}
       role="button"
-      onTouchStart={(event) => fingers?.landAlone(event, target)}
+      onTouchStart={() => surface?.claim(target)}
       onPress={pressUntouched}
       className={`active:opacity-90 ${className}`}
       {...props}

@@ -1,4 +1,7 @@
 import {
+  useEffect,
+  useId,
+  useMemo,
   useRef,
   type KeyboardEvent,
   type MouseEvent,
@@ -8,39 +11,64 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { acceptPress, type Landing } from '@/components/ui';
+
+import { createFingers, type Target } from './fingers';
 import type { PointButtonProps } from './PointButton';
 
 const CLICK_FOLLOWS_MS = 300;
 
-/** Shared by all buttons: after a change of ends, a lift's click lands on the other half. */
+const fingers = createFingers();
+
+/** Any lift on the page counts: its click lands on whatever has come under the finger since. */
 let unclickedLiftAt = -Infinity;
+window.addEventListener('pointerup', ({ timeStamp }) => (unclickedLiftAt = timeStamp), true);
+window.addEventListener('keydown', () => (unclickedLiftAt = -Infinity), true);
+
+function placeOf({ clientX, clientY, timeStamp }: PointerEvent): Landing {
+  return { x: clientX, y: clientY, at: timeStamp };
+}
 
 /**
- * Counts each finger as it lifts, because a browser makes no click for taps that overlap. A click
- * with no lift before it comes from a keyboard or a screen reader. Nothing redraws but the score.
+ * Follows each finger, because a browser makes no click for taps that overlap. A click with no
+ * lift before it comes from a keyboard or a screen reader.
  */
-export function PointButton({ onPress, className = '', ...props }: PointButtonProps): ReactElement {
-  const down = useRef(new Set<number>());
+export function PointButton({
+  onPress,
+  disabled,
+  className = '',
+  ...props
+}: PointButtonProps): ReactElement {
+  const id = useId();
+  const view = useRef<View & HTMLElement>(null);
+  const action = useRef(onPress);
+  useEffect(() => void (action.current = onPress), [onPress]);
+  const target = useMemo<Target>(
+    () => ({
+      press: () => view.current && acceptPress(id) && action.current(),
+      ifInside: ({ x, y }, then) =>
+        view.current?.contains(document.elementFromPoint(x, y)) && then(),
+    }),
+    [id],
+  );
+
   const handlers: object = {
-    onPointerDown({ button, pointerId }: PointerEvent): void {
-      if (button === 0) down.current.add(pointerId);
+    onPointerDown(event: PointerEvent): void {
+      fingers.cancel(event.pointerId);
+      if (event.button === 0) fingers.land(event.pointerId, placeOf(event), target);
     },
-    onPointerLeave({ pointerId }: PointerEvent): void {
-      down.current.delete(pointerId);
-    },
-    onPointerUp({ pointerId, timeStamp }: PointerEvent): void {
-      if (!down.current.delete(pointerId)) return;
-      unclickedLiftAt = timeStamp;
-      onPress();
-    },
+    onPointerUp: (event: PointerEvent): void => fingers.lift(event.pointerId, placeOf(event)),
+    onPointerCancel: ({ pointerId }: PointerEvent): void => fingers.cancel(pointerId),
     // The mouse events and the focus that a browser makes up for a tap would delay the frame.
     onTouchEnd(event: TouchEvent): void {
       if (event.cancelable) event.preventDefault();
     },
+    // A resting finger would open a menu, which cancels the other fingers.
+    onContextMenu: (event: MouseEvent): void => event.preventDefault(),
     onClick({ timeStamp }: MouseEvent): void {
-      const counted = timeStamp - unclickedLiftAt < CLICK_FOLLOWS_MS;
+      const followsLift = timeStamp - unclickedLiftAt < CLICK_FOLLOWS_MS;
       unclickedLiftAt = -Infinity;
-      if (!counted) onPress();
+      if (!followsLift) onPress();
     },
     onKeyDown(event: KeyboardEvent): void {
       if (event.repeat && event.key === 'Enter') event.preventDefault();
@@ -48,9 +76,11 @@ export function PointButton({ onPress, className = '', ...props }: PointButtonPr
   };
   return (
     <View
+      ref={view}
       role="button"
-      className={`group cursor-pointer touch-manipulation -outline-offset-4 ${className}`}
-      {...handlers}
+      aria-disabled={disabled}
+      className={`group cursor-pointer touch-none -outline-offset-4 ${className}`}
+      {...(!disabled && handlers)}
       {...props}
     />
   );

@@ -36,13 +36,14 @@ function report(handler, testID, touch) {
   }
 }
 
-function land(identifier, on, reportedTo = on) {
-  const touch = { identifier, pageX: 100, pageY: TOPS[on] + 50, timestamp: ++clock };
+function land(identifier, on, reportedTo = on, after = 100) {
+  clock += after;
+  const touch = { identifier, pageX: 100, pageY: TOPS[on] + 50, timestamp: clock };
   touches = [...touches, touch];
   report('onTouchStart', reportedTo, touch);
   return (moved = 0, handler = 'onTouchEnd') => {
     touches = touches.filter((other) => other !== touch);
-    report(handler, reportedTo, { ...touch, pageY: touch.pageY + moved });
+    report(handler, reportedTo, { ...touch, pageY: touch.pageY + moved, timestamp: clock });
   };
 }
 
@@ -68,6 +69,34 @@ test.each([
   liftFirst();
   liftSecond();
   expect(points).toEqual(['A', 'B']);
+});
+
+test('three fingers that land together on a half are one point', () => {
+  const lifts = [land(0, 'A'), land(1, 'A', 'A', 50), land(2, 'A', 'A', 50)];
+  lifts[0]();
+  expect(points).toEqual(['A']);
+  lifts[2]();
+  lifts[1]();
+  expect(points).toEqual(['A']);
+});
+
+test('fingers that land together on both halves are no point', () => {
+  const lifts = [land(0, 'A'), land(1, 'A', 'A', 10), land(2, 'B', 'A', 40)];
+  lifts.forEach((lift) => lift());
+  expect(points).toEqual([]);
+});
+
+test('a finger that rests on a half neither scores nor blocks', () => {
+  const liftThumb = land(0, 'A');
+  land(1, 'B', 'A', 1100)();
+  land(1, 'A')();
+  liftThumb();
+  expect(points).toEqual(['B', 'A']);
+});
+
+test('ten quick taps are ten points', () => {
+  for (let tap = 0; tap < 10; tap++) land(0, 'A', 'A', 20)();
+  expect(points).toHaveLength(10);
 });
 
 test('a thumb that rests on the bar does not block a point', () => {

@@ -1,71 +1,57 @@
-import type { RefObject } from 'react';
-import type { GestureResponderEvent, NativeTouchEvent, View } from 'react-native';
+import type { Landing } from '@/components/ui';
 
+/** Fingers that land this close in time are one hand. */
+const TOGETHER_MS = 60;
+/** A finger that stays down for longer is holding the device. */
+const RESTING_MS = 1000;
 /** A finger that moves less than this, in dp, has tapped whatever it landed on. */
 const TAP_SLOP = 20;
 
-/** A ref to a point button as it was last drawn. */
-export type Target = RefObject<{ view: View | null; press: () => void }>;
-
-type TouchHandler = (event: GestureResponderEvent) => void;
-
-export interface Fingers {
-  /** Returns the way to remove it. */
-  add: (target: Target) => () => void;
-  /** For the button under a lone finger, which hears of it before the board does. */
-  landAlone: (event: GestureResponderEvent, target: Target) => void;
-  land: TouchHandler;
-  lift: TouchHandler;
-  cancel: TouchHandler;
+export interface Target {
+  press: () => void;
+  /** Calls back if the place is on the target. A phone may answer later. */
+  ifInside: (place: Landing, then: () => void) => void;
 }
 
-function ifInside(target: Target, { pageX, pageY }: NativeTouchEvent, then: () => void): void {
-  target.current.view?.measure((_x, _y, width, height, left, top) => {
-    if (pageX >= left && pageX < left + width && pageY >= top && pageY < top + height) then();
-  });
+type FingerId = string | number;
+
+interface Finger extends Landing {
+  target: Target;
+  /** Shared by the fingers that landed together. */
+  hand: { decided: boolean; onOneTarget: boolean };
+}
+
+export interface Fingers {
+  land: (id: FingerId, landing: Landing, target: Target) => void;
+  lift: (id: FingerId, place: Landing) => void;
+  /** The system took the touch, or its lift was lost. */
+  cancel: (id: FingerId) => void;
 }
 
 /**
- * Counts each finger as it lifts. React Native presses one control at a time, and Android reports
- * every further finger to the view under the first, so those are placed by their position.
+ * Turns touches into presses. A hand presses once, at its first lift, and not at all if it lies on
+ * two targets. Taps that only overlap are separate hands, so each counts.
  */
 export function createFingers(): Fingers {
-  const targets = new Set<Target>();
-  const down = new Map<string, { target: Target; from: NativeTouchEvent }>();
-
-  function lift(touch: NativeTouchEvent): void {
-    const finger = down.get(touch.identifier);
-    down.delete(touch.identifier);
-    if (!finger || !targets.has(finger.target)) return;
-    const { target, from } = finger;
-    const { press } = target.current;
-    if (Math.hypot(touch.pageX - from.pageX, touch.pageY - from.pageY) < TAP_SLOP) press();
-    else ifInside(target, touch, press);
-  }
+  const down = new Map<FingerId, Finger>();
 
   return {
-    add(target) {
-      targets.add(target);
-      return () => void targets.delete(target);
+    land(id, landing, target) {
+      const beside = [...down.values()].find(({ at }) => Math.abs(landing.at - at) <= TOGETHER_MS);
+      const hand = beside?.hand ?? { decided: false, onOneTarget: true };
+      if (beside && beside.target !== target) hand.onOneTarget = false;
+      down.set(id, { ...landing, target, hand });
     },
-    landAlone({ nativeEvent: { touches } }, target) {
-      const [from, another] = touches;
-      if (from && !another) down.set(from.identifier, { target, from });
+    lift(id, place) {
+      const finger = down.get(id);
+      down.delete(id);
+      if (!finger || finger.hand.decided) return;
+      const { hand, target, x, y, at } = finger;
+      hand.decided = true;
+      if (!hand.onOneTarget || place.at - at > RESTING_MS) return;
+      if (Math.hypot(place.x - x, place.y - y) < TAP_SLOP) target.press();
+      else target.ifInside(place, target.press);
     },
-    land({ nativeEvent: { touches, changedTouches } }) {
-      for (const from of changedTouches) {
-        // Ids are reused, and a lift is never reported if the view under the finger has gone.
-        if (down.get(from.identifier)?.from.timestamp !== from.timestamp)
-          down.delete(from.identifier);
-        if (touches.length === 1) return;
-        for (const target of targets) {
-          ifInside(target, from, () => down.set(from.identifier, { target, from }));
-        }
-      }
-    },
-    lift: ({ nativeEvent }) => nativeEvent.changedTouches.forEach(lift),
-    cancel({ nativeEvent }) {
-      for (const { identifier } of nativeEvent.changedTouches) down.delete(identifier);
-    },
+    cancel: (id) => void down.delete(id),
   };
 }
