@@ -15,12 +15,20 @@ export interface Endpoint {
   summary: string;
   access: Access;
   params?: z.ZodType;
-  query?: z.ZodType;
+  query?: z.ZodObject;
   body?: z.ZodType;
   response: z.ZodType;
   /** Set on a route that answers with a file in place of JSON. */
   download?: 'text/csv';
+  /** Set on a route that takes a file's bytes, as `file`, in place of a JSON body. */
+  upload?: true;
+  /** Set on a route that may take long to answer, so that its caller waits longer. */
+  slow?: true;
 }
+
+export const UPLOAD_TYPE = 'application/octet-stream';
+export const UPLOAD_BYTES = 10 * 1024 * 1024;
+export const UPLOAD_TOO_LARGE = `A file can be ${UPLOAD_BYTES / 1024 / 1024} MB at most`;
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
@@ -28,13 +36,17 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
 
 type RequestPart = 'params' | 'query' | 'body';
 
+type FilePart<E extends Endpoint> = { [Flag in 'upload' & keyof E as 'file']: Uint8Array };
+
 /** What a caller sends. */
-export type RequestOf<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.input<E[Part]> };
+export type RequestOf<E extends Endpoint> = {
+  [Part in RequestPart & keyof E]: z.input<E[Part]>;
+} & FilePart<E>;
 
 /** What a handler gets, after validation. */
 export type ParsedRequestOf<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.output<E[Part]>;
-};
+} & FilePart<E>;
 
 export type ResponseOf<E extends Endpoint> = z.output<E['response']>;
 

@@ -6,15 +6,15 @@ import type { MatchStatus } from '../match/status';
 import type { TonightChange } from '../night/difference';
 import type { RequestOf, ResponseOf } from './endpoint';
 import type { ErrorBody } from './errors';
-import { idSchema } from './fields';
+import { boundedText, idSchema } from './fields';
 import type { matchApi } from './matches';
 import type { Tonight } from './tonight';
 
 export const LIVE_PATH = '/api/live';
 
-export const deviceIdSchema = z
-  .string()
-  .regex(/^[\w.:-]{1,100}$/, "Send an X-Device-Id header, or a socket's deviceId");
+const NO_DEVICE_ID = "Send an X-Device-Id header, or a socket's deviceId";
+
+export const deviceIdSchema = boundedText(100, NO_DEVICE_ID).regex(/^[\w.:-]+$/, NO_DEVICE_ID);
 
 /** The socket's `auth`. A signed-in socket hears its own account, and the clubs that it watches. */
 export const liveAuthSchema = z.object({
@@ -35,7 +35,8 @@ export interface MatchScored {
   status: MatchStatus;
 }
 
-export type ClubTopic = 'details' | 'members' | 'announcements' | 'records';
+export type ClubTopic =
+  'details' | 'members' | 'announcements' | 'records' | 'players' | 'groups' | 'screens';
 
 export interface ServerMessages {
   /** To the match's club, or to the owner of a casual match. */

@@ -12,10 +12,10 @@ test('every route of the contract is served, and is in the OpenAPI document', as
   expect(names(served)).toEqual(names(Object.values(api)));
   const { url } = await testServer();
   const { paths } = await (await fetch(`${url}/api/openapi.json`)).json();
-  for (const { path, method, summary, body } of served) {
+  for (const { path, method, summary, body, upload } of served) {
     const operation = paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
     expect(operation.summary).toBe(summary);
-    expect('requestBody' in operation).toBe(body !== undefined);
+    expect('requestBody' in operation).toBe(Boolean(body ?? upload));
     expect(operation.responses[200].content).toBeDefined();
   }
 });

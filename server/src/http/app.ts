@@ -23,6 +23,8 @@ export interface LogStream {
 
 function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request.log);
+  // Closing under a client that is still sending would reset it before it reads the refusal.
+  reply.removeHeader('connection');
   void reply.code(refusal.status).type('application/json').send(refusal.body);
 }
 

@@ -52,7 +52,7 @@ function anyParams({ path }, ids) {
   const fields = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [
     name,
     fc.oneof(
-      { weight: 8, arbitrary: fc.constantFrom(...ids[name]) },
+      { weight: 8, arbitrary: fc.constantFrom(...(ids[name] ?? ids.userId)) },
       { weight: name === 'clubId' ? 1 : 4, arbitrary: fc.uuid() },
       text,
     ),

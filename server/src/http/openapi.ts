@@ -1,12 +1,13 @@
-import { type Endpoint, errorBodySchema } from '@club-scoreboard/core';
+import { type Endpoint, errorBodySchema, UPLOAD_BYTES, UPLOAD_TYPE } from '@club-scoreboard/core';
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { version } from '../../../package.json';
 
 export function describeEndpoint(
-  { summary, access, params, query, body, response, download }: Endpoint,
+  { summary, access, params, query, body, response, download, upload }: Endpoint,
   document: Parameters<SwaggerTransform>[0],
 ): ReturnType<SwaggerTransform> {
   const content = { [download ?? 'application/json']: { schema: response } };
@@ -19,6 +20,7 @@ export function describeEndpoint(
       params,
       querystring: query,
       body,
+      ...(upload && { consumes: [UPLOAD_TYPE], body: z.file().max(UPLOAD_BYTES) }),
       response: { 200: { content }, default: errorBodySchema },
     },
   });

@@ -1,4 +1,5 @@
 import type { Endpoint } from '@club-scoreboard/core';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
@@ -10,11 +11,16 @@ interface Kind {
   findHome: (db: Database, id: string, clubId: string) => Home;
 }
 
-function inClub(noun: string, table: 'matches' | 'sessions' | 'stations' | 'announcements'): Kind {
+/** An id that several clubs may hold, as a member's player id is, is at home in each of them. */
+function inClub(noun: string, table: string): Kind {
   return {
     noun,
-    findHome: (db, id) =>
-      db.selectFrom(table).select('clubId').where('id', '=', id).executeTakeFirst(),
+    findHome: async (db, id, clubId) => {
+      const { rows } = await sql<{ clubId: string | null }>`
+        select "clubId" from ${sql.table(table)} where id = ${id}
+      `.execute(db);
+      return rows.find((row) => row.clubId === clubId) ?? rows[0];
+    },
   };
 }
 
@@ -35,6 +41,10 @@ const KINDS: Record<string, Kind> = {
   sessionId: inClub('Night', 'sessions'),
   stationId: inClub('Station', 'stations'),
   announcementId: inClub('Announcement', 'announcements'),
+  playerId: inClub('Player', 'players'),
+  groupId: inClub('Group', 'groups'),
+  screenId: inClub('Screen', 'screens'),
+  importId: inClub('Import', 'imports'),
   checkInId: inNight('Check-in', 'checkIns'),
   entryId: inNight('Queue entry', 'queueEntries'),
   userId: {

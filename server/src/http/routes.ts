@@ -1,29 +1,41 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { type Endpoint, UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@club-scoreboard/core';
+import type { FastifyError, FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 
-import { authenticate, type Caller } from '../accounts/signIns';
 import type { Context } from '../context';
+import { Refusal } from '../Refusal';
+import { authenticate, type Caller } from './authenticate';
 import { describeEndpoint } from './openapi';
-import { callRoute, type Download, type Route } from './serve';
+import { admitRequest, callRoute, type Download, type Route } from './serve';
 
 export function tokenOf(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-async function identify(context: Context, request: FastifyRequest): Promise<Caller> {
-  const signIn = await authenticate(context, tokenOf(request));
-  return { ...signIn, deviceId: request.headers['x-device-id']?.toString() };
+function deviceIdOf(request: FastifyRequest): string | undefined {
+  return request.headers['x-device-id']?.toString();
 }
 
-export function addRoute(app: FastifyInstance, context: Context, route: Route): void {
+async function identify(
+  context: Context,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<Caller | null> {
+  if (endpoint.access === 'public') return null;
+  return { ...(await authenticate(context, tokenOf(request))), deviceId: deviceIdOf(request) };
+}
+
+function optionsOf(context: Context, route: Route): RouteOptions {
   const { endpoint } = route;
-  app.route({
+  return {
     method: endpoint.method,
     url: endpoint.path,
     config: { swaggerTransform: (document) => describeEndpoint(endpoint, document) },
     handler: async (request, reply) => {
       reply.header('cache-control', 'no-store');
-      const caller = endpoint.access === 'public' ? null : await identify(context, request);
-      const answer = await callRoute(context, route, caller, request);
+      const { params, query, body, ip } = request;
+      const caller = await identify(context, endpoint, request);
+      const deviceId = deviceIdOf(request);
+      const answer = await callRoute(context, route, caller, { params, query, body, ip, deviceId });
       if (!endpoint.download) return answer;
       const { filename, content } = answer as Download;
       const name = encodeURIComponent(filename).replace(/['()*]/g, '-');
@@ -32,5 +44,32 @@ export function addRoute(app: FastifyInstance, context: Context, route: Route): 
         .header('content-disposition', `attachment; filename*=UTF-8''${name}`)
         .send(content);
     },
+  };
+}
+
+/** A file is read as it is, whatever its type is said to be, and only from someone who may send it. */
+function addUploadRoute(app: FastifyInstance, context: Context, route: Route): void {
+  const { endpoint } = route;
+  void app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+      done(null, bytes),
+    );
+    scope.route({
+      ...optionsOf(context, route),
+      bodyLimit: UPLOAD_BYTES,
+      preParsing: async (request) => {
+        const caller = await identify(context, endpoint, request);
+        await admitRequest(context, endpoint, caller, request.params);
+      },
+      errorHandler: (error: FastifyError) => {
+        throw error.statusCode === 413 ? new Refusal('too_large', UPLOAD_TOO_LARGE) : error;
+      },
+    });
   });
+}
+
+export function addRoute(app: FastifyInstance, context: Context, route: Route): void {
+  if (route.endpoint.upload) addUploadRoute(app, context, route);
+  else app.route(optionsOf(context, route));
 }

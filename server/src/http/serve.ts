@@ -6,9 +6,10 @@ import {
 } from '@club-scoreboard/core';
 import type { Readable } from 'node:stream';
 
-import type { Caller } from '../accounts/signIns';
 import type { Context } from '../context';
+import { Refusal } from '../Refusal';
 import { admit, type Membership } from './access';
+import type { Caller } from './authenticate';
 import { parseInput } from './errors';
 
 interface Admitted {
@@ -23,7 +24,12 @@ interface Admitted {
 
 /** A request that is valid and that its caller may make. */
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
-  Admitted[E['access']] & { context: Context; ip: string };
+  Admitted[E['access']] & {
+    context: Context;
+    ip: string;
+    /** As sent, on a public route too. */
+    deviceId?: string;
+  };
 
 export interface Download {
   filename: string;
@@ -58,19 +64,51 @@ export function serve<E extends Endpoint>(
   return { endpoint, handle };
 }
 
+export interface RawRequest {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+  ip: string;
+  deviceId?: string;
+}
+
+/** Checks the path, and that the caller may use the route. */
+export async function admitRequest(
+  context: Context,
+  endpoint: Endpoint,
+  caller: Caller | null,
+  rawParams: unknown,
+): Promise<{ params: Record<string, string>; membership: Membership | null }> {
+  const parsed = endpoint.params ? parseInput(endpoint.params, rawParams) : {};
+  const params = parsed as Record<string, string>;
+  return { params, membership: caller && (await admit(context, endpoint, caller.userId, params)) };
+}
+
+/** A parameter that was ignored would give an answer to another question. */
+function parseQuery({ query: schema }: Endpoint, query: unknown): unknown {
+  const unknown = Object.keys(query ?? {}).filter(
+    (name) => !Object.hasOwn(schema?.shape ?? {}, name),
+  );
+  if (unknown.length > 0) {
+    const names = unknown.map((name) => `"${name}"`).join(', ');
+    throw new Refusal('invalid_request', `Unknown query parameter: ${names}`);
+  }
+  return schema && parseInput(schema, query);
+}
+
 /** Access comes before the body, so that an outsider learns nothing from validation. */
 export async function callRoute(
   context: Context,
   { endpoint, handle }: Route,
   caller: Caller | null,
-  request: { params?: unknown; query?: unknown; body?: unknown; ip: string },
+  request: RawRequest,
 ): Promise<unknown> {
-  const params = endpoint.params ? parseInput(endpoint.params, request.params) : {};
-  const membership =
-    caller && (await admit(context, endpoint, caller.userId, params as Record<string, string>));
-  const query = endpoint.query && parseInput(endpoint.query, request.query);
+  const { params, membership } = await admitRequest(context, endpoint, caller, request.params);
+  const query = parseQuery(endpoint, request.query);
   const body = endpoint.body && parseInput(endpoint.body, request.body);
-  return handle({ context, caller, membership, params, query, body, ip: request.ip } as never);
+  const file = endpoint.upload && (request.body ?? new Uint8Array());
+  const { ip, deviceId } = request;
+  return handle({ context, caller, membership, params, query, body, file, ip, deviceId } as never);
 }
 
 /** The caller's device, for the routes that need one. */

@@ -30,6 +30,8 @@ export async function joinCluster(io: LiveServer, context: Context, pool: Pool):
     createAdapter(pool, {
       // Channels belong to the whole database, where another schema may hold another server.
       channelPrefix: `live ${schema}`,
+      // NOTIFY refuses 8,000 bytes, which is the adapter's own threshold.
+      payloadThreshold: 7999,
       errorHandler: ({ message }: Error) => context.log.warn(`A live message was lost: ${message}`),
     }),
   );

@@ -2,7 +2,7 @@ import { LIMITS, LIVE_PATH, liveAuthSchema } from '@club-scoreboard/core';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 
-import { authenticate } from '../accounts/signIns';
+import { authenticate } from '../http/authenticate';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
 import { answerMessages } from './messages';

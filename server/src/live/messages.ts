@@ -1,7 +1,7 @@
 import { type ClientMessages, watchSchema } from '@club-scoreboard/core';
 import { z } from 'zod';
 
-import { requireSignIn } from '../accounts/signIns';
+import { requireSignIn } from '../http/authenticate';
 import type { Context } from '../context';
 import { requireMembership } from '../http/access';
 import { parseInput, toRefusal } from '../http/errors';

@@ -1,4 +1,4 @@
-import { requireSignIn } from '../accounts/signIns';
+import { requireSignIn } from '../http/authenticate';
 import type { Context } from '../context';
 import { requireMembership } from '../http/access';
 import type { Job } from '../http/serve';

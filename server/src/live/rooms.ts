@@ -1,7 +1,7 @@
 import type { ClientMessages, ServerMessages } from '@club-scoreboard/core';
 import type { Server, Socket } from 'socket.io';
 
-import type { Caller } from '../accounts/signIns';
+import type { Caller } from '../http/authenticate';
 
 type Message<Name extends keyof ServerMessages> = Parameters<ServerMessages[Name]>;
 

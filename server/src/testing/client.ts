@@ -5,6 +5,7 @@ import {
   pathOf,
   type RequestOf,
   type ResponseOf,
+  UPLOAD_TYPE,
 } from '@club-scoreboard/core';
 import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
@@ -13,6 +14,7 @@ export interface RawRequest {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  file?: Uint8Array;
 }
 
 export interface RawAnswer {
@@ -45,7 +47,10 @@ export class TestClient {
   ) {}
 
   /** Sends anything, and returns whatever comes back. */
-  async send(endpoint: Endpoint, { params, query, body }: RawRequest = {}): Promise<RawAnswer> {
+  async send(
+    endpoint: Endpoint,
+    { params, query, body, file }: RawRequest = {},
+  ): Promise<RawAnswer> {
     const search = Object.entries(query ?? {})
       .filter(([, value]) => value !== undefined)
       .map(([name, value]): [string, string] => [name, String(value)]);
@@ -53,11 +58,11 @@ export class TestClient {
     const response = await fetch(`${this.url}${path}?${new URLSearchParams(search)}`, {
       method: endpoint.method,
       headers: {
-        'content-type': 'application/json',
+        'content-type': file ? UPLOAD_TYPE : 'application/json',
         'x-device-id': this.deviceId,
         ...(this.token && { authorization: `Bearer ${this.token}` }),
       },
-      body: JSON.stringify(body),
+      body: file ? new Uint8Array(file) : JSON.stringify(body),
     });
     const { status, headers } = response;
     // Unlike `response.text()`, this keeps a byte order mark.
