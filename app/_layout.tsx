@@ -10,6 +10,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { AccountGate } from '@/components/account/AccountGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
+import { useVisibleArea } from '@/components/layout/useVisibleArea';
 import { EmptyState, ToastHost } from '@/components/shared';
 import { GestureRoot } from '@/components/shared/drag/GestureRoot';
 import { BehindDialogs, Button, TapWatcher } from '@/components/ui';
@@ -30,6 +31,7 @@ const NEEDS_ACCOUNT = /^(\(tabs\)|clubs|night)/;
 function Background(): null {
   useNotifier();
   useOfflineApp();
+  useVisibleArea();
   return null;
 }
 

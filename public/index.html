@@ -17,6 +17,7 @@
         height: 100%;
       }
       /* Screens scroll by themselves. A pull must not reload a board, nor quick taps zoom it. */
+      html,
       body {
         overflow: hidden;
         overscroll-behavior: none;

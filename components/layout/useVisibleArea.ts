@@ -1,0 +1,2 @@
+/** On a phone, `AboveKeyboard` does this job. */
+export function useVisibleArea(): void {}
