@@ -4,6 +4,7 @@ import { tellClub } from '../clubs/changes';
 import type { Transaction } from '../context';
 import { prepared } from '../database/prepared';
 import type { AppearanceRow, MatchRow } from '../database/tables';
+import { storeResults } from '../players/results';
 import { addTallies, negated, talliesOf } from '../stats/tallies';
 
 const readSeats = prepared((db, { id }: { id: string }) =>
@@ -31,6 +32,7 @@ export async function storeResult(
   if (after.clubId) tellClub(tx, after.clubId, 'records');
   if (before && !countsInStats(before.status) && !countsInStats(after.status)) return;
 
+  await storeResults(tx.db, [after.id]);
   const players = await readSeats(tx.db, { id: after.id });
   const appearances = before ? [] : appearancesOf(after, players);
   if (appearances.length > 0) await tx.db.insertInto('appearances').values(appearances).execute();

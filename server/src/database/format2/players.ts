@@ -1,3 +1,50 @@
 import type { MigrationStep } from '../migrationStep';
 
-export const PLAYER_STEPS: MigrationStep[] = [];
+/** A name as format 1 showed it. */
+function shown(name: string, namesake: string): string {
+  return `coalesce(nullif(${name}, ''), 'Unnamed player')
+    || case when ${namesake} > 1 then ' (' || ${namesake} || ')' else '' end`;
+}
+
+export const PLAYER_STEPS: MigrationStep[] = [
+  `create table players (
+    "clubId" text not null references clubs,
+    id text not null,
+    kind text not null,
+    "userId" text references users,
+    name text not null,
+    "shownName" text not null,
+    "mergedInto" text,
+    "keptId" text not null,
+    "archivedAt" bigint,
+    primary key ("clubId", id)
+  ) without rowid`,
+  `insert into players ("clubId", id, "keptId", kind, "userId", name, "shownName")
+    select "clubId", "userId", "userId", 'member', "userId", "displayName",
+      ${shown('"displayName"', 'namesake')}
+    from memberships join users on users.id = "userId"`,
+  `insert into players ("clubId", id, "keptId", kind, name, "shownName")
+    select "clubId", "checkIns".id, "checkIns".id, 'guest', "guestName",
+      ${shown('"guestName"', 'namesake')}
+    from "checkIns" join sessions on sessions.id = "sessionId"
+    where "userId" is null
+    on conflict do nothing`,
+  `create index "playersByKept" on players ("keptId", "clubId")`,
+
+  `alter table "checkIns" add column "playerId" text`,
+  `alter table "checkIns" add column alias text`,
+  `update "checkIns" set "playerId" = coalesce("userId", id), alias = (
+    select nullif(${shown('name', '"checkIns".namesake')}, "shownName")
+    from sessions join players on players."clubId" = sessions."clubId"
+    where sessions.id = "checkIns"."sessionId" and players.id = "checkIns"."userId"
+  )`,
+  `create unique index "checkInsByPlayer" on "checkIns" ("playerId", "sessionId")`,
+
+  `alter table "matchPlayers" add column "playerId" text`,
+  `update "matchPlayers" set "playerId" = coalesce("userId", "checkInId")
+    where "checkInId" is not null`,
+  `create index "seatsByPlayer" on "matchPlayers" ("playerId", "matchId")`,
+
+  `alter table memberships drop column namesake`,
+  `alter table memberships add column namesake integer not null default 1`,
+];

@@ -1,6 +1,6 @@
 import type { Sport } from '@club-scoreboard/core';
 
-import type { Time } from './columns';
+import type { Flag, Time } from './columns';
 
 /** Key: match and user. Puts a match in the history of each member in it, or of its owner. */
 export interface AppearanceRow {
@@ -26,7 +26,23 @@ export interface TallyRow {
   queens: number;
 }
 
+/** One player's part in a match that counts. Derived from the match, and rewritten with it. */
+export interface ResultRow {
+  matchId: string;
+  /** The match's club, or the account that owns a casual match. */
+  homeId: string;
+  /** As seated; readers follow merges. In a casual match, the account or a typed name in quotes. */
+  playerId: string;
+  partnerId: string | null;
+  /** The night's. Empty for a casual match. */
+  date: string;
+  sport: Sport;
+  won: Flag;
+  queens: number;
+}
+
 export interface ResultTables {
+  results: ResultRow;
   appearances: AppearanceRow;
   tallies: TallyRow;
 }
