@@ -9,7 +9,7 @@ import { device } from './device';
 import { followTonight, receiveTonight, refreshTonight, useTonight } from './tonight';
 
 const { call, listeners } = vi.hoisted(() => ({ call: vi.fn(), listeners: {} }));
-vi.mock('@/services/client/api', () => ({ call }));
+vi.mock('@/services/client/api', () => ({ client: { call } }));
 vi.mock('@/services/client/live', () => ({
   onLive: (name, listener) => (listeners[name] = listener),
   onResync: (listener) => (listeners.resync = listener),

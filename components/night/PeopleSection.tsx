@@ -1,10 +1,10 @@
 import { isHere, queueFor, SPORT_LABELS, type Person } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Section } from '@/components/layout';
 import { Avatar, byName, Menu, type MenuItem } from '@/components/shared';
-import { Text } from '@/components/ui';
+import { Pressable, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
 import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';

@@ -1,10 +1,9 @@
 import type { Seat } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { teamName } from '@/components/night/wording';
 import { SeatsLayout } from '@/components/setup';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { Night } from '@/hooks/night/useNight';
 import type { SeatDraft } from '@/hooks/night/useSeatDraft';

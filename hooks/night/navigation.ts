@@ -1,14 +1,11 @@
 import { router, type Href } from 'expo-router';
 
-import { expectSecondTap } from '@/stores/secondTap';
-
 export function seatingHref(clubId: string, stationId: string, afterMatchId?: string): Href {
   const after = afterMatchId ? `&afterMatchId=${afterMatchId}` : '';
   return `/clubs/${clubId}/seat?stationId=${stationId}${after}`;
 }
 
 export function openBoard(matchId: string, how: 'navigate' | 'replace' = 'navigate'): void {
-  expectSecondTap();
   router[how](`/match/${matchId}`);
 }
 

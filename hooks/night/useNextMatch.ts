@@ -12,7 +12,6 @@ import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
 import { freeStation } from '@/stores/nightActions';
-import { expectSecondTap } from '@/stores/secondTap';
 import { showFailure } from '@/stores/toast';
 
 import { loserIds, nextLineUp } from './afterMatch';
@@ -48,7 +47,6 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
   const choose = (choice: Choice): void => {
     if (seating.busy) return;
     stop();
-    expectSecondTap();
     setChosen({ choice, lineUp });
     const place = { stationId: station.id, afterMatchId: match.id };
     if (choice === 'free') {
