@@ -1,5 +1,9 @@
 import type { z } from 'zod';
 
+/** Raise it when an answer can hold something that an older app would misread. */
+export const API_VERSION = 2;
+export const API_VERSION_HEADER = 'x-api-version';
+
 /**
  * Who may call a route.
  * - `public`: anyone. `account`: anyone signed in.

@@ -38,6 +38,9 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   ackedSeq: z.int().optional().describe('On a refused batch of events: what the server has.'),
-  removed: z.boolean().optional().describe('On a match not found: it was cancelled or deleted.'),
+  removed: z
+    .literal(true)
+    .optional()
+    .describe('On a match not found: it was cancelled or deleted.'),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -5,11 +5,15 @@ import type { Database } from '../database/open';
 import { prepared } from '../database/prepared';
 import { Refusal } from '../Refusal';
 import { checkPathIds } from './pathIds';
+import { refuseIfRemoved } from './removedMatches';
+import { admitScreen, findScreen } from './screenAccess';
 
 export interface Membership {
   clubId: string;
   userId: string;
   role: Role;
+  /** Set on a club screen, whose role is `member`. A wall has no station. */
+  screen?: { stationId: string | null };
 }
 
 const findRole = prepared((db, ids: { clubId: string; userId: string }) =>
@@ -31,17 +35,20 @@ export async function requireMembership(
   userId: string,
 ): Promise<Membership> {
   const [found] = await findRole(db, { clubId, userId });
-  if (!found) throw new Refusal('forbidden', 'You are not a member of this club');
-  return { clubId, userId, role: found.role };
+  if (found) return { clubId, userId, role: found.role };
+  const screen = await findScreen(db, userId);
+  if (screen?.clubId !== clubId)
+    throw new Refusal('forbidden', 'You are not a member of this club');
+  return { clubId, userId, role: 'member', screen: { stationId: screen.stationId } };
 }
 
 export function requireStaff({ role }: Membership): void {
   if (!isStaff(role)) throw new Refusal('forbidden', 'Only club staff can do that');
 }
 
-/** Passes staff, and members who are checked in tonight. */
+/** Passes staff, a station's screen, and members who are checked in tonight. */
 export async function requirePlayer({ db, now }: Context, membership: Membership): Promise<void> {
-  if (isStaff(membership.role)) return;
+  if (isStaff(membership.role) || membership.screen?.stationId) return;
   const checkIn = await db
     .selectFrom('sessions')
     .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
@@ -58,6 +65,7 @@ export async function requirePlayer({ db, now }: Context, membership: Membership
 async function admitToMatch(db: Database, id: string, userId: string): Promise<Membership | null> {
   const [match] = await findMatchHome(db, { id });
   if (match?.clubId) return requireMembership(db, match.clubId, userId);
+  if (!match) await refuseIfRemoved(db, id);
   if (match?.ownerId !== userId) throw new Refusal('not_found', 'Match not found');
   return null;
 }
@@ -71,6 +79,8 @@ export async function admit(
 ): Promise<Membership | null> {
   const { db } = context;
   const { access } = endpoint;
+  const screen = await findScreen(db, userId);
+  if (screen) await admitScreen(db, endpoint, screen, params);
   if (access === 'public' || access === 'account') return null;
   if (access === 'match') return admitToMatch(db, params.id ?? params.matchId ?? '', userId);
   const { clubId = '', ...ids } = params;

@@ -1,4 +1,4 @@
-import { api, LIMITS } from '@club-scoreboard/core';
+import { api, API_VERSION, API_VERSION_HEADER, LIMITS } from '@club-scoreboard/core';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
@@ -67,13 +67,14 @@ async function addHeaders(app: FastifyInstance, settings: Settings): Promise<voi
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(API_VERSION_HEADER, API_VERSION);
+    setHeaders(request.raw, reply.raw, () => done());
+  });
   // Any origin may call: there are no cookies, so a page has only the token that it was given.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After', API_VERSION_HEADER],
     maxAge: 7200,
   });
 }

@@ -5,14 +5,18 @@ import { Server } from 'socket.io';
 import { authenticate } from '../http/authenticate';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
+import { findScreen } from '../http/screenAccess';
 import { answerMessages } from './messages';
-import { type LiveServer, signInRoom, userRoom } from './rooms';
+import { type LiveServer, SCREENS_ROOM, signInRoom, userRoom } from './rooms';
 
 export function createLiveServer(app: FastifyInstance): LiveServer {
   const io: LiveServer = new Server(app.server, {
     path: LIVE_PATH,
     serveClient: false,
     maxHttpBufferSize: LIMITS.messageBytes,
+    // A watcher that hears nothing for the sum of these takes the network for lost.
+    pingInterval: 2000,
+    pingTimeout: 2500,
     cors: { origin: '*' },
   });
   // Ending the transports, and not the sockets, lets the apps reconnect by themselves.
@@ -28,6 +32,7 @@ export function addLiveFeed(io: LiveServer, context: Context): void {
     try {
       const { token = '', deviceId } = liveAuthSchema.safeParse(socket.handshake.auth).data ?? {};
       socket.data = { ...(await authenticate(context, token)), deviceId };
+      if (await findScreen(context.db, socket.data.userId)) await socket.join(SCREENS_ROOM);
       next();
     } catch (error) {
       const { body, code, message } = toRefusal(error, context.log);

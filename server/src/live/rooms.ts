@@ -28,14 +28,27 @@ export const CLUB_ROOM = 'club:';
 export const clubRoom = (clubId: string): string => CLUB_ROOM + clubId;
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const signInRoom = (signInId: string): string => `sign-in:${signInId}`;
+/** Every club screen is in it, beside its own club's room. */
+export const SCREENS_ROOM = 'screens';
+
+const SCREENS_HEAR = new Set<keyof ServerMessages>([
+  'club:tonight',
+  'club:tonightChanged',
+  'club:changed',
+  'match:scored',
+  'match:changed',
+  'account:changed',
+]);
 
 /**
  * The PostgreSQL adapter acts on a process's own sockets only once it has published, which is late
  * and in any order. So each action is done here first, and then passed to the other processes.
  */
 export function createLive(io: LiveServer, clustered: boolean): Live {
-  const emitHere: ProcessMessages['relay'] = (room, name, message) =>
-    void io.local.to(room).emit(name, ...message);
+  const emitHere: ProcessMessages['relay'] = (room, name, message) => {
+    const sockets = io.local.to(room);
+    (SCREENS_HEAR.has(name) ? sockets : sockets.except(SCREENS_ROOM)).emit(name, ...message);
+  };
   io.on('relay', emitHere);
   const audience = (room: string): Audience => ({
     emit(name, ...message) {

@@ -1,9 +1,11 @@
 import { api } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
+import { startPairing } from '../screens/pairing';
 import { addMember } from './club';
 import { startCasualMatch } from './evening';
 import { localDate, openNight, WIN_FOR_A } from './night';
+import { addScreen } from './screens';
 import type { TestServer } from './server';
 
 /**
@@ -42,8 +44,13 @@ export async function castRoles(server: TestServer) {
   const announcementId = randomUUID();
   const announcement = { id: announcementId, body: 'Finals on Friday', pinned: false };
   await owner.call(api.postAnnouncement, { params, body: announcement });
+  const spareScreenId = randomUUID();
+  await addScreen(owner, club.id, null, spareScreenId);
   return {
     ...night,
+    spareScreenId,
+    // From an address of its own, as hundreds of casts would use up one address's codes.
+    pairing: await startPairing(server.context, club.id),
     roles: { nobody: server.anonymous, outsider, pending, removed, member, player, staff, owner },
     otherClubId: otherClub.id,
     bystander,
