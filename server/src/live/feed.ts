@@ -27,7 +27,7 @@ export function createLiveServer(app: FastifyInstance): LiveServer {
   return io;
 }
 
-export function addLiveFeed(io: LiveServer, context: Context): void {
+export function addLiveFeed(io: LiveServer, context: Context, _routes?: unknown): void {
   io.use(async (socket, next) => {
     try {
       const { token = '', deviceId } = liveAuthSchema.safeParse(socket.handshake.auth).data ?? {};
