@@ -39,8 +39,9 @@ function listen(): void {
   live.onLive('match:changed', device.hearChanged);
   live.onLive('account:changed', refreshUser);
   live.onResync(() => void device.resync());
-  live.onInterruption(({ refused }) => {
+  live.onInterruption(({ refused, hung }) => {
     if (refused) refreshUser();
+    else if (hung) connection.markOffline();
     else if (connection.store.getState().online) void connection.check();
   });
 

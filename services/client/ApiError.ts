@@ -1,15 +1,16 @@
-import type { ErrorCode } from '@club-scoreboard/core';
+import type { ErrorBody, ErrorCode } from '@club-scoreboard/core';
 
 export const OFFLINE_MESSAGE = 'No connection to the server. Check the Wi-Fi and try again.';
+export const UPDATE_MESSAGE = 'Update the app: it is older than its server.';
 
 /** Every failed call. Its message is fit to show. */
 export class ApiError extends Error {
   constructor(
-    readonly code: ErrorCode | 'offline',
+    readonly code: ErrorCode | 'offline' | 'update_needed',
     message: string,
     /** 0 when the API did not answer. */
     readonly status = 0,
-    readonly ackedSeq?: number,
+    readonly details: Omit<ErrorBody, 'code' | 'message'> = {},
   ) {
     super(message);
     this.name = 'ApiError';

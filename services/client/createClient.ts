@@ -1,18 +1,23 @@
 import {
-  errorBodySchema,
+  api,
+  API_VERSION,
+  API_VERSION_HEADER,
   pathOf,
+  UPLOAD_TYPE,
   type Endpoint,
-  type ErrorCode,
   type RequestOf,
   type ResponseOf,
 } from '@club-scoreboard/core';
-import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { ApiError, OFFLINE_MESSAGE } from './ApiError';
+import { systemClock, type Clock } from '../platform/clock';
 import { createSignal, type Signal } from '../platform/signal';
+import { ApiError, OFFLINE_MESSAGE } from './ApiError';
+import { createHangWatch, PROBE_TIMEOUT_MS } from './hangWatch';
+import { readAnswer } from './readAnswer';
 
 const TIMEOUT_MS = 10_000;
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const SLOW_TIMEOUT_MS = 120_000;
 
 /** A token travels only together with the address of the server that made it. */
 export interface Identity {
@@ -37,73 +42,84 @@ export interface Client {
   identify: (identity: Identity) => void;
   /** After each call: whether the API answered. */
   answered: Signal<boolean>;
+  /** An answer came from a server that is newer than this app. */
+  outdated: Signal;
   /** A token that the server no longer takes. */
-  tokenRefused: Signal<string>;
+  tokenRefused: Signal<{ token: string; accountDeleted: boolean }>;
 }
 
 interface AnyRequest {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+  file?: Uint8Array;
 }
 
-/** Only an answer in the contract's shape counts: a Wi-Fi login page or a proxy is not the API. */
-function readAnswer(endpoint: Endpoint, { status, data, headers }: AxiosResponse): unknown {
-  if (status === 200) {
-    const answer = endpoint.response.safeParse(data);
-    const rightType = String(headers['content-type']).includes(endpoint.download ?? '');
-    if (answer.success && rightType) return answer.data;
-  } else {
-    const refusal = errorBodySchema.safeParse(endpoint.download ? parseOrNull(data) : data).data;
-    if (refusal) {
-      throw new ApiError(refusal.code as ErrorCode, refusal.message, status, refusal.ackedSeq);
-    }
-  }
-  throw new ApiError('offline', OFFLINE_MESSAGE);
+function timeoutOf(endpoint: Endpoint): number {
+  return endpoint.slow || endpoint.upload || endpoint.download ? SLOW_TIMEOUT_MS : TIMEOUT_MS;
 }
 
-function parseOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
+function configOf(who: Identity, endpoint: Endpoint, request: AnyRequest): AxiosRequestConfig {
+  if (!who.serverUrl) throw new ApiError('offline', "Enter the address of your club's server.");
+  const token = endpoint.access === 'public' ? null : who.token;
+  const { params, query, file, body = endpoint.method === 'POST' ? {} : undefined } = request;
+  return {
+    method: endpoint.method,
+    url: who.serverUrl + pathOf(endpoint, params),
+    params: query,
+    // axios sends the whole buffer behind a view, so the bytes are copied into one of their own.
+    data: file ? new Uint8Array(file).buffer : body,
+    headers: {
+      'X-Device-Id': who.deviceId,
+      Authorization: token && `Bearer ${token}`,
+      ...(file && { 'Content-Type': UPLOAD_TYPE }),
+    },
+    responseType: endpoint.download ? 'text' : undefined,
+    timeout: timeoutOf(endpoint),
+  };
 }
 
-export function createClient(adapter?: AxiosAdapter): Client {
+export function createClient(adapter?: AxiosAdapter, clock: Clock = systemClock): Client {
   const http = axios.create({ validateStatus: null, ...(adapter && { adapter }) });
   const answered = createSignal<boolean>();
-  const tokenRefused = createSignal<string>();
+  const outdated = createSignal();
+  const tokenRefused: Client['tokenRefused'] = createSignal();
   let current: Identity = { serverUrl: null, token: null, deviceId: '' };
+  let responses = 0;
 
-  async function send(who: Identity, endpoint: Endpoint, request: AnyRequest): Promise<unknown> {
-    if (!who.serverUrl) throw new ApiError('offline', "Enter the address of your club's server.");
-    const token = endpoint.access === 'public' ? null : who.token;
-    const response = await http
-      .request({
-        method: endpoint.method,
-        url: who.serverUrl + pathOf(endpoint, request.params),
-        params: request.query,
-        data: request.body ?? (endpoint.method === 'POST' ? {} : undefined),
-        headers: { 'X-Device-Id': who.deviceId, Authorization: token && `Bearer ${token}` },
-        responseType: endpoint.download ? 'text' : undefined,
-        timeout: endpoint.download ? DOWNLOAD_TIMEOUT_MS : TIMEOUT_MS,
-      })
-      .catch(() => {
-        throw new ApiError('offline', OFFLINE_MESSAGE);
-      });
-    return readAnswer(endpoint, response);
+  async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
+    const response = await http.request(config).catch(() => {
+      throw new ApiError('offline', OFFLINE_MESSAGE);
+    });
+    responses += 1;
+    return response;
   }
 
+  // Any response will do: on a slow network the probe may be queued behind other calls.
+  const watchForHang = createHangWatch(clock, async () => {
+    const before = responses;
+    await send({ ...configOf(current, api.health, {}), timeout: PROBE_TIMEOUT_MS }).catch(() => {});
+    return responses > before;
+  });
+
   async function call(endpoint: Endpoint, request: AnyRequest = {}): Promise<unknown> {
-    const who = current;
+    const { token } = current;
     try {
-      const answer = await send(who, endpoint, request);
+      const abort = new AbortController();
+      const response = await send({
+        ...configOf(current, endpoint, request),
+        signal: abort.signal,
+      }).finally(watchForHang(() => abort.abort()));
+      if (Number(response.headers[API_VERSION_HEADER]) > API_VERSION) outdated.emit();
+      const answer = readAnswer(endpoint, response);
       answered.emit(true);
       return answer;
     } catch (error) {
-      const { offline, code } = error as ApiError;
-      if (code === 'unauthorized' && who.token) tokenRefused.emit(who.token);
+      const { offline, code, details } = error as ApiError;
+      if (code === 'update_needed') outdated.emit();
+      if (code === 'unauthorized' && token) {
+        tokenRefused.emit({ token, accountDeleted: details.removed ?? false });
+      }
       answered.emit(!offline);
       throw error;
     }
@@ -112,9 +128,11 @@ export function createClient(adapter?: AxiosAdapter): Client {
   return {
     call: call as Call,
     callAs: (who) =>
-      ((endpoint: Endpoint, request: AnyRequest = {}) => send(who, endpoint, request)) as Call,
+      (async (endpoint: Endpoint, request: AnyRequest = {}) =>
+        readAnswer(endpoint, await send(configOf(who, endpoint, request)))) as Call,
     identify: (identity) => void (current = identity),
     answered,
+    outdated,
     tokenRefused,
   };
 }

@@ -23,7 +23,7 @@ interface LiveIdentity {
 
 const messages = createSignal<{ name: string; message: unknown }>();
 const resync = createSignal();
-const interruptions = createSignal<{ refused: boolean }>();
+const interruptions = createSignal<{ refused: boolean; hung: boolean }>();
 const clubs = new Set<string>();
 
 let socket: Socket<ServerMessages, ClientMessages> | null = null;
@@ -47,7 +47,7 @@ export function onLive<Name extends keyof ServerMessages>(
 export const onResync = resync.listen;
 export const requestResync = resync.emit;
 
-/** The feed broke off, or the server would not take its token. */
+/** The feed broke off or fell silent, or the server would not take its token. */
 export const onInterruption = interruptions.listen;
 
 /** What was fetched before the room was joined may be old by now, so a resync follows. */
@@ -90,10 +90,10 @@ export function connectLive({ serverUrl, token, deviceId }: LiveIdentity): void 
     reconnectionDelay: FIRST_RETRY_MS,
     reconnectionDelayMax: LONGEST_RETRY_MS,
   });
-  const interrupted = (): void => {
+  const interrupted = (reason: Socket.DisconnectReason | Error): void => {
     if (socket !== opened) return;
     if (!opened.active) retry.later();
-    interruptions.emit({ refused: !opened.active });
+    interruptions.emit({ refused: !opened.active, hung: reason === 'ping timeout' });
   };
   socket = opened
     .onAny((name: string, message: unknown) => {

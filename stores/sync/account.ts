@@ -151,7 +151,7 @@ export function createAccount(platform: Platform): Account {
     await change({ chosenServerUrl: serverUrl });
   }
 
-  client.tokenRefused.listen((token) => {
+  client.tokenRefused.listen(({ token }) => {
     if (token === stored.grant?.token) void change({ grant: null });
   });
 

@@ -13,6 +13,8 @@ const RECOVERY_PAUSE_MS = 2000;
 export interface ConnectionState {
   /** Whether the API answered when last asked. */
   online: boolean;
+  /** The server is newer than this app. */
+  outdated: boolean;
   demo: boolean;
 }
 
@@ -20,12 +22,18 @@ export interface Connection {
   store: StoreApi<ConnectionState>;
   /** Asks the server whether it is there. While it is not, this repeats by itself. */
   check: () => Promise<void>;
+  /** For a silence that something other than a call has found. */
+  markOffline: () => void;
   /** The API answers again after a silence. */
   recovered: Signal;
 }
 
 export function createConnection({ client, clock }: Platform): Connection {
-  const store = createStore<ConnectionState>(() => ({ online: true, demo: false }));
+  const store = createStore<ConnectionState>(() => ({
+    online: true,
+    outdated: false,
+    demo: false,
+  }));
   const check = inTurn(async () => {
     const health = await client.call(api.health).catch(() => null);
     if (health) store.setState({ demo: health.demo });
@@ -34,18 +42,23 @@ export function createConnection({ client, clock }: Platform): Connection {
 
   const recovered = createSignal();
   let recoveredAt = -Infinity;
-  let behind = false;
+  let wasOffline = false;
 
-  client.answered.listen((online) => {
+  function setOnline(online: boolean): void {
     if (online !== store.getState().online) store.setState({ online });
-    behind ||= !online;
-    if (!behind) return;
+    wasOffline ||= !online;
+    if (!wasOffline) return;
     if (!online || Math.abs(clock.now() - recoveredAt) < RECOVERY_PAUSE_MS) return retry.later();
-    behind = false;
+    wasOffline = false;
     recoveredAt = clock.now();
     retry.reset();
     recovered.emit();
+  }
+
+  client.answered.listen(setOnline);
+  client.outdated.listen(() => {
+    if (!store.getState().outdated) store.setState({ outdated: true });
   });
   recovered.listen(check);
-  return { store, check, recovered };
+  return { store, check, recovered, markOffline: () => setOnline(false) };
 }

@@ -33,6 +33,8 @@ export interface Device extends Scoring, SignedOutGames {
   sendPending: () => Promise<void>;
   /** How many of the account's matches the server does not have in full. */
   countUnsent: () => number;
+  /** No scoreboard is open, and a restart would lose nothing. */
+  isIdle: () => boolean;
   /** Unsent scores stay for that account's next sign-in, unless the account is deleted. */
   signOut: (options?: { deleted?: boolean }) => Promise<void>;
   hearScored: (message: MatchScored) => void;
@@ -154,6 +156,9 @@ export function createDevice(platform: Platform): Device {
       await outbox.sendAll();
     },
     countUnsent: () => accountEntries().filter(({ own }) => own && isUnsent(own.log)).length,
+    isIdle: () =>
+      ![...screens].some(({ board }) => board) &&
+      !matchStore.all().some(({ saveFailed }) => saveFailed),
     hearScored(message) {
       if (isOpen(message.matchId))
         serverUpdates.hearScored(matchStore.find(message.matchId), message);

@@ -93,7 +93,7 @@ export function createOutbox(
       serverUpdates.lose(entry);
       return void serverUpdates.refresh(entry);
     }
-    const serverHas = error.code === 'seq_gap' ? (error.ackedSeq ?? 0) : log.ackedSeq;
+    const serverHas = error.code === 'seq_gap' ? (error.details.ackedSeq ?? 0) : log.ackedSeq;
     if (serverHas < log.ackedSeq) amendLog(entry, { ackedSeq: serverHas });
     else if (error.code === 'not_found' && log.created && !log.club) {
       amendLog(entry, { created: false, ackedSeq: 0 });
