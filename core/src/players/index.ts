@@ -1,1 +1,2 @@
+export * from './nameList';
 export * from './names';

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+export { addRegulars, mergePlayer, savePlayer, setArchived, undoMerge } from '@/services/players';
+
+export function openPlayer(clubId: string, playerId: string): void {
+  router.push(`/clubs/${clubId}/players/${playerId}`);
+}
