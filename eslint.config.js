@@ -21,9 +21,11 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may import: ${allowed.join(', ') || 'no other folder'}.`,
 }));
 
-/** TypeScript and browsers accept these, and a phone would crash on them. */
-const NOT_IN_HERMES = [
-  { property: 'toSorted' },
+/** TypeScript accepts these, and Hermes or the oldest supported browsers would crash on them. */
+const NOT_ON_PHONES = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'with', 'withResolvers', 'canParse'].map(
+    (property) => ({ property }),
+  ),
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'AbortSignal', property: 'timeout' },
@@ -68,6 +70,22 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ['{app,components,hooks,services,stores}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
+  },
+  {
+    files: ['{app,components,core,hooks,services,stores}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'structuredClone', message: 'Chrome 97 lacks it.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -75,14 +93,12 @@ module.exports = defineConfig([
           message:
             'The app would bundle the whole package. Import one file, such as date-fns/format.',
         },
+        {
+          selector: 'Literal[regex.pattern=/\\(\\?<[=!]/]',
+          message: 'Safari before 16.4 cannot load a script with a lookbehind.',
+        },
       ],
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     },
-  },
-  {
-    files: ['{app,components,hooks,services,stores}/**/*.{ts,tsx}'],
-    ignores: [...TESTS, '**/*.web.*'],
-    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['core/**/*.ts'],
@@ -91,7 +107,7 @@ module.exports = defineConfig([
       ...banImports('^(?!\\.|zod$|date-fns)', 'core/ is pure: it imports only zod and date-fns.'),
       'no-restricted-properties': [
         'error',
-        ...NOT_IN_HERMES,
+        ...NOT_ON_PHONES,
         {
           object: 'Date',
           property: 'now',

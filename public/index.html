@@ -34,5 +34,6 @@
   <body>
     <noscript>Club Scoreboard needs JavaScript.</noscript>
     <div id="root"></div>
+    <script defer src="/browser-check.js"></script>
   </body>
 </html>

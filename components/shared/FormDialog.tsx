@@ -55,7 +55,7 @@ function OpenFormDialog<Values extends FieldValues, Parsed extends FieldValues>(
     schema,
     defaultValues: opening,
     onSubmit: async (values) => {
-      const typed = structuredClone(form.getValues());
+      const typed = { ...form.getValues() };
       const before: FieldValues = form.formState.defaultValues ?? {};
       const changed = Object.entries(values).filter(([name]) => !same(typed[name], before[name]));
       await onSubmit(values, Object.fromEntries(changed) as Partial<Parsed>);

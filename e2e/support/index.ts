@@ -86,27 +86,29 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 });
 
-/** Opens `path` as a new device of that account, with a sign-in of its own and no forms to fill. */
-export async function signIn(
-  page: Page,
+/** What a new device of that account keeps under the key `account`. */
+export async function storedSignIn(
   account: Account,
-  path = '/',
   deviceId: string = randomUUID(),
+  serverUrl = account.server.url,
 ) {
-  const { token, user, url } = await signInByApi(account.server, account.phone);
-  const { origin, href } = new URL(path, url);
+  const { token, user } = await signInByApi(account.server, account.phone);
   const value = {
     deviceId,
     chosenServerUrl: null,
     user,
-    grant: { serverUrl: origin, token },
+    grant: { serverUrl, token },
     toRevoke: [],
   };
+  return JSON.stringify({ format: 1, value });
+}
+
+/** Opens `path` as a new device of that account, with a sign-in of its own and no forms to fill. */
+export async function signIn(page: Page, account: Account, path = '/', deviceId?: string) {
+  const { origin, href } = new URL(path, account.server.url);
+  const stored = await storedSignIn(account, deviceId, origin);
   await page.goto(`${origin}/api/health`);
-  await page.evaluate(
-    (stored) => localStorage.setItem('account', stored),
-    JSON.stringify({ format: 1, value }),
-  );
+  await page.evaluate((text) => localStorage.setItem('account', text), stored);
   await page.goto(href);
 }
 

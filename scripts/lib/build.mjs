@@ -9,7 +9,14 @@ import { buildIfStale } from './stale.mjs';
 const SHARED_SOURCES = ['core/src', 'package-lock.json', 'scripts/lib/build.mjs'];
 const APP_SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'hooks', 'public', 'services', 'stores'],
-  ...['app.json', 'babel.config.js', 'global.css', 'metro.config.js', 'tailwind.config.js'],
+  ...[
+    'app.json',
+    'babel.config.js',
+    'global.css',
+    'index.ts',
+    'metro.config.js',
+    'tailwind.config.js',
+  ],
 ];
 
 /** @returns {Promise<void>} */

@@ -1,20 +1,9 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
-/**
- * `CHROMIUM_PATH`, or the `chromium` on PATH. With neither, Playwright uses its own download.
- * @returns {string | undefined}
- */
-function chromiumPath() {
-  const onPath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((dir) => path.join(dir, 'chromium'));
-  return process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-}
+import { findProgram } from './findProgram.mjs';
 
 /** Playwright's launch options. The flags keep Chromium from calling out on its own. */
 export const CHROMIUM = {
-  executablePath: chromiumPath(),
+  // With neither, Playwright uses its own download.
+  executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium'),
   args: [
     '--disable-gpu',
     '--disable-quic',

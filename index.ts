@@ -1,0 +1,2 @@
+import './services/platform/withoutEval';
+import 'expo-router/entry';
