@@ -3,7 +3,7 @@ import { PLAYER_LIMITS, TakenNames } from '@club-scoreboard/core';
 import { batches } from '../database/batches';
 import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
-import { findPlayers } from './find';
+import { findPlayers, hasRecord } from './find';
 import { lastingNames } from './names';
 
 export interface NewPlayer {
@@ -51,5 +51,22 @@ export async function addPlayers(
     });
     await db.insertInto('players').values(rows).execute();
     if (kind === 'regular') await checkRegularCount(db, clubId);
+  }
+}
+
+/** Deletes those of these regulars who have no check-in, and no part in a merge. */
+export async function removeUnusedRegulars(
+  db: Database,
+  clubId: string,
+  playerIds: readonly string[],
+): Promise<void> {
+  for (const ids of batches(playerIds)) {
+    await db
+      .deleteFrom('players')
+      .where((eb) => eb.and({ clubId, kind: 'regular' }))
+      .where('id', 'in', ids)
+      .where('mergedInto', 'is', null)
+      .where((eb) => eb.not(hasRecord('players')))
+      .execute();
   }
 }

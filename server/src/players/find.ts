@@ -23,14 +23,19 @@ export function isActive(table: string): RawBuilder<boolean> {
     and (${player}."userId" is null or ${isMember(table, ['active'])}))`;
 }
 
-/** Leaves out an account that has no such membership, and has left no record in the club. */
-export function isKnown(table: string, statuses = ['active']): RawBuilder<boolean> {
+/** Whether they have ever checked in, or someone is merged into them. */
+export function hasRecord(table: string): RawBuilder<boolean> {
   const player = sql.table(table);
-  return sql`(${player}."userId" is null or ${isMember(table, statuses)}
-    or exists (select 1 from players as merged where merged."keptId" = ${player}.id
+  return sql`(exists (select 1 from players as merged where merged."keptId" = ${player}.id
       and merged."clubId" = ${player}."clubId" and merged."mergedInto" is not null)
     or exists (select 1 from "checkIns" as visit where visit."playerId" = ${player}.id
       and (select "clubId" from sessions where id = visit."sessionId") = ${player}."clubId"))`;
+}
+
+/** Leaves out an account that has no such membership, and has left no record in the club. */
+export function isKnown(table: string, statuses = ['active']): RawBuilder<boolean> {
+  const account = sql.ref(`${table}.userId`);
+  return sql`(${account} is null or ${isMember(table, statuses)} or ${hasRecord(table)})`;
 }
 
 /** Each row of `players`, joined to the one that it is merged into, or to itself, as `kept`. */

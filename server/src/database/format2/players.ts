@@ -29,6 +29,7 @@ export const PLAYER_STEPS: MigrationStep[] = [
     from "checkIns" join sessions on sessions.id = "sessionId"
     where "userId" is null
     on conflict do nothing`,
+  `create index "playersById" on players (id)`,
   `create index "playersByKept" on players ("keptId", "clubId")`,
 
   `alter table "checkIns" add column "playerId" text`,
