@@ -1,5 +1,5 @@
 import { api } from '@club-scoreboard/core';
-import { readdirSync } from 'node:fs';
+import { readdirSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
@@ -51,7 +51,14 @@ test('it serves, is backed up meanwhile, and stops cleanly with a socket open', 
   expect(server.output()).toMatch(/open http:\/\/club.test:3000\n[█▀▄ ]{20}/);
 
   const DATA_DIR = testFolder();
-  expect(await run(['restore', file], { DATA_DIR })).toEqual([0, 'Restored.\n']);
+  // Copying a file changes its date.
+  utimesSync(file, 0, 0);
+  const [exitCode, printed] = await run(['restore', file], { DATA_DIR });
+  expect([exitCode, printed]).toEqual([
+    0,
+    expect.stringContaining('sign-outs since then are undone'),
+  ]);
+  expect(Date.now() - Date.parse(/made on (.+ UTC)/.exec(printed)[1])).toBeLessThan(3_600_000);
   const { url } = await testServer({ env: { DATA_DIR } });
   expect(await new TestClient(url, token).call(api.getMe)).toEqual(user);
 });

@@ -116,7 +116,9 @@ async function scoreThroughFullDisk(device, limit, lift) {
   await limit();
   const failures = await Promise.all(matches.map((match) => scoreUntilFailure(device, match)));
   expect(failures).toMatchObject(matches.map(() => ({ status: 500, code: 'server_error' })));
+  expect((await device.send(api.health)).status).toBe(500);
   await lift();
+  expect((await device.send(api.health)).status).toBe(200);
   for (const { id, acked } of matches) {
     const params = { id };
     expect((await device.call(api.getMatch, { params })).events).toEqual(logUpTo(acked));
