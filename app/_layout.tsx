@@ -16,7 +16,7 @@ import { GestureRoot } from '@/components/shared/drag/GestureRoot';
 import { BehindDialogs, Button, TapWatcher } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/club/useNotifier';
-import { useOfflineApp } from '@/hooks/device/useOfflineApp';
+import { updateApp, useOfflineApp } from '@/hooks/device/useOfflineApp';
 import { useAccount } from '@/stores/account';
 import { finishStartUp, startUp } from '@/stores/startUp';
 
@@ -75,6 +75,8 @@ export default function RootLayout(): ReactElement | null {
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   // Unsent scores must leave even if the first screen cannot be drawn.
   useEffect(() => void finishStartUp(), []);
+  // A part that loads on demand is missing once the server has a newer build.
+  useEffect(() => void updateApp(), []);
   return (
     <View className="flex-1 justify-center bg-page">
       <EmptyState

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
+import { OUTAGE_LABELS, useOutage } from '@/stores/connection';
 
 /** Adds to the screen's count of parts that show old data. */
 export const CountStale = createContext<(change: 1 | -1) => void>(() => undefined);
@@ -19,6 +20,7 @@ export function useStaleMark(stale: boolean): void {
 
 /** Floats on the header's lower edge, so that nothing moves when it appears. */
 export function StaleMark(): ReactElement {
+  const outage = useOutage() ?? 'offline';
   return (
     <View className="absolute inset-x-0 -bottom-3 items-center" style={{ pointerEvents: 'none' }}>
       <View
@@ -31,7 +33,7 @@ export function StaleMark(): ReactElement {
           className="shrink text-xs leading-5 text-warning"
           maxFontSizeMultiplier={1.3}
         >
-          Offline – showing what was last loaded
+          {OUTAGE_LABELS[outage]} – showing what was last loaded
         </Text>
       </View>
     </View>
