@@ -1,35 +1,41 @@
-import { bestOf, isPointByPoint } from './formats';
+import { currentGame, scoreOf } from './game';
 import { nameAt, sideName, type Players } from './labels';
-import { headlineScore, liveScore, stakes } from './score';
+import { headlineScore } from './outcome';
+import { rulesOf } from './rules';
+import { boardLabel, liveScore, shownScore, stakes } from './score';
 import { otherSide, SIDES, type Side } from './seats';
 import type { Setup } from './setup';
-import { currentGame, scoreOf, type MatchState } from './state';
+import { gameNumber, type MatchState } from './state';
 
-export const STAKE_LABELS = { game: 'Game point', match: 'Match point' } as const;
+export const STAKE_LABELS = { game: 'Game point', set: 'Set point', match: 'Match point' } as const;
 
-/** What one game of the match is called: the 29-point game counts boards. */
+/** What one game of the match is called: a points game counts boards. */
 export function gameNoun(setup: Setup): 'Game' | 'Board' {
-  return bestOf(setup) === null ? 'Board' : 'Game';
+  return rulesOf(setup).addsUp ? 'Board' : 'Game';
 }
 
-/** A board's big numbers: points where they are tapped, and otherwise the match score. */
+/** A scoreboard's big numbers. */
 export function boardScore(setup: Setup, state: MatchState): Record<Side, number> {
-  return isPointByPoint(setup) ? liveScore(setup, state).points : headlineScore(setup, state.games);
+  return shownScore(setup, { ...liveScore(setup, state), winner: null });
 }
 
 /** Such as "Game 2 of 3 · 1–0" or "Board 4 · 21–18", with the score of `first` leading. */
 export function progressLabel(setup: Setup, state: MatchState, first: Side = 'A'): string | null {
-  const length = bestOf(setup);
-  if (length === 1) return setup.sport === 'tt' ? null : 'Game 1 of 1';
+  const { addsUp, bestOf } = rulesOf(setup);
+  if (!addsUp && bestOf === 1) return setup.sport === 'tt' ? null : 'Game 1 of 1';
   const score = headlineScore(setup, state.games);
-  const game = `${gameNoun(setup)} ${state.games.length}${length ? ` of ${length}` : ''}`;
+  const game = addsUp
+    ? boardLabel(setup, liveScore(setup, { ...state, winner: null }))
+    : `Game ${gameNumber(state)} of ${bestOf}`;
   return `${game} · ${score[first]}–${score[otherSide(first)]}`;
 }
 
 /** Such as "into game 1", where Undo would reopen the game before. */
 export function undoReach(setup: Setup, state: MatchState): string | null {
-  const reopened = state.last?.before.games.length ?? state.games.length;
-  return reopened < state.games.length ? `into ${gameNoun(setup).toLowerCase()} ${reopened}` : null;
+  const { last, saved } = state;
+  return last && saved && gameNumber(last.before) < gameNumber(state)
+    ? `into ${gameNoun(setup).toLowerCase()} ${saved.progress.boardsInSet}`
+    : null;
 }
 
 /** Whether the last action sent the players to the other ends. */

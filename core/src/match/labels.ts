@@ -1,4 +1,4 @@
-import { bestOf, targetOf } from './formats';
+import { rulesOf, type Rules } from './rules';
 import { sideOf, type Seat, type Side } from './seats';
 import type { CarromVariant, Mode, Setup, Sport } from './setup';
 
@@ -21,15 +21,27 @@ export const VARIANT_LABELS: Record<CarromVariant, string> = {
   tower: 'Tower',
 };
 
-/** Such as "To 11 · Best of 3" or "29 points · Flower". */
+function pointsGameLabels({ target, boardLimit, minutes }: Rules): string[] {
+  return [
+    `${target} points`,
+    ...(boardLimit ? [boardLimit === 1 ? '1 board' : `${boardLimit} boards`] : []),
+    ...(minutes ? [`${minutes} min`] : []),
+  ];
+}
+
+/** Such as "To 11 · Best of 3", "29 points · Flower" or "25 points · 8 boards". */
 export function formatLabel(setup: Setup): string {
-  const length = bestOf(setup);
-  const target = targetOf(setup.format);
-  if (setup.sport === 'tt')
-    return length === 1 ? `To ${target}` : `To ${target} · Best of ${length}`;
-  const format = length === null ? `${target} points` : `Best of ${length}`;
-  const { carromVariant = 'standard' } = setup;
-  return carromVariant === 'standard' ? format : `${format} · ${VARIANT_LABELS[carromVariant]}`;
+  const rules = rulesOf(setup);
+  const { addsUp, target, bestOf } = rules;
+  const { carromVariant = 'standard', headStart } = setup;
+  return [
+    ...(addsUp ? pointsGameLabels(rules) : [target && `To ${target}`]),
+    (bestOf > 1 || !target) && `Best of ${bestOf}`,
+    headStart && `Head start ${rules.headStart.A}–${rules.headStart.B}`,
+    carromVariant !== 'standard' && VARIANT_LABELS[carromVariant],
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export type Players = readonly { seat: Seat; name: string }[];

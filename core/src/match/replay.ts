@@ -1,19 +1,24 @@
-import { answerQueen, pocketPoint, saveBoard } from './carrom';
-import { checkAction } from './checkAction';
-import type { MatchAction } from './events';
+import { answerQueen, callTime, endBoard, pocketPoints, saveBoard, saveWholeSet } from './carrom';
+import { checkRules } from './checkAction';
+import { keepAsWritten, retire } from './endings';
+import type { Action } from './events';
+import { setsSoFar } from './progress';
+import { rulesOf } from './rules';
 import { correctServe, firstPair } from './serve';
 import type { Setup } from './setup';
-import { NEW_GAME, type MatchState } from './state';
+import { newGame, progressAt, type MatchState, type Position } from './state';
 import { saveQuickGame, scoreRally } from './tableTennis';
 
-export function startState(setup: Setup): MatchState {
+function startPosition(setup: Setup): Position {
   const opening = firstPair(setup);
   return {
-    games: [NEW_GAME],
+    game: newGame(setup),
+    saved: null,
     ...opening,
     opening,
     endsChanged: false,
     deuce: false,
+    timeUp: false,
     winner: null,
     finished: false,
     abandoned: false,
@@ -23,51 +28,79 @@ export function startState(setup: Setup): MatchState {
 
 function play(
   setup: Setup,
-  state: MatchState,
-  action: Exclude<MatchAction, { type: 'undo' }>,
-): MatchState {
+  position: Position,
+  action: Exclude<Action, { type: 'undo' }>,
+): Position {
+  const tableTennis = setup.sport === 'tt';
   switch (action.type) {
     case 'point':
-      return setup.sport === 'tt'
-        ? scoreRally(setup, state, action.side)
-        : pocketPoint(setup, state, action.side, action.seat);
+      return tableTennis
+        ? scoreRally(setup, position, action.side)
+        : pocketPoints(setup, position, action);
     case 'serve':
-      return correctServe(setup, state, action.server, action.receiver);
+      return correctServe(setup, position, action);
     case 'final':
-      return saveQuickGame(setup, state, action.scoreA, action.scoreB);
+      return (tableTennis ? saveQuickGame : saveWholeSet)(setup, position, action);
     case 'queen':
-      return answerQueen(state, action.by);
+      return answerQueen(setup, position, action.by);
     case 'board':
-      return saveBoard(setup, state, action.winner, action.points);
+      return saveBoard(setup, position, action);
     case 'end':
-      return saveBoard(setup, state, action.winner);
+      return endBoard(setup, position, action.winner);
+    case 'time':
+      return callTime(setup, position, action.afterBoard);
+    case 'retire':
+      return retire(setup, position, action);
+    case 'written':
+      return keepAsWritten(setup, position, action);
     case 'abandon':
-      return { ...state, abandoned: true };
+      return { ...position, abandoned: true };
   }
 }
 
-/** The state after one more action, at a cost that the log's length does not affect. */
-export function applyAction(setup: Setup, state: MatchState, action: MatchAction): MatchState {
-  if (checkAction(setup, state, action) !== null) return state;
-  if (action.type === 'undo') return state.last?.before ?? state;
-  return { ...play(setup, state, action), last: { action, before: state } };
+function nextPosition(setup: Setup, before: Position, action: Action): Position {
+  if (checkRules(setup, before, action) !== null) return before;
+  if (action.type === 'undo') return before.last?.before ?? before;
+  return { ...play(setup, before, action), last: { action, before } };
 }
 
-/** What a log leaves standing. An event that the rules forbid changes nothing. */
-export function replay(setup: Setup, events: readonly MatchAction[]): MatchState {
-  return events.reduce((state, event) => applyAction(setup, state, event), startState(setup));
+function stateAt(setup: Setup, position: Position): MatchState {
+  const games = [position.game];
+  for (let { saved } = position; saved; saved = saved.previous) games.push(saved.game);
+  const sets = setsSoFar(rulesOf(setup), progressAt(setup, position));
+  return { ...position, games: games.reverse(), sets };
+}
+
+export function startState(setup: Setup): MatchState {
+  return stateAt(setup, startPosition(setup));
+}
+
+/** The state after one more action. The lists are left out of what it keeps for Undo. */
+export function applyAction(setup: Setup, state: MatchState, action: Action): MatchState {
+  const { games, sets, ...before } = state;
+  const after = nextPosition(setup, before, action);
+  return after === before ? state : stateAt(setup, after);
+}
+
+/** What a log leaves standing, in linear time. An event that the rules forbid changes nothing. */
+export function replay(setup: Setup, events: readonly Action[]): MatchState {
+  const end = events.reduce(
+    (position, event) => nextPosition(setup, position, event),
+    startPosition(setup),
+  );
+  return stateAt(setup, end);
 }
 
 export interface Step {
-  action: MatchAction;
-  before: MatchState;
-  after: MatchState;
+  action: Action;
+  before: Position;
+  after: Position;
 }
 
 /** The actions that no undo took back, oldest first. */
-export function standingSteps(state: MatchState): Step[] {
+export function standingSteps(position: Position): Step[] {
   const steps: Step[] = [];
-  for (let after = state; after.last; after = after.last.before) {
+  for (let after = position; after.last; after = after.last.before) {
     steps.push({ ...after.last, after });
   }
   return steps.reverse();

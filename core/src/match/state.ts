@@ -1,69 +1,80 @@
-import { z } from 'zod';
-
-import { queenSchema, type MatchAction } from './events';
+import type { Action } from './events';
+import { NEW_GAME, type Game } from './game';
+import { countGame, NO_PROGRESS, type Progress, type SetScore } from './progress';
+import { rulesOf } from './rules';
 import type { Seat, Side } from './seats';
-import { seatSchema, sideSchema } from './setup';
+import type { Setup } from './setup';
 
-export const gameSchema = z.object({
-  scoreA: z.int(),
-  scoreB: z.int(),
-  winner: sideSchema.nullable(),
-  queen: queenSchema.nullable().describe('Null while unanswered, and in table tennis.'),
-  seatPoints: z.partialRecord(seatSchema, z.int()).describe("Each player's own, in Advance mode."),
-});
-export type Game = z.infer<typeof gameSchema>;
+export * from './game';
 
 export interface ServePair {
+  /** In carrom, who breaks. */
   server: Seat;
+  /** In carrom, who breaks next. */
   receiver: Seat;
 }
 
-/** Everything derived from a log. It is immutable: each event makes a new one. */
-export interface MatchState extends ServePair {
-  /** Never empty. The last is the game in play, or the one that ended the match. */
-  games: readonly Game[];
-  /** Who served and received first in the game in play; the next game's order follows from it. */
+/** A game that is over. Each links to the one before, so that no action copies them all. */
+interface SavedGame {
+  game: Game;
+  progress: Progress;
+  previous: SavedGame | null;
+}
+
+/** A moment of a match. It is immutable, and its size does not grow with the log. */
+export interface Position extends ServePair {
+  /** The game in play, or the one that ended the match. */
+  game: Game;
+  saved: SavedGame | null;
+  /** Who began the game in play, or in carrom the set; the next one's order follows from it. */
   opening: ServePair;
   /** Whether the rules have side A at the other end from where it began. */
   endsChanged: boolean;
   deuce: boolean;
+  /** Time is up, and the first board that leaves a side ahead ends the set. */
+  timeUp: boolean;
   winner: Side | null;
   /** There is a winner, and every queen is answered. */
   finished: boolean;
   abandoned: boolean;
-  /** What Undo would take back, and the state that it would return to. */
-  last: { action: MatchAction; before: MatchState } | null;
+  /** What Undo would take back, and the position that it would return to. */
+  last: { action: Action; before: Position } | null;
 }
 
-export const NEW_GAME: Game = { scoreA: 0, scoreB: 0, winner: null, queen: null, seatPoints: {} };
-
-export function currentGame({ games }: { games: readonly Game[] }): Game {
-  return games[games.length - 1] ?? NEW_GAME;
+/** Everything derived from a log. */
+export interface MatchState extends Position {
+  /** Never empty: the last is `game`. */
+  games: readonly Game[];
+  /** Of a carrom points game, up to the one in play. Any other match has none. */
+  sets: readonly SetScore[];
 }
 
-export function withCurrentGame(games: readonly Game[], game: Game): Game[] {
-  return [...games.slice(0, -1), game];
+export function newGame(setup: Setup): Game {
+  const { headStart } = rulesOf(setup);
+  return { ...NEW_GAME, scoreA: headStart.A, scoreB: headStart.B };
 }
 
-export function scoreOf(game: Pick<Game, 'scoreA' | 'scoreB'>, side: Side): number {
-  return side === 'A' ? game.scoreA : game.scoreB;
+/** Of the game in play, counted from 1 over the whole match. */
+export function gameNumber({ saved }: Position): number {
+  return (saved?.progress.games ?? 0) + 1;
 }
 
-export function addPoints(game: Game, side: Side, points: number): Game {
-  return side === 'A'
-    ? { ...game, scoreA: game.scoreA + points }
-    : { ...game, scoreB: game.scoreB + points };
+/** Where the match stands with the game in play, or would with `game` in its place. */
+export function progressAt(setup: Setup, position: Position, game = position.game): Progress {
+  return countGame(rulesOf(setup), position.saved?.progress ?? NO_PROGRESS, game);
 }
 
-export function gamesWon(games: readonly Game[], side: Side): number {
-  return games.filter((game) => game.winner === side).length;
+/** Puts a decided game in place of the one in play, then ends the match or opens the next game. */
+export function closeGame(setup: Setup, position: Position, game: Game): Position {
+  const progress = progressAt(setup, position, game);
+  const { winner } = progress;
+  if (winner) return { ...position, game, deuce: false, winner, finished: true };
+  const saved = { game, progress, previous: position.saved };
+  return { ...position, game: newGame(setup), saved, deuce: false };
 }
 
-export function totalPoints(games: readonly Game[], side: Side): number {
-  return games.reduce((total, game) => total + scoreOf(game, side), 0);
-}
-
-export function leaderOf(game: Pick<Game, 'scoreA' | 'scoreB'>): Side | null {
-  if (game.scoreA === game.scoreB) return null;
-  return game.scoreA > game.scoreB ? 'A' : 'B';
+/** Whether a point has been played in the game. A head start is not play. */
+export function gameHasBegun(setup: Setup, game: Game): boolean {
+  const start = newGame(setup);
+  return game.scoreA > start.scoreA || game.scoreB > start.scoreB;
 }

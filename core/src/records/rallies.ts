@@ -1,12 +1,17 @@
+import { pocketedBy } from '../match/carrom';
+import { addPoints } from '../match/game';
 import { standingSteps } from '../match/replay';
 import { sideOf, type Seat, type Side } from '../match/seats';
+import { serveCorrection } from '../match/serve';
 import type { Setup } from '../match/setup';
-import { addPoints, currentGame, type MatchState } from '../match/state';
+import { gameNumber, type MatchState } from '../match/state';
 
 export interface Rally {
   /** Counted from 0. */
   game: number;
   side: Side;
+  /** More than one where Advance mode added several at once. */
+  points: number;
   /** Who served it, in table tennis. */
   server: Seat | null;
   /** Who pocketed it, in carrom. */
@@ -16,22 +21,38 @@ export interface Rally {
   scoreB: number;
 }
 
-/** The points that stand, oldest first. */
+const OWN_SEATS: Record<Seat, Seat> = { A1: 'A1', A2: 'A2', B1: 'B1', B2: 'B2' };
+
+/**
+ * The points that stand, oldest first. A corrected serve says that the scoreboard had the wrong
+ * player from the start of that game, so the game's earlier rallies follow it too.
+ */
 export function ralliesOf(setup: Setup, state: MatchState): Rally[] {
-  return standingSteps(state).flatMap(({ action, before }) => {
-    if (action.type !== 'point') return [];
-    const { side } = action;
-    const { scoreA, scoreB } = addPoints(currentGame(before), side, 1);
-    const onlyPlayer = setup.teamSize === 1 ? (`${side}1` as const) : null;
-    return {
-      game: before.games.length - 1,
+  const rallies: Rally[] = [];
+  let game = -1;
+  let rightSeats = OWN_SEATS;
+  for (const { action, before } of standingSteps(state).reverse()) {
+    if (gameNumber(before) - 1 !== game) rightSeats = OWN_SEATS;
+    game = gameNumber(before) - 1;
+    if (action.type === 'serve') {
+      const corrected = serveCorrection(setup, before, action);
+      const right = (seat: Seat): Seat => rightSeats[corrected(seat)];
+      rightSeats = { A1: right('A1'), A2: right('A2'), B1: right('B1'), B2: right('B2') };
+    }
+    if (action.type !== 'point') continue;
+    const { side, count = 1 } = action;
+    const { scoreA, scoreB } = addPoints(before.game, side, count);
+    rallies.push({
+      game,
       side,
-      server: setup.sport === 'tt' ? before.server : null,
-      scoredBy: setup.sport === 'carrom' ? (action.seat ?? onlyPlayer) : null,
+      points: count,
+      server: setup.sport === 'tt' ? rightSeats[before.server] : null,
+      scoredBy: setup.sport === 'carrom' ? pocketedBy(setup, action) : null,
       scoreA,
       scoreB,
-    };
-  });
+    });
+  }
+  return rallies.reverse();
 }
 
 /** The most points that a side won in a row; a run carries on into the next game. */
@@ -39,7 +60,7 @@ export function longestRun(rallies: readonly Rally[], side: Side): number {
   let run = 0;
   let longest = 0;
   for (const rally of rallies) {
-    run = rally.side === side ? run + 1 : 0;
+    run = rally.side === side ? run + rally.points : 0;
     longest = Math.max(longest, run);
   }
   return longest;
