@@ -71,12 +71,9 @@ export async function startServer(
 
   try {
     if (pool) await joinCluster(io, context, pool);
-    addLiveFeed(io, context);
-    await addHttp(
-      app,
-      context,
-      features.flatMap((feature) => feature.routes),
-    );
+    const routes = features.flatMap((feature) => feature.routes);
+    addLiveFeed(io, context, routes);
+    await addHttp(app, context, routes);
     await prepare?.(context);
     for (const job of jobs) await runJob(context, job);
     await app.ready();

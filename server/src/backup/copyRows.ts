@@ -1,21 +1,22 @@
-import { sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 
 import { withKeysCheckedLast, withKeysLifted } from '../database/foreignKeys';
 import type { Database } from '../database/open';
-import type { Tables } from '../database/tables';
 
 /** Keeps the widest table under both engines' limits on parameters. */
 const BATCH = 500;
 
-type Table = keyof Tables;
-type Batches = (db: Database, table: Table) => AsyncGenerator<unknown[]>;
+type Row = Record<string, unknown>;
+/** The data may be in an older format, whose tables are not today's. */
+type AnyFormat = Kysely<Record<string, Row>>;
+type Batches = (db: AnyFormat, table: string) => AsyncGenerator<Row[]>;
 
-async function tablesOf(sqlite: Database): Promise<Table[]> {
-  return (await sqlite.introspection.getTables()).map(({ name }) => name as Table);
+async function tablesOf(sqlite: Database): Promise<string[]> {
+  return (await sqlite.introspection.getTables()).map(({ name }) => name);
 }
 
 const sqliteBatches: Batches = async function* (db, table) {
-  const batch: unknown[] = [];
+  const batch: Row[] = [];
   for await (const row of db.selectFrom(table).selectAll().stream()) {
     if (batch.push(row) === BATCH) yield batch.splice(0);
   }
@@ -26,7 +27,7 @@ const sqliteBatches: Batches = async function* (db, table) {
 const postgresBatches: Batches = async function* (db, table) {
   await sql`declare copying cursor for select * from ${sql.table(table)}`.execute(db);
   for (;;) {
-    const { rows } = await sql`fetch ${sql.lit(BATCH)} from copying`.execute(db);
+    const { rows } = await sql<Row>`fetch ${sql.lit(BATCH)} from copying`.execute(db);
     if (rows.length === 0) break;
     yield rows;
   }
@@ -38,17 +39,16 @@ const postgresBatches: Batches = async function* (db, table) {
  * that, since a merged player refers to another row of the same table.
  */
 async function replaceRows(
-  target: Database,
-  tables: Table[],
-  read: (table: Table) => AsyncGenerator<unknown[]>,
+  from: Database,
+  to: Database,
+  tables: string[],
+  read: Batches,
 ): Promise<void> {
+  const [source, target] = [from, to] as unknown as [AnyFormat, AnyFormat];
   for (const table of tables) {
     await target.deleteFrom(table).execute();
-    for await (const rows of read(table)) {
-      await target
-        .insertInto(table)
-        .values(rows as never)
-        .execute();
+    for await (const rows of read(source, table)) {
+      await target.insertInto(table).values(rows).execute();
     }
   }
 }
@@ -56,9 +56,7 @@ async function replaceRows(
 /** Replaces every row of `sqlite`, in one transaction. `postgres` must be a transaction too. */
 export async function copyToSqlite(postgres: Database, sqlite: Database): Promise<void> {
   const tables = await tablesOf(sqlite);
-  await withKeysCheckedLast(sqlite, (db) =>
-    replaceRows(db, tables, (table) => postgresBatches(postgres, table)),
-  );
+  await withKeysCheckedLast(sqlite, (db) => replaceRows(postgres, db, tables, postgresBatches));
 }
 
 /** Replaces every row of `postgres`, in one transaction. */
@@ -66,7 +64,5 @@ export async function copyToPostgres(sqlite: Database, postgres: Database): Prom
   const tables = await tablesOf(sqlite);
   await postgres
     .transaction()
-    .execute((db) =>
-      withKeysLifted(db, () => replaceRows(db, tables, (table) => sqliteBatches(sqlite, table))),
-    );
+    .execute((db) => withKeysLifted(db, () => replaceRows(sqlite, db, tables, sqliteBatches)));
 }
