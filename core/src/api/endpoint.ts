@@ -24,7 +24,10 @@ export interface Endpoint {
   response: z.ZodType;
   /** Set on a route that answers with a file in place of JSON. */
   download?: 'text/csv';
-  /** Set on a route that takes a file's bytes, as `file`, in place of a JSON body. */
+  /**
+   * Set on a route that takes a file's bytes, as `file`. If it has a `body` too, the file may come
+   * there instead, in base64, and bare bytes are read as `{ file }`.
+   */
   upload?: true;
   /** Set on a route that may take long to answer, so that its caller waits longer. */
   slow?: true;
@@ -40,7 +43,9 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
 
 type RequestPart = 'params' | 'query' | 'body';
 
-type FilePart<E extends Endpoint> = { [Flag in 'upload' & keyof E as 'file']: Uint8Array };
+type FilePart<E extends Endpoint> = {
+  [Flag in 'upload' & keyof E as 'body' extends keyof E ? never : 'file']: Uint8Array;
+};
 
 /** What a caller sends. */
 export type RequestOf<E extends Endpoint> = {

@@ -18,7 +18,8 @@ const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069\u200B\uFE
 const SURPLUS_MARKS = /(\p{M}{1,30})\p{M}*/gu;
 
 // Joiners, fillers and the blank Braille cell draw nothing, and a mark needs a letter to sit on.
-const VISIBLE = /[^\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0\uFFFC]/u;
+const VISIBLE =
+  /[^\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0\uFFFC\u2065\u{1D159}\u{E0000}-\u{E0FFF}]/u;
 
 /** Pasted text may be this many times its limit, plus padding, before it is cleaned. */
 const UNCLEANED_FACTOR = 3;

@@ -1,5 +1,5 @@
 import { api, type Endpoint } from '@club-scoreboard/core';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { connectSocket, type RawRequest, startTestServer, type TestServer } from '../testing';
 import { WIN_FOR_A } from '../testing/night';
@@ -11,9 +11,11 @@ import {
   PERMISSIONS,
   type RouteName,
 } from '../testing/permissions';
-import { type Cast, castRoles, type RoleName } from '../testing/roles';
+import { SCREEN_REQUESTS, type ScreenKind } from '../testing/permissions/ofScreens';
+import { type Cast, castRoles, castScreens, type RoleName } from '../testing/roles';
 
 const REFUSALS = /^(403 forbidden|403 not_checked_in|404 not_found|409 scored_elsewhere)$/;
+const FORBIDDEN = { status: 403, body: { code: 'forbidden' } };
 
 let server: TestServer;
 /** Only read, and refused: a request that may change something gets a club of its own. */
@@ -28,6 +30,7 @@ afterAll(() => server.close());
 
 const rows = Object.entries(PERMISSIONS).flatMap(([name, permissions]) =>
   (permissions as Permission[]).map(([may, request, what]) => ({
+    name: name as RouteName,
     title: what ? `${name} (${what})` : name,
     route: api[name as RouteName] as Endpoint,
     may,
@@ -71,6 +74,28 @@ test.each(namingIds)("$title cannot be reached through one's own club", async (r
     // With no night open at their own club, a seating gets no further than that.
     row.route === api.seatPlayers ? '409 session_closed' : '404 not_found',
   );
+});
+
+describe.each<ScreenKind>(['station', 'wall'])('a %s screen', (kind) => {
+  test('is refused every route that has no row for screens', async () => {
+    const cast = await castScreens(server);
+    const closed = rows.filter(
+      ({ name, route }) => route.access !== 'public' && !SCREEN_REQUESTS[name],
+    );
+    for (const { title, route, request } of closed) {
+      expect(await cast.screens[kind].send(route, request(cast)), title).toMatchObject(FORBIDDEN);
+    }
+  });
+
+  const requests = Object.entries(SCREEN_REQUESTS).flatMap(([name, list]) =>
+    list.map(([may, request, what = '']) => ({ name, what, request, allowed: may.includes(kind) })),
+  );
+
+  test.each(requests)('$name $what: $allowed', async ({ name, request, allowed }) => {
+    const cast = await castScreens(server);
+    const told = await cast.screens[kind].send(api[name], request(cast));
+    expect(told).toMatchObject(allowed ? { status: 200 } : FORBIDDEN);
+  });
 });
 
 test('the live feed needs an account', async () => {

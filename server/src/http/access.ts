@@ -52,10 +52,12 @@ export async function requirePlayer({ db, now }: Context, membership: Membership
   const checkIn = await db
     .selectFrom('sessions')
     .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
+    .innerJoin('players', 'players.id', 'checkIns.playerId')
     .select('sessions.openedAt')
     .where('sessions.clubId', '=', membership.clubId)
     .where('sessions.closedAt', 'is', null)
-    .where('checkIns.userId', '=', membership.userId)
+    .where('players.clubId', '=', membership.clubId)
+    .where('players.keptId', '=', membership.userId)
     .where('checkIns.checkedOutAt', 'is', null)
     .executeTakeFirst();
   if (!checkIn || closingTime(checkIn.openedAt) <= now())

@@ -1,4 +1,4 @@
-import { api, LIMITS } from '@club-scoreboard/core';
+import { api, API_VERSION, API_VERSION_HEADER, LIMITS } from '@club-scoreboard/core';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
@@ -121,3 +121,31 @@ test('a page on another origin, such as the development server, may call the API
   expect(headers.get('access-control-allow-methods')).toContain('PATCH');
   expect(headers.get('access-control-allow-headers')).toContain('x-device-id');
 });
+
+test('an unknown query parameter is refused by name, also where a route takes none', async () => {
+  const asha = await (await testServer()).signIn('Asha');
+  for (const route of [api.listMyMatches, api.getMe, api.health]) {
+    expect(await asha.send(route, { query: { form: '2027-01-01', constructor: 1 } })).toMatchObject(
+      {
+        status: 400,
+        body: {
+          code: 'invalid_request',
+          message: 'Unknown query parameter: "form", "constructor"',
+        },
+      },
+    );
+  }
+  expect(await asha.send(api.listMyMatches, { query: { sport: 'tt' } })).toMatchObject({
+    status: 200,
+  });
+});
+
+test.each(['/api/health', '/api/me', '/api/nothing'])(
+  '%s gives the version of the API',
+  async (path) => {
+    const { url } = await testServer();
+    const { headers } = await fetch(url + path, { headers: { origin: 'http://localhost:8081' } });
+    expect(headers.get(API_VERSION_HEADER)).toBe(String(API_VERSION));
+    expect(headers.get('access-control-expose-headers')).toContain(API_VERSION_HEADER);
+  },
+);

@@ -63,6 +63,7 @@ async function addHeaders(app: FastifyInstance, settings: Settings): Promise<voi
       directives: {
         upgradeInsecureRequests: null,
         connectSrc: ["'self'", 'http:', 'https:', 'ws:', 'wss:'],
+        mediaSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
       },
     },

@@ -52,12 +52,21 @@ function addUploadRoute(app: FastifyInstance, context: Context, route: Route): v
   const { endpoint } = route;
   void app.register(async (scope) => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
-      done(null, bytes),
+    const asBytes = { parseAs: 'buffer', bodyLimit: UPLOAD_BYTES } as const;
+    scope.addContentTypeParser('*', asBytes, (_request, bytes, done) =>
+      done(null, endpoint.body ? { file: bytes.toString('base64') } : bytes),
     );
+    if (endpoint.body) {
+      // Base64 takes a third more, and the other fields need room too.
+      const asText = { parseAs: 'string', bodyLimit: UPLOAD_BYTES * 1.5 } as const;
+      scope.addContentTypeParser(
+        'application/json',
+        asText,
+        scope.getDefaultJsonParser('error', 'error'),
+      );
+    }
     scope.route({
       ...optionsOf(context, route),
-      bodyLimit: UPLOAD_BYTES,
       preParsing: async (request) => {
         const caller = await identify(context, endpoint, request);
         await admitRequest(context, endpoint, caller, request.params);

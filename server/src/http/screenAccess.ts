@@ -21,6 +21,7 @@ const OWN_MATCH_ROUTES = new Set<Endpoint>([
 const STATION_ROUTES = new Set<Endpoint>([
   ...WALL_ROUTES,
   ...OWN_MATCH_ROUTES,
+  api.listPlayers,
   api.checkIn,
   api.joinQueue,
   api.leaveQueue,

@@ -44,10 +44,16 @@ export async function castRoles(server: TestServer) {
   const announcementId = randomUUID();
   const announcement = { id: announcementId, body: 'Finals on Friday', pinned: false };
   await owner.call(api.postAnnouncement, { params, body: announcement });
+  const regularId = randomUUID();
+  await owner.call(api.savePlayer, {
+    params: { ...params, playerId: regularId },
+    body: { name: 'Rita' },
+  });
   const spareScreenId = randomUUID();
   await addScreen(owner, club.id, null, spareScreenId);
   return {
     ...night,
+    regularId,
     spareScreenId,
     // From an address of its own, as hundreds of casts would use up one address's codes.
     pairing: await startPairing(server.context, club.id),
@@ -65,5 +71,25 @@ export async function castRoles(server: TestServer) {
   };
 }
 
+/** The same club with a wall, and a screen at a station where it has scored a match and seated the next. */
+export async function castScreens(server: TestServer) {
+  const cast = await castRoles(server);
+  const stationId = cast.club.stations[2]!.id;
+  const station = await addScreen(cast.owner, cast.clubId, stationId);
+  const wall = await addScreen(cast.owner, cast.clubId, null);
+  const ownFinished = await cast.seat(2, ['Asha', 'Ben'], { by: station });
+  await cast.score(ownFinished, WIN_FOR_A, station);
+  const own = await cast.seat(2, ['Asha', 'Ben'], { by: station });
+  return {
+    ...cast,
+    screens: { station, wall },
+    stationId,
+    ownFinished,
+    own,
+    entryId: await cast.queue(['Chen']),
+  };
+}
+
+export type ScreenCast = Awaited<ReturnType<typeof castScreens>>;
 export type Cast = Awaited<ReturnType<typeof castRoles>>;
 export type RoleName = keyof Cast['roles'];
