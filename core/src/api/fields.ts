@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 
-export const idSchema = z.uuid().toLowerCase();
+export const idSchema = z.uuid({ abort: true }).toLowerCase();
 
 /** Epoch milliseconds, up to the last instant that a `Date` can hold. */
 export const timeSchema = z.int().min(0).max(8.64e15);

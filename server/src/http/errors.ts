@@ -3,7 +3,6 @@ import type { FastifyBaseLogger, FastifyError } from 'fastify';
 import type { z } from 'zod';
 
 import { Refusal } from '../Refusal';
-import { cutToBounds } from './bounds';
 
 type Issue = z.core.$ZodIssue;
 
@@ -26,10 +25,8 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const overlong = cutToBounds(schema, input);
   const result = schema.safeParse(input);
-  if (result.success && !overlong) return result.data;
-  if (result.success) throw new Refusal('invalid_request', `${overlong}: Too long`);
+  if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new Refusal('invalid_request', issue ? describe(issue) : 'The request is not valid');
 }

@@ -6,7 +6,8 @@ import { authenticate } from '../http/authenticate';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
 import { findScreen } from '../http/screenAccess';
-import { answerMessages } from './messages';
+import type { Route } from '../http/serve';
+import { answerMessages, messageHandlers } from './messages';
 import { type LiveServer, SCREENS_ROOM, signInRoom, userRoom } from './rooms';
 
 export function createLiveServer(app: FastifyInstance): LiveServer {
@@ -27,7 +28,8 @@ export function createLiveServer(app: FastifyInstance): LiveServer {
   return io;
 }
 
-export function addLiveFeed(io: LiveServer, context: Context, _routes?: unknown): void {
+export function addLiveFeed(io: LiveServer, context: Context, routes: Route[]): void {
+  const handlers = messageHandlers(routes);
   io.use(async (socket, next) => {
     try {
       const { token = '', deviceId } = liveAuthSchema.safeParse(socket.handshake.auth).data ?? {};
@@ -43,6 +45,6 @@ export function addLiveFeed(io: LiveServer, context: Context, _routes?: unknown)
   });
   io.on('connection', (socket) => {
     void socket.join([userRoom(socket.data.userId), signInRoom(socket.data.signInId)]);
-    answerMessages(context, socket);
+    answerMessages(context, socket, handlers);
   });
 }

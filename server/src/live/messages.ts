@@ -1,12 +1,11 @@
-import { type ClientMessages, watchSchema } from '@club-scoreboard/core';
+import { api, type ClientMessages, watchSchema } from '@club-scoreboard/core';
 import { z } from 'zod';
 
 import { requireSignIn } from '../http/authenticate';
 import type { Context } from '../context';
 import { requireMembership } from '../http/access';
 import { parseInput, toRefusal } from '../http/errors';
-import { callRoute, OK } from '../http/serve';
-import { eventsRoute } from '../matches/routes';
+import { callRoute, OK, type Route } from '../http/serve';
 import { Refusal } from '../Refusal';
 import { recheck } from './recheck';
 import { clubRoom, type LiveSocket } from './rooms';
@@ -18,26 +17,36 @@ const requestSchema = z.looseObject({});
 
 type Handler = (context: Context, socket: LiveSocket, message: unknown) => Promise<unknown>;
 
-const HANDLERS: Record<keyof ClientMessages, Handler> = {
-  async 'club:watch'(context, socket, message) {
-    const { clubId } = parseInput(watchSchema, message);
-    await requireMembership(context.db, clubId, socket.data.userId);
-    if (!socket.connected) return OK;
-    await socket.join(clubRoom(clubId));
-    // A removal that committed during the check above found no room to leave.
-    await recheck(context, socket);
-    return OK;
-  },
+type Handlers = Record<keyof ClientMessages, Handler>;
 
-  async 'match:score'(context, { data: caller, handshake }, message) {
-    await requireSignIn(context, caller);
-    const request = { ...parseInput(requestSchema, message), ip: handshake.address };
-    return callRoute(context, eventsRoute, caller, request);
-  },
+const watchClub: Handler = async (context, socket, message) => {
+  const { clubId } = parseInput(watchSchema, message);
+  await requireMembership(context.db, clubId, socket.data.userId);
+  if (!socket.connected) return OK;
+  await socket.join(clubRoom(clubId));
+  // A removal that committed during the check above found no room to leave.
+  await recheck(context, socket);
+  return OK;
 };
 
-export function answerMessages(context: Context, socket: LiveSocket): void {
-  for (const [name, handle] of Object.entries(HANDLERS)) {
+export function messageHandlers(routes: Route[]): Handlers {
+  const eventsRoute = routes.find(({ endpoint }) => endpoint === api.postEvents);
+  if (!eventsRoute) throw new Error('No route takes events');
+  return {
+    'club:watch': watchClub,
+    async 'match:score'(context, { data: caller, handshake }, message) {
+      await requireSignIn(context, caller);
+      const sender = { ip: handshake.address, deviceId: caller.deviceId };
+      return callRoute(context, eventsRoute, caller, {
+        ...parseInput(requestSchema, message),
+        ...sender,
+      });
+    },
+  };
+}
+
+export function answerMessages(context: Context, socket: LiveSocket, handlers: Handlers): void {
+  for (const [name, handle] of Object.entries(handlers)) {
     let allowance = { used: 0, expiresAt: 0 };
     const answerTo = async (message: unknown): Promise<unknown> => {
       if (allowance.expiresAt <= context.now()) {
