@@ -45,5 +45,8 @@ export async function exportResults(
     query: { sessionId: night?.id },
   });
   // Decoding the answer drops its byte order mark, without which Excel garbles names.
-  await saveCsv(exportFileName(club.name, night?.date), text.replace(/^\uFEFF?/, '\uFEFF'));
+  await saveCsv(
+    exportFileName(club.name, { from: night?.date, to: night?.date }),
+    text.replace(/^\uFEFF?/, '\uFEFF'),
+  );
 }

@@ -7,14 +7,23 @@ import { fillsEverySeat } from '../match/seats';
 import { seatSchema, setupSchema } from '../match/setup';
 import { gameSchema } from '../match/state';
 import { matchStatusSchema } from '../match/status';
+import { correctionSchema } from '../records/entries';
 import { endpoint } from './endpoint';
 import { idSchema, personNameSchema, timeSchema } from './fields';
+import { checkMatches, knownEventsSchema } from './matchCheck';
+
+export * from './matchCheck';
+
+/** What one account may keep of casual matches. A typed entry counts as an event. */
+export const CASUAL_QUOTA = { matches: 20_000, events: 500_000 } as const;
 
 export const matchPlayerSchema = z.object({
   seat: seatSchema,
   name: z.string(),
-  userId: idSchema.nullable().describe('Null for a guest or a typed name.'),
-  checkInId: idSchema.nullable().describe('Null in a casual match.'),
+  playerId: idSchema.nullable().describe('Null in a casual match, as `checkInId` is.'),
+  userId: idSchema.nullable().describe('Null for a regular, a guest or a typed name.'),
+  checkInId: idSchema.nullable(),
+  guest: z.boolean(),
 });
 export type MatchPlayer = z.infer<typeof matchPlayerSchema>;
 
@@ -42,12 +51,21 @@ export const matchSummarySchema = z.object({
     .nullable()
     .describe('Null while the scoring is open to claim.'),
   scorerTurn: z.int().describe('0 at first, and one more after each take-over.'),
+  origin: z
+    .enum(['offline', 'resent', 'added', 'imported'])
+    .optional()
+    .describe('How a club match came in, if it was not seated. A restore had lost a resent one.'),
+  correctedAt: timeSchema.optional().describe('When its result was last corrected.'),
+  nightDate: z.iso.date().optional().describe('On a match that was not seated.'),
 });
 export type MatchSummary = z.infer<typeof matchSummarySchema>;
+export type MatchOrigin = NonNullable<MatchSummary['origin']>;
 
 export const matchSchema = matchSummarySchema.extend({
-  events: z.array(matchEventSchema),
+  events: knownEventsSchema,
   scoredHere: z.boolean().describe('Whether the asking account and device are its scorer.'),
+  correction: correctionSchema.nullable().describe('What stands in place of the log.'),
+  logSetup: setupSchema.optional().describe("The log's setup, where a correction changed it."),
 });
 export type Match = z.infer<typeof matchSchema>;
 
@@ -60,6 +78,7 @@ export const casualMatchSchema = z
       .array(z.object({ seat: seatSchema, name: personNameSchema, isMe: z.boolean().optional() }))
       .max(4),
     startedAt: timeSchema.optional(),
+    correction: correctionSchema.nullish().describe('One that was made on the device.'),
   })
   .refine(({ setup, players }) => fillsEverySeat(players, setup.teamSize), EVERY_SEAT_ONCE)
   .refine(
@@ -68,9 +87,14 @@ export const casualMatchSchema = z
   );
 export type CasualMatch = z.infer<typeof casualMatchSchema>;
 
-const matchParams = z.object({ id: idSchema });
+export const eventBatchSchema = z
+  .array(matchEventSchema)
+  .max(LIMITS.eventsPerBatch, `Send at most ${LIMITS.eventsPerBatch} events at a time`);
+
+export const matchParams = z.object({ id: idSchema });
 
 export const matchApi = {
+  checkMatches,
   createCasualMatch: endpoint({
     method: 'PUT',
     path: '/api/matches/:id',
@@ -95,9 +119,7 @@ export const matchApi = {
     access: 'match',
     params: matchParams,
     body: z.object({
-      events: z
-        .array(matchEventSchema)
-        .max(LIMITS.eventsPerBatch, `Send at most ${LIMITS.eventsPerBatch} events at a time`),
+      events: eventBatchSchema,
       scorerTurn: z.int().min(0).optional(),
     }),
     response: z.object({ ackedSeq: z.int() }),

@@ -1,124 +1,104 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../limits';
-import { sportSchema } from '../match/setup';
+import { fillsEverySeat } from '../match/seats';
+import { seatSchema, setupSchema } from '../match/setup';
 import { gameSchema } from '../match/state';
 import { matchStatusSchema } from '../match/status';
-import { entrySchema } from '../records/entries';
+import { entriesSchema } from '../records/entries';
 import { endpoint } from './endpoint';
-import { clubParams, idSchema, timeSchema } from './fields';
-import { matchSchema, matchSummarySchema } from './matches';
-import { lineUpSchema } from './nights';
+import { clubParams, idSchema, okSchema, personNameSchema, timeSchema } from './fields';
+import { historyApi, nightParams } from './history';
+import { EVERY_SEAT_ONCE, matchParams, matchSchema } from './matches';
+import { offlineMatchApi, ONE_SEAT_EACH } from './offlineMatches';
 import { tallySchema } from './stats';
-import { personSchema } from './tonight';
 
-export const HISTORY_PAGE_SIZE = 25;
+export * from './history';
+export * from './offlineMatches';
 
-const historyFilterSchema = z.object({
-  sport: sportSchema.optional(),
-  playerId: idSchema.optional().describe("A member's user id."),
+const outcomeSchema = z.object({
+  status: matchStatusSchema,
+  games: z.array(gameSchema),
+  setup: setupSchema.optional(),
+  players: z
+    .array(z.object({ seat: seatSchema, name: z.string() }))
+    .optional()
+    .describe('Where the change seated someone else.'),
 });
-export type HistoryFilter = z.infer<typeof historyFilterSchema>;
-
-const historyQuerySchema = historyFilterSchema.extend({
-  cursor: z
-    .string()
-    .regex(/^\d{1,16}_[\da-f-]{36}$/, 'Send the cursor that the page before gave')
-    .optional(),
-});
-export type HistoryQuery = z.infer<typeof historyQuerySchema>;
-
-const nextCursor = z.string().nullable().describe('Null on the last page.');
-
-const nightSchema = z.object({
-  id: idSchema,
-  date: z.iso.date(),
-  openedAt: timeSchema,
-  closedAt: timeSchema.nullable(),
-});
-
-export const nightListingSchema = nightSchema.extend({
-  people: z.int(),
-  matches: z.record(sportSchema, z.int()).describe('The finished ones that pass the filter.'),
-});
-export type NightListing = z.infer<typeof nightListingSchema>;
-
-export const nightRecordSchema = nightSchema.extend({
-  clubId: idSchema,
-  clubName: z.string(),
-  people: z.array(personSchema.pick({ checkInId: true, userId: true, name: true })),
-  matches: z.array(matchSummarySchema).describe('Whatever their status, oldest first.'),
-});
-export type NightRecord = z.infer<typeof nightRecordSchema>;
-
-const outcomeSchema = z.object({ status: matchStatusSchema, games: z.array(gameSchema) });
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 export const matchChangeSchema = z.object({
-  kind: z.enum(['added', 'corrected', 'voided', 'restored']),
+  kind: z.enum(['added', 'corrected', 'voided', 'restored', 'reopened', 'sent', 'accepted']),
   by: z.string(),
   at: timeSchema,
-  before: outcomeSchema.nullable().describe('Null for an added result.'),
+  before: outcomeSchema.nullable().describe('Null where the change brought the match in.'),
   after: outcomeSchema,
 });
 export type MatchChange = z.infer<typeof matchChangeSchema>;
 
 export const matchRecordSchema = z.object({
   match: matchSchema,
-  changes: z.array(matchChangeSchema).describe('What staff changed, oldest first.'),
+  night: z.object({ date: z.iso.date(), clubName: z.string() }).nullable(),
+  changes: z.array(matchChangeSchema).describe('What changed its result, oldest first.'),
   headToHead: tallySchema.describe("Side A's record against side B, in this club and sport."),
 });
 export type MatchRecord = z.infer<typeof matchRecordSchema>;
 
-const entriesSchema = z
-  .array(entrySchema)
-  .max(LIMITS.entriesPerResult, `A result has at most ${LIMITS.entriesPerResult} entries`)
-  .describe('The whole match, as Quick or Simple mode would enter it.');
+const chosenSeatSchema = z
+  .object({ seat: seatSchema, playerId: idSchema.optional(), checkInId: idSchema.optional() })
+  .refine(({ playerId, checkInId }) => playerId ?? checkInId, 'Send a playerId or a checkInId');
+export type ChosenSeat = z.infer<typeof chosenSeatSchema>;
 
-export const addedResultSchema = lineUpSchema.safeExtend({ entries: entriesSchema });
+const chosenSeatsSchema = z
+  .array(chosenSeatSchema)
+  .max(4)
+  .refine(
+    (seats) => new Set(seats.map((seat) => seat.playerId ?? seat.checkInId)).size === seats.length,
+    ONE_SEAT_EACH,
+  );
+
+export const addedResultSchema = z
+  .object({ setup: setupSchema, players: chosenSeatsSchema, entries: entriesSchema })
+  .refine(({ setup, players }) => fillsEverySeat(players, setup.teamSize), EVERY_SEAT_ONCE);
 export type AddedResult = z.infer<typeof addedResultSchema>;
 
-const nightParams = clubParams.extend({ sessionId: idSchema });
+const resultEditSchema = z.object({
+  entries: entriesSchema,
+  setup: setupSchema.optional().describe('Another format of the same sport and team size.'),
+  version: z.int().optional().describe("The match's, as last seen. Refused if it has changed."),
+});
+export type ResultEdit = z.infer<typeof resultEditSchema>;
+
+const clubResultEditSchema = resultEditSchema.extend({
+  players: chosenSeatsSchema.optional().describe('The seats that someone else should have.'),
+  voided: z.boolean().optional().describe('True keeps a void match void; else it counts again.'),
+});
+export type ClubResultEdit = z.infer<typeof clubResultEditSchema>;
+
+const casualResultEditSchema = resultEditSchema.extend({
+  names: z
+    .array(z.object({ seat: seatSchema, name: personNameSchema }))
+    .max(4)
+    .optional(),
+});
+export type CasualResultEdit = z.infer<typeof casualResultEditSchema>;
+
 const resultParams = clubParams.extend({ matchId: idSchema });
 
 export const recordApi = {
-  listNights: endpoint({
-    method: 'GET',
-    path: '/api/clubs/:clubId/nights',
-    summary: "A page of the club's nights, newest first",
-    access: 'member',
-    params: clubParams,
-    query: historyQuerySchema,
-    response: z.object({ items: z.array(nightListingSchema), nextCursor }),
-  }),
-  getNight: endpoint({
-    method: 'GET',
-    path: '/api/clubs/:clubId/nights/:sessionId',
-    summary: 'A night with its people and matches',
-    access: 'member',
-    params: nightParams,
-    response: nightRecordSchema,
-  }),
-  listMyMatches: endpoint({
-    method: 'GET',
-    path: '/api/me/matches',
-    summary: "A page of the account's club and casual matches, newest first",
-    access: 'account',
-    query: historyQuerySchema,
-    response: z.object({ items: z.array(matchSummarySchema), nextCursor }),
-  }),
+  ...historyApi,
+  ...offlineMatchApi,
   getMatchRecord: endpoint({
     method: 'GET',
     path: '/api/matches/:id/record',
-    summary: "A match with staff's changes and its sides' record against each other",
+    summary: "A match with its changes and its sides' record against each other",
     access: 'match',
-    params: z.object({ id: idSchema }),
+    params: matchParams,
     response: matchRecordSchema,
   }),
   addResult: endpoint({
     method: 'PUT',
     path: '/api/clubs/:clubId/nights/:sessionId/results/:matchId',
-    summary: 'Add a result to a night, among its check-ins; a repeat adds nothing',
+    summary: "Add a result to a night, among the club's players; a repeat adds no second one",
     access: 'staff',
     params: nightParams.extend({ matchId: idSchema }),
     body: addedResultSchema,
@@ -127,10 +107,10 @@ export const recordApi = {
   correctResult: endpoint({
     method: 'PUT',
     path: '/api/clubs/:clubId/matches/:matchId/correction',
-    summary: "Replace a match's result; its log is kept",
+    summary: "Replace a match's result, format or players; its log is kept",
     access: 'staff',
     params: resultParams,
-    body: z.object({ entries: entriesSchema }),
+    body: clubResultEditSchema,
     response: matchRecordSchema,
   }),
   setVoided: endpoint({
@@ -142,14 +122,30 @@ export const recordApi = {
     body: z.object({ voided: z.boolean() }),
     response: matchRecordSchema,
   }),
-  exportResults: endpoint({
-    method: 'GET',
-    path: '/api/clubs/:clubId/export',
-    summary: "The club's games, or one night's, as CSV",
-    access: 'staff',
-    params: clubParams,
-    query: z.object({ sessionId: idSchema.optional() }),
-    download: 'text/csv',
-    response: z.string(),
+  correctCasualMatch: endpoint({
+    method: 'PUT',
+    path: '/api/matches/:id/correction',
+    summary: "Replace a casual match's result, format or names; its log is kept",
+    access: 'account',
+    params: matchParams,
+    body: casualResultEditSchema,
+    response: matchRecordSchema,
+  }),
+  markMySeat: endpoint({
+    method: 'PUT',
+    path: '/api/matches/:id/my-seat',
+    summary: "Say which seat of a casual match was the account's, if any",
+    access: 'account',
+    params: matchParams,
+    body: z.object({ seat: seatSchema.nullable() }),
+    response: matchRecordSchema,
+  }),
+  deleteCasualMatch: endpoint({
+    method: 'DELETE',
+    path: '/api/matches/:id',
+    summary: 'Delete a casual match; a repeat changes nothing',
+    access: 'account',
+    params: matchParams,
+    response: okSchema,
   }),
 };

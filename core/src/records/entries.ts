@@ -1,19 +1,28 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
 import { checkAction } from '../match/checkAction';
-import { queenSchema, scoreSchema } from '../match/events';
-import { entrySetup } from '../match/formats';
+import { typedActionSchema, type TypedAction } from '../match/events';
+import { scoreOf, type Game } from '../match/game';
 import { applyAction, replay, startState } from '../match/replay';
-import { sideSchema, type Setup } from '../match/setup';
-import { scoreOf, type Game } from '../match/state';
+import { entrySetup } from '../match/rules';
+import { otherSide } from '../match/seats';
+import { setupSchema, type Setup } from '../match/setup';
+import type { MatchState } from '../match/state';
 
-/** One step of a result that staff type in: an action of Quick or Simple mode. */
-export const entrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('final'), scoreA: scoreSchema, scoreB: scoreSchema }),
-  z.object({ type: z.literal('queen'), by: queenSchema }),
-  z.object({ type: z.literal('board'), winner: sideSchema, points: scoreSchema }),
-]);
-export type Entry = z.infer<typeof entrySchema>;
+export type Entry = TypedAction;
+
+export const entriesSchema = z
+  .array(typedActionSchema)
+  .max(LIMITS.entriesPerResult, `A result has at most ${LIMITS.entriesPerResult} entries`)
+  .describe('The whole match, as Quick or Simple mode would enter it.');
+
+export const correctionSchema = z.object({ setup: setupSchema, entries: entriesSchema });
+export type Correction = z.infer<typeof correctionSchema>;
+
+export function correctedState({ setup, entries }: Correction): MatchState {
+  return replay(entrySetup(setup), entries);
+}
 
 export const RESULT_UNFINISHED = 'Enter games until one side has won the match';
 
@@ -27,6 +36,20 @@ export function checkEntries(matchSetup: Setup, entries: readonly Entry[]): stri
     state = applyAction(setup, state, entry);
   }
   return state.finished ? null : RESULT_UNFINISHED;
+}
+
+/** A board that is typed again with the same score keeps each player's own points. */
+export function keepingOwnPoints(games: readonly Game[], typed: readonly Entry[]): Entry[] {
+  const boards = typed.filter(({ type }) => type === 'board');
+  return typed.map((action) => {
+    const game = games[boards.indexOf(action)];
+    if (action.type !== 'board' || !game || Object.keys(game.seatPoints).length === 0)
+      return action;
+    const { winner, points, loserPoints = 0 } = action;
+    const same =
+      points === scoreOf(game, winner) && loserPoints === scoreOf(game, otherSide(winner));
+    return same ? { ...action, seatPoints: action.seatPoints ?? game.seatPoints } : action;
+  });
 }
 
 /** Plays typed games in turn, up to the first that is missing or the one that ends the match. */

@@ -1,9 +1,9 @@
 import type { MatchPlayer, MatchSummary } from '../api/matches';
 import type { Tally } from '../api/stats';
-import { matchWinner } from '../match/formats';
+import type { Game } from '../match/game';
 import { sideName } from '../match/labels';
+import { matchPoints, matchWinner, playerPoints } from '../match/outcome';
 import { otherSide, sideOf, SIDES, type Seat, type Side } from '../match/seats';
-import { totalPoints, type Game } from '../match/state';
 import { countsInStats } from '../match/status';
 import { byWins, ranked, type Ranked } from './ranking';
 
@@ -11,17 +11,23 @@ export interface PlayedMatch extends Pick<MatchSummary, 'setup' | 'players' | 's
   games: readonly Game[];
 }
 
-export type Seated = Pick<MatchPlayer, 'seat' | 'userId' | 'checkInId'> & { name: string | null };
+export type Seated = Pick<MatchPlayer, 'seat' | 'playerId' | 'name'>;
 
-/** A member is their account, a guest their check-in, and a typed player their name. */
-function personKey({ userId, checkInId, name }: Seated): string {
-  return userId ?? checkInId ?? `"${name?.toLowerCase()}"`;
+/** A casual match has no players, so its seats are told apart by name. */
+function playerKey({ playerId, name }: Seated): string {
+  return playerId ?? `"${name.toLowerCase()}"`;
+}
+
+export function playersOfSide<Player extends { seat: Seat }>(
+  players: readonly Player[],
+  side: Side,
+): Player[] {
+  return players.filter((player) => sideOf(player.seat) === side);
 }
 
 /** The same for the same set of people, whichever seats they take. */
 export function teamKey(players: readonly Seated[], side: Side): string {
-  const team = players.filter((player) => sideOf(player.seat) === side);
-  return team.map(personKey).sort().join('+');
+  return playersOfSide(players, side).map(playerKey).sort().join('+');
 }
 
 /** Who won, if the match counts. */
@@ -33,16 +39,10 @@ export function queensCovered(games: readonly Game[], seat: Seat): number {
   return games.filter((game) => game.queen === seat).length;
 }
 
-/** Their side's points, or their own in Advance mode, unless a correction replaced those. */
-function playerPoints({ setup, status, games }: PlayedMatch, seat: Seat): number {
-  return setup.mode === 'advance' && status !== 'corrected'
-    ? games.reduce((total, game) => total + (game.seatPoints[seat] ?? 0), 0)
-    : totalPoints(games, sideOf(seat));
-}
-
 export interface Standing extends Tally {
   key: string;
   name: string;
+  players: Seated[];
   points: number;
 }
 
@@ -90,13 +90,14 @@ function summed<Row extends Standing>(
 export function teamStandings(matches: readonly PlayedMatch[]): Ranked<TeamStanding>[] {
   const teams = summed<TeamStanding>(
     matches,
-    ({ players, games }, tallyOf) =>
+    ({ setup, players, games }, tallyOf) =>
       SIDES.map((side) => ({
         key: teamKey(players, side),
         name: sideName(players, side),
+        players: playersOfSide(players, side),
         ...tallyOf(side),
-        points: totalPoints(games, side),
-        pointsAgainst: totalPoints(games, otherSide(side)),
+        points: matchPoints(setup, games, side),
+        pointsAgainst: matchPoints(setup, games, otherSide(side)),
       })),
     (total, row) => ({ pointsAgainst: total.pointsAgainst + row.pointsAgainst }),
   );
@@ -104,35 +105,39 @@ export function teamStandings(matches: readonly PlayedMatch[]): Ranked<TeamStand
   return ranked(teams, (first, second) => byWins(first, second) || margin(second) - margin(first));
 }
 
-/** Ranked by points. */
+/** Ranked as the leaderboard is, and then by points. */
 export function playerStandings(matches: readonly PlayedMatch[]): Ranked<PlayerStanding>[] {
   const players = summed<PlayerStanding>(
     matches,
     (match, tallyOf) =>
       match.players.map((player) => ({
-        key: personKey(player),
+        key: playerKey(player),
         name: player.name,
-        guest: player.userId === null,
+        players: [player],
+        guest: player.guest,
         ...tallyOf(sideOf(player.seat)),
-        points: playerPoints(match, player.seat),
+        points: playerPoints(match.setup, match.games, player.seat),
         queens: queensCovered(match.games, player.seat),
       })),
     (total, row) => ({ queens: total.queens + row.queens }),
   );
-  return ranked(players, (first, second) => second.points - first.points);
+  return ranked(players, (first, second) => byWins(first, second) || second.points - first.points);
 }
 
-/** Matches of the same sport and people that have no result: a late result may belong to one. */
-export function unfinishedAmong<Played extends PlayedMatch>(
+/** Matches of the same sport and sides that have no result: a late result may belong to one. */
+export function unfinishedBetween<Played extends PlayedMatch>(
   matches: readonly Played[],
   sport: PlayedMatch['setup']['sport'],
-  checkInIds: readonly string[],
+  players: readonly Seated[],
 ): Played[] {
+  const pairing = (seated: readonly Seated[]): string =>
+    SIDES.map((side) => teamKey(seated, side))
+      .sort()
+      .join();
   return matches.filter(
-    ({ setup, status, players }) =>
-      setup.sport === sport &&
-      (status === 'live' || status === 'abandoned') &&
-      players.length === checkInIds.length &&
-      players.every(({ checkInId }) => checkInId !== null && checkInIds.includes(checkInId)),
+    (match) =>
+      match.setup.sport === sport &&
+      (match.status === 'live' || match.status === 'abandoned') &&
+      pairing(match.players) === pairing(players),
   );
 }

@@ -1,11 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { NightRecord } from '../api/records';
+import type { HistoryFilter, NightRecord } from '../api/history';
+import type { MatchOrigin } from '../api/matches';
+import type { Game } from '../match/game';
 import { SPORT_LABELS } from '../match/labels';
 import { SPORTS, type Sport } from '../match/setup';
-import type { Game } from '../match/state';
-import { countsInStats } from '../match/status';
+import { countsInStats, type MatchStatus } from '../match/status';
+import { isolated } from '../text';
 import { playerStandings, teamStandings, type PlayedMatch } from './standings';
 
 /** Such as "1 match" or "3 matches". */
@@ -21,7 +23,8 @@ export function nightLabel(date: string): string {
 /** Leaves out the empty game that follows the last one saved in an unfinished match. */
 export function gamesPlayed(games: readonly Game[]): Game[] {
   return games.filter(
-    (game, index) => index === 0 || game.winner || game.queen || game.scoreA + game.scoreB > 0,
+    (game, index) =>
+      index === 0 || game.winner || game.queen || game.ending || game.scoreA + game.scoreB > 0,
   );
 }
 
@@ -32,16 +35,29 @@ export function gameScores({ games }: { games: readonly Game[] }): string {
     .join(', ');
 }
 
+export type ShownStatus = MatchStatus | 'added' | 'imported';
+
+/** A result that was typed in or imported reads as that, until someone corrects it. */
+export function shownStatus(match: {
+  status: MatchStatus;
+  origin?: MatchOrigin | null;
+  correctedAt?: number | null;
+}): ShownStatus {
+  const { status, origin, correctedAt } = match;
+  const asFirstSaved = countsInStats(status) && !correctedAt;
+  return asFirstSaved && (origin === 'added' || origin === 'imported') ? origin : status;
+}
+
 function sportSummary(sport: Sport, matches: readonly PlayedMatch[]): string {
   const teams = teamStandings(matches).map(
-    ({ rank, name, wins, losses }) => `${rank}. ${name}: ${wins} won, ${losses} lost`,
+    ({ rank, name, wins, losses }) => `${rank}. ${isolated(name)}: ${wins} won, ${losses} lost`,
   );
   const players = playerStandings(matches);
-  const points = players.map((player) => `${player.name} ${player.points}`);
+  const points = players.map((player) => `${isolated(player.name)} ${player.points}`);
   const queens = players
     .filter((player) => player.queens > 0)
     .sort((first, second) => second.queens - first.queens)
-    .map((player) => `${player.name} ${player.queens}`);
+    .map((player) => `${isolated(player.name)} ${player.queens}`);
   return [
     `${SPORT_LABELS[sport]} · ${countOf(matches.length, 'match', 'matches')}`,
     ...teams,
@@ -60,11 +76,12 @@ export function nightSummary(
     return matches.length > 0 ? [sportSummary(sport, matches)] : [];
   });
   const body = sports.length > 0 ? sports : ['No finished matches'];
-  return [`${night.clubName} · ${nightLabel(night.date)}`, ...body].join('\n\n');
+  return [`${isolated(night.clubName)} · ${nightLabel(night.date)}`, ...body].join('\n\n');
 }
 
 /** Such as "Riverside-Club-2027-01-05.csv": nothing in it means anything to a file system. */
-export function exportFileName(clubName: string, nightDate = 'results'): string {
+export function exportFileName(clubName: string, { from, to }: HistoryFilter = {}): string {
   const words = clubName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[...words, nightDate].join('-')}.csv`;
+  const dates = from === to ? [from ?? 'results'] : [from ?? 'start', 'to', to ?? 'now'];
+  return `${[...words, ...dates].join('-')}.csv`;
 }

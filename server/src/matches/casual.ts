@@ -1,12 +1,15 @@
-import type { CasualMatch } from '@club-scoreboard/core';
+import type { CasualMatch, CasualResultEdit, Seat } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
 import type { Database } from '../database/open';
 import type { MatchRow } from '../database/tables';
-import { Refusal } from '../Refusal';
+import { refuseIfRemoved } from '../http/removedMatches';
+import { countCasualUsage, sizeOf } from './casualQuota';
+import { correctMatch } from './correct';
 import { insertMatch } from './insert';
-import { readMatch } from './rows';
+import { lockOwnMatch } from './rows';
 import type { Scorer } from './scorer';
+import { updateMatch } from './update';
 
 const LIVE_MATCHES_LISTED = 20;
 
@@ -14,8 +17,9 @@ export async function createCasualMatch(
   tx: Transaction,
   id: string,
   { userId, deviceId }: Required<Scorer>,
-  { setup, players, startedAt = Infinity }: CasualMatch,
+  { setup, players, startedAt = Infinity, correction }: CasualMatch,
 ): Promise<MatchRow> {
+  await refuseIfRemoved(tx.db, id);
   const created = await insertMatch(tx, {
     id,
     setup,
@@ -29,9 +33,35 @@ export async function createCasualMatch(
       userId: isMe ? userId : null,
     })),
   });
-  const match = created ?? (await readMatch(tx.db, id));
-  if (match.ownerId !== userId) throw new Refusal('not_found', 'Match not found');
-  return match;
+  if (!created) return lockOwnMatch(tx, userId, id);
+  await countCasualUsage(tx, userId, { matches: 1 });
+  return correction ? correctCasualMatch(tx, userId, id, correction) : created;
+}
+
+export async function correctCasualMatch(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  { names = [], ...edit }: CasualResultEdit,
+): Promise<MatchRow> {
+  const before = await lockOwnMatch(tx, userId, id);
+  const seats = names.map(({ seat, name }) => ({ seat, typedName: name }));
+  const after = await correctMatch(tx, before, { ...edit, seats });
+  await countCasualUsage(tx, userId, { events: sizeOf(after) - sizeOf(before) });
+  return after;
+}
+
+export async function markMySeat(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  seat: Seat | null,
+): Promise<MatchRow> {
+  const match = await lockOwnMatch(tx, userId, id);
+  const seats = tx.db.updateTable('matchPlayers').where('matchId', '=', id);
+  await seats.set({ userId: null }).execute();
+  if (seat) await seats.set({ userId }).where('seat', '=', seat).execute();
+  return updateMatch(tx, match);
 }
 
 export function listLiveCasualMatches(db: Database, ownerId: string): Promise<MatchRow[]> {

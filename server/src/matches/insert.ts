@@ -1,8 +1,7 @@
-import { type Setup, startState } from '@club-scoreboard/core';
+import { type MatchEvent, type MatchState, type Setup, startState } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
 import type { MatchPlayerRow, MatchRow } from '../database/tables';
-import { storeResult } from '../records/results';
 import { announceChange } from './announce';
 import { deriveResult } from './result';
 
@@ -14,7 +13,15 @@ const UNSET = {
   stationLabel: null,
   scorerId: null,
   scorerDevice: null,
+  logSetup: null,
+  origin: null,
+  importId: null,
   correction: null,
+  correctedAt: null,
+  finishArrivedAt: null,
+  releasedAt: null,
+  scorerTurn: 0,
+  voided: 0 as const,
   endedAt: null,
 };
 
@@ -25,23 +32,29 @@ export interface NewMatch extends Partial<Pick<MatchRow, keyof typeof UNSET>> {
   players: (Pick<MatchPlayerRow, 'seat'> & Partial<Omit<MatchPlayerRow, 'matchId'>>)[];
 }
 
+export interface Log {
+  events: MatchEvent[];
+  state: MatchState;
+}
+
+export function newMatchRow(
+  { setup, ...given }: Omit<NewMatch, 'players'>,
+  { events, state }: Log = { events: [], state: startState(setup) },
+): MatchRow {
+  const row = { ...UNSET, ...given, sport: setup.sport, setup: JSON.stringify(setup) };
+  const result = deriveResult(setup, state, row);
+  const endedAt = result.status === 'live' ? null : row.endedAt;
+  return { ...row, ...result, endedAt, version: 1, lastSeq: events.length };
+}
+
 /** Gives nothing, and changes nothing, where the id is taken. */
 export async function insertMatch(
   tx: Transaction,
-  { setup, players, ...given }: NewMatch,
+  { players, ...given }: NewMatch,
 ): Promise<MatchRow | undefined> {
-  const row = { ...UNSET, ...given, releasedAt: null, voided: 0 as const };
   const match = await tx.db
     .insertInto('matches')
-    .values({
-      ...row,
-      ...deriveResult(setup, startState(setup), row),
-      sport: setup.sport,
-      setup: JSON.stringify(setup),
-      scorerTurn: 0,
-      version: 1,
-      lastSeq: 0,
-    })
+    .values(newMatchRow(given))
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -50,7 +63,7 @@ export async function insertMatch(
     .insertInto('matchPlayers')
     .values(players.map((player) => ({ ...player, matchId: match.id })))
     .execute();
-  await storeResult(tx, null, match);
+  await tx.reactions.matchChanged(tx, null, match);
   announceChange(tx, match);
   return match;
 }

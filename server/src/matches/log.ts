@@ -46,6 +46,10 @@ export function setupOf(match: Pick<MatchRow, 'setup'>): Setup {
   return JSON.parse(match.setup) as Setup;
 }
 
+export function logSetupOf(match: MatchRow): Setup {
+  return JSON.parse(match.logSetup ?? match.setup) as Setup;
+}
+
 /** The log as far as `match` knows it, even if it has grown since the row was read. */
 export async function readEvents(db: Database, match: MatchRow, from = 1): Promise<MatchEvent[]> {
   if (from > match.lastSeq) return [];
@@ -57,7 +61,7 @@ export async function readEvents(db: Database, match: MatchRow, from = 1): Promi
 export async function readLogState(context: Context, match: MatchRow): Promise<MatchState> {
   const cached = cacheOf(context).get(cacheKey(match));
   if (cached?.lastSeq === match.lastSeq) return cached.state;
-  return replay(setupOf(match), await readEvents(context.db, match));
+  return replay(logSetupOf(match), await readEvents(context.db, match));
 }
 
 export async function appendToLog(

@@ -1,53 +1,42 @@
 import {
-  distinctName,
+  type Entry,
   type Game,
   type LiveScore,
   type Match,
   type MatchPlayer,
   type MatchSummary,
+  shownName,
 } from '@club-scoreboard/core';
 
 import type { Database } from '../database/open';
 import type { MatchRow } from '../database/tables';
-import { readEvents, setupOf } from './log';
+import { nameInClub } from '../players/names';
+import { readSeats } from '../players/seats';
+import { logSetupOf, readEvents, setupOf } from './log';
 import { isScoredBy, type Scorer } from './scorer';
 
-async function readPlayers(db: Database, matchIds: string[]): Promise<Map<string, MatchPlayer[]>> {
-  const rows = await db
-    .selectFrom('matchPlayers as player')
-    .leftJoin('checkIns', 'checkIns.id', 'player.checkInId')
-    .leftJoin('users', 'users.id', 'player.userId')
-    .selectAll('player')
-    .select(['guestName', 'namesake', 'displayName'])
-    .where('matchId', 'in', matchIds)
-    .orderBy('seat')
-    .execute();
-  const players = new Map(matchIds.map((id) => [id, [] as MatchPlayer[]]));
-  for (const { matchId, seat, userId, checkInId, ...names } of rows) {
-    const name = names.typedName ?? names.guestName ?? names.displayName ?? '';
-    players
-      .get(matchId)
-      ?.push({ seat, name: distinctName(name, names.namesake), userId, checkInId });
-  }
-  return players;
+interface Related {
+  scorerName: string | null;
+  date: string | null;
 }
 
-async function readScorerNames(db: Database, matchIds: string[]): Promise<Map<string, string>> {
+async function readRelated(db: Database, matchIds: string[]): Promise<Map<string, Related>> {
   const rows = await db
     .selectFrom('matches')
-    .innerJoin('users', 'users.id', 'matches.scorerId')
-    .leftJoin('memberships as member', (join) =>
-      join.onRef('member.clubId', '=', 'matches.clubId').onRef('member.userId', '=', 'users.id'),
-    )
-    .select(['matches.id', 'displayName', 'namesake'])
+    .leftJoin('sessions', 'sessions.id', 'matches.sessionId')
+    .select([
+      'matches.id',
+      'date',
+      nameInClub('matches.clubId', 'matches.scorerId').as('scorerName'),
+    ])
     .where('matches.id', 'in', matchIds)
     .execute();
-  return new Map(rows.map((row) => [row.id, distinctName(row.displayName, row.namesake)]));
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
-function summarise(match: MatchRow, players: MatchPlayer[], scorerName = ''): MatchSummary {
+function summarise(match: MatchRow, players: MatchPlayer[], related?: Related): MatchSummary {
   const { id, version, status, startedAt, endedAt, scorerId, scorerTurn } = match;
-  const { clubId, sessionId, stationId, stationLabel } = match;
+  const { clubId, sessionId, stationId, stationLabel, origin, correctedAt } = match;
   return {
     id,
     version,
@@ -59,8 +48,10 @@ function summarise(match: MatchRow, players: MatchPlayer[], scorerName = ''): Ma
     score: JSON.parse(match.score) as LiveScore,
     startedAt,
     endedAt,
-    scorer: scorerId ? { userId: scorerId, name: scorerName } : null,
+    scorer: scorerId ? { userId: scorerId, name: shownName(related?.scorerName ?? '') } : null,
     scorerTurn,
+    ...(origin && { origin, nightDate: related?.date ?? undefined }),
+    ...(correctedAt !== null && { correctedAt }),
   };
 }
 
@@ -68,14 +59,21 @@ function summarise(match: MatchRow, players: MatchPlayer[], scorerName = ''): Ma
 export async function presentSummaries(db: Database, matches: MatchRow[]): Promise<MatchSummary[]> {
   if (matches.length === 0) return [];
   const ids = matches.map((match) => match.id);
-  const players = await readPlayers(db, ids);
-  const scorerNames = await readScorerNames(db, ids);
+  const players = await readSeats(db, ids);
+  const related = await readRelated(db, ids);
   return matches.map((match) =>
-    summarise(match, players.get(match.id) ?? [], scorerNames.get(match.id)),
+    summarise(match, players.get(match.id) ?? [], related.get(match.id)),
   );
 }
 
 export async function presentMatch(db: Database, match: MatchRow, viewer: Scorer): Promise<Match> {
   const [summary] = (await presentSummaries(db, [match])) as [MatchSummary];
-  return { ...summary, events: await readEvents(db, match), scoredHere: isScoredBy(match, viewer) };
+  const entries = JSON.parse(match.correction ?? 'null') as Entry[] | null;
+  return {
+    ...summary,
+    events: await readEvents(db, match),
+    scoredHere: isScoredBy(match, viewer),
+    correction: entries && { setup: summary.setup, entries },
+    ...(match.logSetup !== null && { logSetup: logSetupOf(match) }),
+  };
 }

@@ -1,32 +1,41 @@
 import {
-  entrySetup,
+  checkEntries,
+  correctedState,
+  type Entry,
   liveScore,
-  type MatchAction,
   type MatchState,
   matchStatus,
-  replay,
   type Setup,
 } from '@club-scoreboard/core';
 
 import type { MatchRow } from '../database/tables';
+import { Refusal } from '../Refusal';
 
-export type Marks = Pick<MatchRow, 'releasedAt' | 'voided' | 'correction'>;
+type Marks = Pick<MatchRow, 'releasedAt' | 'voided' | 'correction' | 'origin' | 'correctedAt'>;
 
 type Result = Pick<MatchRow, 'status' | 'winner' | 'games' | 'score'>;
 
 /** The columns that follow from a log and its marks. */
 export function deriveResult(setup: Setup, logState: MatchState, marks: Marks): Result {
   const state = marks.correction
-    ? replay(entrySetup(setup), JSON.parse(marks.correction) as MatchAction[])
+    ? correctedState({ setup, entries: JSON.parse(marks.correction) as Entry[] })
     : logState;
+  const isAsImported = marks.origin === 'imported' && marks.correctedAt === null;
   return {
-    status: matchStatus(logState, {
+    status: matchStatus(state, {
       voided: marks.voided === 1,
-      corrected: marks.correction !== null,
+      corrected: marks.correction !== null && !isAsImported,
       released: marks.releasedAt !== null,
     }),
     winner: state.finished ? state.winner : null,
     games: JSON.stringify(state.games),
     score: JSON.stringify(liveScore(setup, state)),
   };
+}
+
+/** Entries as they are stored, if they make a whole match. */
+export function checkedEntries(setup: Setup, entries: readonly Entry[]): string {
+  const problem = checkEntries(setup, entries);
+  if (problem) throw new Refusal('rule_broken', problem);
+  return JSON.stringify(entries);
 }

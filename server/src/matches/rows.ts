@@ -46,3 +46,18 @@ export async function lockMatch(tx: Transaction, id: string): Promise<MatchRow> 
   await lockClubOfMatch(tx.db, { id });
   return found((await lockRow(tx.db, { id }))[0]);
 }
+
+export async function lockOwnMatch(tx: Transaction, userId: string, id: string): Promise<MatchRow> {
+  const match = await lockMatch(tx, id);
+  return found(match.ownerId === userId ? match : undefined);
+}
+
+/** The access check lets a PUT name an unused id, which another club could take before the lock. */
+export async function lockClubMatch(
+  tx: Transaction,
+  clubId: string,
+  id: string,
+): Promise<MatchRow> {
+  const match = await lockMatch(tx, id);
+  return found(match.clubId === clubId ? match : undefined);
+}

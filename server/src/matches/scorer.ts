@@ -3,7 +3,6 @@ import { isStaff } from '@club-scoreboard/core';
 import type { Transaction } from '../context';
 import type { MatchRow } from '../database/tables';
 import { type Membership, requirePlayer } from '../http/access';
-import { publishTonight } from '../night/tonight';
 import { Refusal } from '../Refusal';
 import { lockMatch } from './rows';
 import { updateMatch } from './update';
@@ -48,11 +47,9 @@ export async function takeOver(
   if (match.status !== 'live' && match.status !== 'abandoned') {
     throw new Refusal('match_not_live', 'This match is over');
   }
-  const taken = await updateMatch(tx, match, {
+  return updateMatch(tx, match, {
     scorerId: taker.userId,
     scorerDevice: taker.deviceId,
     scorerTurn: match.scorerTurn + 1,
   });
-  if (taken.clubId) await publishTonight(tx, taken.clubId);
-  return taken;
 }

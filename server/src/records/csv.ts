@@ -1,18 +1,40 @@
 import {
-  countedWinner,
+  countsInStats,
+  endingOf,
   formatLabel,
+  type Game,
   gamesPlayed,
-  type MatchSummary,
   MODE_LABELS,
-  nameAt,
+  rulesOf,
   type Seat,
+  SEATS,
+  setsOf,
+  shownStatus,
   SPORT_LABELS,
 } from '@club-scoreboard/core';
 import { stringify } from 'csv-stringify/sync';
+import { LRUCache } from 'lru-cache';
 
-type Cell = string | number | null;
+import type { MatchRow } from '../database/tables';
+import { setupOf } from '../matches/log';
 
-const SEAT_COLUMNS: readonly Seat[] = ['A1', 'A2', 'B1', 'B2'];
+export const EXPORTED_COLUMNS = [
+  'id',
+  'setup',
+  'status',
+  'origin',
+  'correctedAt',
+  'winner',
+  'games',
+  'startedAt',
+  'endedAt',
+  'stationLabel',
+] as const;
+
+export interface ExportedMatch extends Pick<MatchRow, (typeof EXPORTED_COLUMNS)[number]> {
+  night: string;
+  scorer: string | null;
+}
 
 // Each side's score has a column of its own, since a spreadsheet reads "11-9" as a date.
 const COLUMNS = [
@@ -23,7 +45,7 @@ const COLUMNS = [
   'Sport',
   'Format',
   'Mode',
-  ...SEAT_COLUMNS.map((seat) => `Player ${seat}`),
+  ...SEATS.map((seat) => `Player ${seat}`),
   'Status',
   'Match winner',
   'Game',
@@ -33,57 +55,71 @@ const COLUMNS = [
   'Queen',
   'Scorer',
   'Match id',
+  'Set',
+  'Ending',
+  'Setup',
 ];
+
+/** The byte order mark is what makes Excel read the file as UTF-8. */
+export const CSV_HEAD = stringify([COLUMNS], { record_delimiter: 'windows', bom: true });
 
 const MONTH =
   'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?';
 const READS_AS_VALUE = new RegExp(`^(true|false|(?=.*\\d)([^\\p{L}]|e|[ap]m|${MONTH})+)$`, 'iu');
 
-/** Marks text such as "007", "3-1" or "May 5", which a spreadsheet would turn into a value. */
-function asText(typed: string | null | undefined): Cell {
-  if (!typed) return null;
-  return READS_AS_VALUE.test(typed) ? `'${typed}` : typed;
+// Where the semicolon is the separator, a spreadsheet starts a cell there whatever our quotes say.
+const FORMULA_AFTER_SEMICOLON = /;(?=[\s"]*[=+\-@])/g;
+
+/** Marks formulas, and text such as "007", "3-1" or "May 5" that would be turned into a value. */
+function toTextCell(typed: string): string {
+  const marked = READS_AS_VALUE.test(typed) ? `'${typed}` : typed;
+  const options = { quoted_match: ';', escape_formulas: true, eof: false };
+  return stringify([[marked.replace(FORMULA_AFTER_SEMICOLON, ";'")]], options);
 }
 
-function utc(time: number | null): Cell {
-  return time === null ? null : new Date(time).toISOString().slice(0, 19).replace('T', ' ');
+// A club has few names and setups, and each fills thousands of cells.
+const textCells = new LRUCache<string, string>({ max: 10_000, memoMethod: toTextCell });
+
+function text(typed: string | null | undefined): string {
+  return typed ? textCells.memo(typed) : '';
 }
 
-function rowsOf(match: MatchSummary, night: string): Cell[][] {
-  const { setup, players } = match;
-  const shared = [
-    night,
-    utc(match.startedAt),
-    utc(match.endedAt),
-    asText(match.club?.stationLabel),
-    SPORT_LABELS[setup.sport],
-    formatLabel(setup),
-    MODE_LABELS[setup.mode],
-    ...SEAT_COLUMNS.map((seat) => asText(players.find((player) => player.seat === seat)?.name)),
-    match.status,
-    countedWinner(match),
-  ];
-  return gamesPlayed(match.games).map(({ scoreA, scoreB, winner, queen }, index) => [
-    ...shared,
-    index + 1,
-    scoreA,
-    scoreB,
-    winner,
-    queen === 'none' ? 'Not covered' : asText(queen && nameAt(players, queen)),
-    asText(match.scorer?.name),
-    match.id,
-  ]);
+function utc(time: number | null): string {
+  return time === null ? '' : new Date(time).toISOString().slice(0, 19).replace('T', ' ');
 }
-
-const OPTIONS = { record_delimiter: 'windows', escape_formulas: true } as const;
-
-/** The byte order mark is what makes Excel read the file as UTF-8. */
-export const CSV_HEAD = stringify([COLUMNS], { ...OPTIONS, bom: true });
 
 /** One row for each game. */
-export function toCsv(matches: MatchSummary[], nightOf: (match: MatchSummary) => string): string {
-  return stringify(
-    matches.flatMap((match) => rowsOf(match, nightOf(match))),
-    OPTIONS,
-  );
+export function csvRows(match: ExportedMatch, names: Partial<Record<Seat, string>>): string {
+  const setup = setupOf(match);
+  const games = gamesPlayed(JSON.parse(match.games) as Game[]);
+  const ending = endingOf(games);
+  const { addsUp, bestOf } = rulesOf(setup);
+  const setOf = (index: number): number =>
+    bestOf === 1 ? 1 : setsOf(setup, games.slice(0, index + 1)).length;
+  const wasTyped = match.origin === 'added' || match.origin === 'imported';
+  const start = [
+    match.night,
+    wasTyped ? '' : utc(match.startedAt),
+    wasTyped ? '' : utc(match.endedAt),
+    text(match.stationLabel),
+    SPORT_LABELS[setup.sport],
+    text(formatLabel(setup)),
+    MODE_LABELS[setup.mode],
+    ...SEATS.map((seat) => text(names[seat])),
+    shownStatus(match),
+    countsInStats(match.status) ? match.winner : '',
+  ].join();
+  const rows = games.map(({ scoreA, scoreB, winner, queen }, index) => [
+    start,
+    index + 1,
+    ...(ending === 'noScore' || ending === 'walkover' ? ['', ''] : [scoreA, scoreB]),
+    winner,
+    queen === 'none' ? 'Not covered' : text(queen && names[queen]),
+    text(match.scorer),
+    match.id,
+    addsUp ? setOf(index) : '',
+    ending === 'retired' || ending === 'walkover' ? ending : '',
+    text(match.setup),
+  ]);
+  return `${rows.join('\r\n')}\r\n`;
 }

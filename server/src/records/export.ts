@@ -1,31 +1,40 @@
-import { exportFileName } from '@club-scoreboard/core';
+import { exportFileName, type ExportQuery, type Seat, shownName } from '@club-scoreboard/core';
 import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import { readClubName } from '../clubs/read';
 import type { Database } from '../database/open';
-import type { MatchRow } from '../database/tables';
 import type { Download } from '../http/serve';
-import { presentSummaries } from '../matches/present';
-import { CSV_HEAD, toCsv } from './csv';
+import { withKept } from '../players/find';
+import { nameInClub } from '../players/names';
+import { CSV_HEAD, csvRows, EXPORTED_COLUMNS, type ExportedMatch } from './csv';
+import { inPeriod, passesFilter } from './filter';
 import { readSession } from './nights';
 
 /** A SQLite query blocks the process, so a page is as long as a point may have to wait. */
-const MATCHES_PER_PAGE = 50;
+const MATCHES_PER_PAGE = 500;
 
-type Range = { clubId: string } | { sessionId: string };
+/** `seats` is "seat playerId checkInId" for each seat, and null where the filter leaves it out. */
+type PageRow = ExportedMatch & { seats: string | null };
 
+/** A page is cut before the filter, so that one which few matches pass takes no longer. */
 function readPage(
   db: Database,
-  range: Range,
-  last: MatchRow | undefined,
-): Promise<(MatchRow & { night: string })[]> {
+  clubId: string,
+  { sessionId, ...filter }: ExportQuery,
+  last: PageRow | undefined,
+): Promise<PageRow[]> {
+  const night = sql<string>`(select date from sessions where id = matches."sessionId")`;
+  const seats = sql<string | null>`case when ${inPeriod(filter, night)} and ${passesFilter(filter)}
+    then (select string_agg(seat || ' ' || "playerId" || ' ' || "checkInId", ',')
+      from "matchPlayers" where "matchId" = matches.id) end`;
   return db
     .selectFrom('matches')
-    .selectAll()
-    .select(sql<string>`(select date from sessions where id = "sessionId")`.as('night'))
-    .where((eb) => eb.and(range))
+    .select(EXPORTED_COLUMNS)
+    .select([night.as('night'), seats.as('seats')])
+    .select(nameInClub('matches.clubId', 'matches.scorerId').as('scorer'))
+    .where((eb) => eb.and(sessionId ? { sessionId } : { clubId }))
     .where(sql<boolean>`("startedAt", id) > (${last?.startedAt ?? -1}, ${last?.id ?? ''})`)
     .orderBy('startedAt')
     .orderBy('id')
@@ -33,28 +42,52 @@ function readPage(
     .execute();
 }
 
-async function* csvPages(db: Database, range: Range): AsyncGenerator<string> {
+/** Reads the club's names once, since joining them to every seat takes most of an export's time. */
+async function readNames(
+  db: Database,
+  clubId: string,
+): Promise<(seats: string) => Partial<Record<Seat, string>>> {
+  const players = await withKept(db, clubId).select(['players.id', 'kept.shownName']).execute();
+  const visits = await db
+    .selectFrom('sessions')
+    .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
+    .select(['checkIns.id', 'alias'])
+    .where('clubId', '=', clubId)
+    .where('alias', 'is not', null)
+    .execute();
+  const names = new Map(players.map((player) => [player.id, player.shownName]));
+  const aliases = new Map(visits.map(({ id, alias }) => [id, alias]));
+  return (seats) => {
+    const named: Partial<Record<Seat, string>> = {};
+    for (const seated of seats.split(',')) {
+      const [seat, playerId, checkInId] = seated.split(' ') as [Seat, string, string];
+      named[seat] = aliases.get(checkInId) ?? shownName(names.get(playerId) ?? '');
+    }
+    return named;
+  };
+}
+
+async function* csvPages(db: Database, clubId: string, query: ExportQuery): AsyncGenerator<string> {
   yield CSV_HEAD;
-  let page = await readPage(db, range, undefined);
+  const namesIn = await readNames(db, clubId);
+  let page = await readPage(db, clubId, query, undefined);
   while (page.length > 0) {
-    const nights = new Map(page.map(({ id, night }) => [id, night]));
-    yield toCsv(await presentSummaries(db, page), ({ id }) => nights.get(id) ?? '');
+    yield page.map((match) => (match.seats ? csvRows(match, namesIn(match.seats)) : '')).join('');
     // SQLite answers without leaving the event loop's turn; this lets waiting requests in.
     await setImmediate();
-    page = await readPage(db, range, page.at(-1));
+    page = await readPage(db, clubId, query, page.at(-1));
   }
 }
 
 export async function exportResults(
   db: Database,
   clubId: string,
-  sessionId?: string,
+  query: ExportQuery,
 ): Promise<Download> {
-  const night = sessionId ? await readSession(db, clubId, sessionId) : undefined;
+  const night = query.sessionId ? await readSession(db, clubId, query.sessionId) : undefined;
+  const period = night ? { from: night.date, to: night.date } : query;
   return {
-    filename: exportFileName(await readClubName(db, clubId), night?.date),
-    content: Readable.from(csvPages(db, sessionId ? { sessionId } : { clubId }), {
-      objectMode: false,
-    }),
+    filename: exportFileName(await readClubName(db, clubId), period),
+    content: Readable.from(csvPages(db, clubId, query), { objectMode: false }),
   };
 }

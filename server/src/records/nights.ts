@@ -14,24 +14,34 @@ import type { SessionRow } from '../database/tables';
 import { presentSummaries } from '../matches/present';
 import { listPeople } from '../night/people';
 import { Refusal } from '../Refusal';
+import { inPeriod, passesFilter } from './filter';
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
-
-/** The `from` and `where` of the matches that pass a filter, in the night that `sessions` names. */
-function matchesThatNight({ sport, playerId }: HistoryQuery): RawBuilder<unknown> {
-  const inSport = sport ? sql`and sport = ${sport}` : sql``;
-  return playerId
-    ? sql`from appearances where "sessionId" = sessions.id and "userId" = ${playerId} ${inSport}`
-    : sql`from matches where "sessionId" = sessions.id ${inSport}`;
-}
 
 function countFinished(sport: Sport, filter: HistoryQuery): RawBuilder<number> {
   if (filter.sport && filter.sport !== sport) return sql`0`;
-  const among = filter.playerId
-    ? sql`id in (select "matchId" ${matchesThatNight({ ...filter, sport })})`
-    : sql`"sessionId" = sessions.id and sport = ${sport}`;
-  return sql`(select count(*) from matches
-    where ${among} and status in (${sql.join(COUNTED_STATUSES)}))`;
+  return sql`(select count(*) from matches where "sessionId" = sessions.id
+    and status in (${sql.join(COUNTED_STATUSES)}) and ${passesFilter({ ...filter, sport })})`;
 }
+
+/** A player has a check-in wherever they have a seat, so other nights' matches need no look. */
+function hasMatchPassing(filter: HistoryQuery): RawBuilder<boolean> {
+  const came = sql`exists (select 1 from players as asked
+    cross join players as merged cross join "checkIns" as visit
+    where asked."clubId" = sessions."clubId" and asked.id = ${filter.playerId}
+    and merged."keptId" = asked."keptId" and merged."clubId" = asked."clubId"
+    and visit."playerId" = merged.id and visit."sessionId" = sessions.id)`;
+  return sql`${filter.playerId ? came : sql`true`}
+    and exists (select 1 from matches where "sessionId" = sessions.id and ${passesFilter(filter)})`;
+}
+
+/** Nights are in the order of their dates, which staff can change. */
+function beforeCursor(cursor: string | undefined): RawBuilder<boolean> {
+  if (!cursor) return sql`true`;
+  const date = sql`(select date from sessions as last where last.id = ${cursor.split('_')[1]})`;
+  return sql`date <= ${date} and (date < ${date} or ${olderThan(cursor, 'openedAt', 'id')})`;
+}
+
+const NEWEST_FIRST = sql`date desc, "openedAt" desc, id desc`;
 
 export async function listNights(
   db: Database,
@@ -42,12 +52,10 @@ export async function listNights(
     .selectFrom('sessions')
     .select(['id', 'date', 'openedAt', 'closedAt'])
     .where('clubId', '=', clubId)
-    .where(olderThan(query.cursor, 'openedAt', 'id'))
-    .$if(Boolean(query.sport ?? query.playerId), (nights) =>
-      nights.where(sql<boolean>`exists (select 1 ${matchesThatNight(query)})`),
-    )
-    .orderBy('openedAt', 'desc')
-    .orderBy('id', 'desc')
+    .where(inPeriod(query, sql`date`))
+    .where(beforeCursor(query.cursor))
+    .$if(Boolean(query.sport ?? query.playerId), (nights) => nights.where(hasMatchPassing(query)))
+    .orderBy(NEWEST_FIRST)
     .limit(PAGE_LIMIT);
   const found = await db
     .selectFrom(page.as('sessions'))
@@ -57,8 +65,7 @@ export async function listNights(
       countFinished('tt', query).as('tt'),
       countFinished('carrom', query).as('carrom'),
     ])
-    .orderBy('openedAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy(NEWEST_FIRST)
     .execute();
   const { rows, nextCursor } = pageOf(found, (night) => night.openedAt);
   const items = rows.map(({ tt, carrom, ...night }) => ({ ...night, matches: { tt, carrom } }));
@@ -93,7 +100,12 @@ export async function readNight(db: Database, clubId: string, id: string): Promi
     closedAt,
     clubId,
     clubName: await readClubName(db, clubId),
-    people: people.map(({ checkInId, userId, name }) => ({ checkInId, userId, name })),
+    people: people.map(({ checkInId, playerId, userId, name }) => ({
+      checkInId,
+      playerId,
+      userId,
+      name,
+    })),
     matches: await presentSummaries(db, matches),
   };
 }

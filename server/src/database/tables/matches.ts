@@ -1,4 +1,11 @@
-import type { MatchChange, MatchStatus, Seat, Side, Sport } from '@club-scoreboard/core';
+import type {
+  MatchChange,
+  MatchOrigin,
+  MatchStatus,
+  Seat,
+  Side,
+  Sport,
+} from '@club-scoreboard/core';
 
 import type { Flag, Json, Time } from './columns';
 
@@ -13,6 +20,11 @@ export interface MatchRow {
   stationLabel: string | null;
   sport: Sport;
   setup: Json;
+  /** The setup that the log was scored under, where a correction changed `setup`. */
+  logSetup: Json | null;
+  /** Null for a match that was seated, and for a casual one. */
+  origin: MatchOrigin | null;
+  importId: string | null;
   scorerId: string | null;
   scorerDevice: string | null;
   scorerTurn: number;
@@ -21,9 +33,12 @@ export interface MatchRow {
   startedAt: Time;
   releasedAt: Time | null;
   voided: Flag;
-  /** The actions that staff entered in place of the log. */
+  /** The entries that were typed in place of the log. */
   correction: Json | null;
-  // Derived from the log and the three marks above, in the same transaction.
+  correctedAt: Time | null;
+  /** When the log's finish reached the server. Format 1 did not keep it. */
+  finishArrivedAt: Time | null;
+  // Derived from the log and the marks above, in the same transaction.
   status: MatchStatus;
   winner: Side | null;
   games: Json;
@@ -31,10 +46,12 @@ export interface MatchRow {
   endedAt: Time | null;
 }
 
-/** Key: match and seat. A club player's name comes from the check-in, so renames follow. */
+/** Key: match and seat. A club match's seat has a player and a check-in, a casual one a name. */
 export interface MatchPlayerRow {
   matchId: string;
   seat: Seat;
+  playerId: string | null;
+  /** The owner's own seat in a casual match. */
   userId: string | null;
   checkInId: string | null;
   typedName: string | null;
@@ -58,7 +75,31 @@ export interface MatchChangeRow {
   after: Json;
 }
 
+/** Key: user. What the account's casual matches use of its quota. */
+export interface CasualUsageRow {
+  userId: string;
+  matches: number;
+  events: number;
+}
+
+/** An offline match that staff have yet to accept, or have declined. */
+export interface WaitingMatchRow {
+  id: string;
+  clubId: string;
+  senderId: string;
+  senderDevice: string;
+  startedAt: Time;
+  /** The request, with its start by the server's clock. */
+  sent: Json;
+  /** What staff see of it, so that listing replays nothing. */
+  shown: Json;
+  reason: string;
+  declinedAt: Time | null;
+}
+
 export interface MatchTables {
+  casualUsage: CasualUsageRow;
+  waitingMatches: WaitingMatchRow;
   matches: MatchRow;
   matchPlayers: MatchPlayerRow;
   matchEvents: MatchEventRow;

@@ -47,5 +47,6 @@ export const matchPermissions: Permissions<typeof matchApi> = {
     [STAFF, (cast) => ({ params: { id: cast.others.id }, ...firstTurn }), "someone else's"],
     [ITS_SCORER, (cast) => ({ ...casualMatch(cast), ...firstTurn }), 'casual'],
   ],
+  checkMatches: [[ACCOUNTS, (cast) => ({ body: { ids: [cast.live.id] } })]],
   listLiveCasualMatches: [[ACCOUNTS, bare]],
 };

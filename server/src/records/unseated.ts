@@ -1,0 +1,131 @@
+import type { Entry, MatchOrigin, Seat } from '@club-scoreboard/core';
+
+import { tellClub } from '../clubs/changes';
+import type { Transaction } from '../context';
+import { batches } from '../database/batches';
+import { prepared } from '../database/prepared';
+import type { MatchPlayerRow, MatchRow, SessionRow } from '../database/tables';
+import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
+import { appendToLog } from '../matches/log';
+import { ensureCheckIns } from '../players/checkIns';
+import { storeResults } from '../players/results';
+import { dropEmptyNights } from './pastNights';
+
+/** A match that names its players and its night, and was never seated here. */
+export interface UnseatedMatch extends Omit<NewMatch, 'players' | 'startedAt'> {
+  night: SessionRow;
+  players: { seat: Seat; playerId: string }[];
+  /** Where nobody knows it, the match goes after the others of its night. */
+  startedAt?: number;
+  /** A typed result. The caller has checked it, as it has the log. */
+  entries?: readonly Entry[];
+  log?: Log;
+}
+
+export interface Arrival {
+  clubId: string;
+  origin: MatchOrigin;
+  importId?: string;
+}
+
+const insertRow = prepared((db, row: MatchRow) => db.insertInto('matches').values(row));
+
+const insertSeat = prepared((db, row: Omit<MatchPlayerRow, 'userId' | 'typedName'>) =>
+  db.insertInto('matchPlayers').values(row),
+);
+
+/** Gives the next start in a night each time that it is called. */
+async function startsAfterTheOthers(
+  { db, now }: Transaction,
+  nights: SessionRow[],
+): Promise<(night: SessionRow) => number> {
+  const latest = new Map<string | null, number>();
+  for (const ids of batches([...new Set(nights.map(({ id }) => id))])) {
+    const rows = await db
+      .selectFrom('matches')
+      .select((eb) => ['sessionId', eb.fn.max('startedAt').as('startedAt')])
+      .where('sessionId', 'in', ids)
+      .groupBy('sessionId')
+      .execute();
+    for (const { sessionId, startedAt } of rows) latest.set(sessionId, startedAt);
+  }
+  return ({ id, openedAt, closedAt }) => {
+    const start = Math.max(closedAt === null ? now() : openedAt, (latest.get(id) ?? 0) + 1);
+    latest.set(id, start);
+    return start;
+  };
+}
+
+/** Someone who had no check-in gets one that has ended, so that tonight's panel is not disturbed. */
+export function checkInsFor(
+  { db }: Transaction,
+  clubId: string,
+  visits: { night: SessionRow; playerId: string }[],
+): Promise<string[]> {
+  return ensureCheckIns(
+    db,
+    clubId,
+    visits.map(({ night: { id, openedAt }, playerId }) => ({
+      sessionId: id,
+      playerId,
+      checkedInAt: openedAt,
+      checkedOutAt: openedAt,
+    })),
+  );
+}
+
+/**
+ * The one way in for a match played offline, one that a restore lost, a typed result and an
+ * imported row. The club must be locked, the ids unused and the players the club's.
+ */
+export async function addUnseatedMatches(
+  tx: Transaction,
+  { clubId, origin, importId }: Arrival,
+  matches: readonly UnseatedMatch[],
+): Promise<MatchRow[]> {
+  const nights = matches.map(({ night }) => night);
+  const nextStart = await startsAfterTheOthers(tx, nights);
+  const rows: MatchRow[] = [];
+  for (const { night, players: _, entries, log, ...given } of matches) {
+    const { startedAt = nextStart(night), endedAt = startedAt } = given;
+    const home = { clubId, sessionId: night.id, origin, importId: importId ?? null };
+    const correction = entries ? JSON.stringify(entries) : (given.correction ?? null);
+    const row = newMatchRow({ ...given, ...home, startedAt, endedAt, correction }, log);
+    await insertRow(tx.db, row);
+    if (log) await appendToLog(tx, { ...row, lastSeq: 0 }, log.events, log.state);
+    rows.push(row);
+  }
+
+  const seats = matches.flatMap(({ id, night, players }) =>
+    players.map(({ seat, playerId }) => ({ matchId: id, night, seat, playerId })),
+  );
+  const checkInIds = await checkInsFor(tx, clubId, seats);
+  for (const [index, { matchId, seat, playerId }] of seats.entries()) {
+    await insertSeat(tx.db, { matchId, seat, playerId, checkInId: checkInIds[index] ?? null });
+  }
+  await storeResults(
+    tx.db,
+    rows.map(({ id }) => id),
+  );
+  tellClub(tx, clubId, 'records');
+  if (nights.some(({ closedAt }) => closedAt === null)) await tx.reactions.clubChanged(tx, clubId);
+  return rows;
+}
+
+/** Takes unseated matches back, with the check-ins and nights that only they had made. */
+export async function removeMatches(
+  tx: Transaction,
+  clubId: string,
+  matchIds: readonly string[],
+): Promise<void> {
+  for (const ids of batches(matchIds)) {
+    const removed = await tx.db
+      .deleteFrom('matches')
+      .where('id', 'in', ids)
+      .returning('sessionId')
+      .execute();
+    await dropEmptyNights(tx, [...new Set(removed.flatMap(({ sessionId }) => sessionId ?? []))]);
+  }
+  tellClub(tx, clubId, 'records');
+  await tx.reactions.clubChanged(tx, clubId);
+}
