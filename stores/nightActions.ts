@@ -1,13 +1,13 @@
-import { api, localDateOf, type QueueEntry, type Seating } from '@club-scoreboard/core';
+import { api, localDateOf, type NewEntry, type Seating } from '@club-scoreboard/core';
 
 import { call } from '@/services/client/api';
 
 import { adoptMatch, forgetMatch, sendPending } from './matches';
 import { receiveTonight } from './tonight';
 
-/** Without `userIds`, checks in the account itself. */
-export async function checkIn(clubId: string, userIds?: string[]): Promise<void> {
-  const body = { localDate: localDateOf(Date.now()), userIds };
+/** Without `playerIds`, checks in the account itself. */
+export async function checkIn(clubId: string, playerIds?: string[]): Promise<void> {
+  const body = { localDate: localDateOf(Date.now()), playerIds };
   receiveTonight(await call(api.checkIn, { params: { clubId }, body }));
 }
 
@@ -16,7 +16,7 @@ export async function checkInGuest(clubId: string, checkInId: string, name: stri
   receiveTonight(await call(api.checkInGuest, { params: { clubId }, body }));
 }
 
-export async function joinQueue(clubId: string, body: Omit<QueueEntry, 'joinedAt'>): Promise<void> {
+export async function joinQueue(clubId: string, body: NewEntry): Promise<void> {
   receiveTonight(await call(api.joinQueue, { params: { clubId }, body }));
 }
 
@@ -31,6 +31,10 @@ export async function moveInQueue(
 ): Promise<void> {
   const request = { params: { clubId, entryId }, body: { position } };
   receiveTonight(await call(api.moveQueueEntry, request));
+}
+
+export async function reopenNight(clubId: string, sessionId: string): Promise<void> {
+  receiveTonight(await call(api.reopenNight, { params: { clubId, sessionId } }));
 }
 
 // What follows depends on which matches are still live, so this device's scores go first.
@@ -48,6 +52,16 @@ export async function closeNight(clubId: string, sessionId: string): Promise<voi
 export async function freeStation(clubId: string, matchId: string): Promise<void> {
   await sendPending();
   receiveTonight(await call(api.freeStation, { params: { clubId, matchId } }));
+}
+
+/** Checks out a team that was called after a match. */
+export async function markGone(
+  clubId: string,
+  matchId: string,
+  checkInIds: string[],
+): Promise<void> {
+  await sendPending();
+  receiveTonight(await call(api.markGone, { params: { clubId, matchId }, body: { checkInIds } }));
 }
 
 export async function seatPlayers(clubId: string, matchId: string, body: Seating): Promise<void> {

@@ -2,22 +2,28 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { fillsEverySeat } from '../match/seats';
-import { seatSchema, setupSchema, sportSchema } from '../match/setup';
+import { setupSchema, sportSchema } from '../match/setup';
 import { endpoint } from './endpoint';
 import { clubParams, idSchema, personNameSchema } from './fields';
 import { EVERY_SEAT_ONCE, matchSchema } from './matches';
-import { tonightSchema } from './tonight';
+import { seatedPersonSchema, tonightSchema } from './tonight';
 
-const localDateSchema = z.iso.date().describe("The device's date; it dates a night that it opens.");
+const localDateSchema = z.iso
+  .date()
+  .describe("The device's date. It dates a night that it opens, if within a day of the server's.");
+
+const peopleIdsSchema = z.array(idSchema).max(LIMITS.checkInsPerNight);
 
 function allDifferent(ids: string[]): boolean {
   return new Set(ids).size === ids.length;
 }
 
+const teamSchema = z.array(idSchema).min(1).max(2).refine(allDifferent, 'Choose two people');
+
 export const lineUpSchema = z
   .object({
     setup: setupSchema,
-    players: z.array(z.object({ seat: seatSchema, checkInId: idSchema })).max(4),
+    players: z.array(seatedPersonSchema).max(4),
   })
   .refine(({ setup, players }) => fillsEverySeat(players, setup.teamSize), EVERY_SEAT_ONCE)
   .refine(
@@ -32,10 +38,23 @@ export const seatingSchema = lineUpSchema.safeExtend({
     .array(idSchema)
     .max(4)
     .optional()
-    .describe('Entries that must still be waiting, or the seating is refused.'),
+    .describe(
+      'The entries that are called, which must still be waiting. None when seating by hand.',
+    ),
+  passing: peopleIdsSchema.optional().describe('Check-ins that were called, and let this turn go.'),
   openScoring: z.boolean().optional().describe('Staff only: leave the scoring open to claim.'),
 });
 export type Seating = z.infer<typeof seatingSchema>;
+
+const newEntrySchema = z.object({
+  id: idSchema,
+  sport: sportSchema,
+  checkInIds: teamSchema,
+  afterMatchId: idSchema
+    .optional()
+    .describe('The match that they come off: its scorer may queue them.'),
+});
+export type NewEntry = z.infer<typeof newEntrySchema>;
 
 const clubMatchParams = clubParams.extend({ matchId: idSchema });
 const queueEntryParams = clubParams.extend({ entryId: idSchema });
@@ -52,12 +71,13 @@ export const nightApi = {
   checkIn: endpoint({
     method: 'POST',
     path: '/api/clubs/:clubId/check-ins',
-    summary: 'Check in, opening the night if need be; staff may name any members',
+    summary: 'Check in, opening the night if need be; staff may name any members or regulars',
     access: 'member',
     params: clubParams,
     body: z.object({
       localDate: localDateSchema,
-      userIds: z.array(idSchema).min(1).max(LIMITS.checkInsPerNight).optional(),
+      userIds: peopleIdsSchema.min(1).optional(),
+      playerIds: peopleIdsSchema.min(1).optional(),
     }),
     response: tonightSchema,
   }),
@@ -82,6 +102,14 @@ export const nightApi = {
     method: 'POST',
     path: '/api/clubs/:clubId/nights/:sessionId/close',
     summary: 'Close the night; live matches become abandoned',
+    access: 'staff',
+    params: clubParams.extend({ sessionId: idSchema }),
+    response: tonightSchema,
+  }),
+  reopenNight: endpoint({
+    method: 'POST',
+    path: '/api/clubs/:clubId/nights/:sessionId/reopen',
+    summary: 'Reopen a night within its 12 hours, while no other is open',
     access: 'staff',
     params: clubParams.extend({ sessionId: idSchema }),
     response: tonightSchema,
@@ -111,17 +139,23 @@ export const nightApi = {
     params: clubMatchParams,
     response: tonightSchema,
   }),
+  markGone: endpoint({
+    method: 'POST',
+    path: '/api/clubs/:clubId/matches/:matchId/gone',
+    summary:
+      'Check out a team that was called after this match and has left; for its scorer or staff',
+    access: 'player',
+    params: clubMatchParams,
+    body: z.object({ checkInIds: teamSchema }),
+    response: tonightSchema,
+  }),
   joinQueue: endpoint({
     method: 'POST',
     path: '/api/clubs/:clubId/queue',
     summary: 'Add a team to Up Next; a repeat of its id adds nothing',
     access: 'player',
     params: clubParams,
-    body: z.object({
-      id: idSchema,
-      sport: sportSchema,
-      checkInIds: z.array(idSchema).min(1).max(2).refine(allDifferent, 'Choose two people'),
-    }),
+    body: newEntrySchema,
     response: tonightSchema,
   }),
   leaveQueue: endpoint({

@@ -29,3 +29,12 @@ export function stationState(
 export function queueFor({ queue }: { queue: readonly QueueEntry[] }, sport: Sport): QueueEntry[] {
   return queue.filter((entry) => entry.sport === sport);
 }
+
+/** Everyone who waits for a sport, in order. */
+export function queuedIds(night: { queue: readonly QueueEntry[] }, sport: Sport): string[] {
+  return queueFor(night, sport).flatMap((entry) => entry.checkInIds);
+}
+
+export function checkInIdsOf(people: readonly { checkInId: string | null }[]): string[] {
+  return people.flatMap(({ checkInId }) => checkInId ?? []);
+}

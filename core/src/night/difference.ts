@@ -8,7 +8,7 @@ interface ListChange<Item> {
   ids?: string[];
 }
 
-type Lists = 'people' | 'stations' | 'matches' | 'queue';
+type Lists = 'people' | 'stations' | 'matches' | 'played' | 'queue';
 
 /** What turns the panel of one version into that of the next. */
 export type TonightChange = Omit<Tonight, Lists> & {
@@ -54,6 +54,7 @@ export function diffTonight(before: Tonight, after: Tonight): TonightChange {
     people: diffList(before.people, after.people),
     stations: diffList(before.stations, after.stations),
     matches: diffList(before.matches, after.matches, withoutLiveScore),
+    played: diffList(before.played, after.played),
     queue: diffList(before.queue, after.queue),
     attendanceChanged: !isSame(attendanceOf(before), attendanceOf(after)),
   };
@@ -71,11 +72,12 @@ function patchList<Item extends Listed>(
 /** The next panel, or null if `held` is not the one that the change follows. */
 export function patchTonight(held: Tonight, change: TonightChange): Tonight | null {
   if (change.version !== held.version + 1) return null;
-  const { clubId, version, serverTime, session } = change;
+  const { attendanceChanged, ...rest } = change;
   const people = patchList(held.people, change.people);
   const stations = patchList(held.stations, change.stations);
   const matches = patchList(held.matches, change.matches);
+  const played = patchList(held.played, change.played);
   const queue = patchList(held.queue, change.queue);
-  if (!people || !stations || !matches || !queue) return null;
-  return { clubId, version, serverTime, session, people, stations, matches, queue };
+  if (!people || !stations || !matches || !played || !queue) return null;
+  return { ...rest, people, stations, matches, played, queue };
 }

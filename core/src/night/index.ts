@@ -4,4 +4,7 @@ export * from './closing';
 export * from './difference';
 export * from './lineUp';
 export * from './names';
+export * from './randomDoubles';
+export * from './turns';
 export * from './updates';
+export * from './winnerStays';

@@ -1,14 +1,11 @@
 import type { MatchSummary } from '../api/matches';
-import type { Tonight } from '../api/tonight';
+import type { Seating } from '../api/nights';
+import type { SeatedPerson, Tonight } from '../api/tonight';
 import { startState } from '../match/replay';
-import { otherSide, SEATS, seatsOfSide, sideOf, SIDES, type Seat, type Side } from '../match/seats';
+import { seatsOfSide, SIDES, type Seat, type Side } from '../match/seats';
 import type { Setup } from '../match/setup';
-import { freePeople, queueFor } from './availability';
-
-export interface SeatedPerson {
-  seat: Seat;
-  checkInId: string;
-}
+import { checkInIdsOf, freePeople, queueFor } from './availability';
+import { nextTeam } from './nextTeam';
 
 /** A seating without its station. It may have empty seats: `fillsEverySeat` tells. */
 export interface LineUp {
@@ -18,84 +15,84 @@ export interface LineUp {
   queueEntryIds: string[];
 }
 
-type Hall = Pick<Tonight, 'people' | 'queue'>;
-type PlayedMatch = Pick<MatchSummary, 'setup' | 'players'>;
+/** As much of tonight's panel as it takes to call people from the queue. */
+export type Crowd = Pick<Tonight, 'people' | 'queue'> & Partial<Pick<Tonight, 'played'>>;
 
-function seatInOrder(seats: readonly Seat[], checkInIds: readonly string[]): SeatedPerson[] {
+export function seatInOrder(seats: readonly Seat[], checkInIds: readonly string[]): SeatedPerson[] {
   return seats.flatMap((seat, index) => {
     const checkInId = checkInIds[index];
     return checkInId ? [{ seat, checkInId }] : [];
   });
 }
 
-/** The first entries that make exactly `size` free people: a team, or two who wait alone. */
-function firstWaiting(hall: Hall, lineUp: LineUp, size: number): Tonight['queue'] {
-  const available = new Set(freePeople(hall).map((person) => person.checkInId));
-  for (const player of lineUp.players) available.delete(player.checkInId);
-  const ready = queueFor(hall, lineUp.setup.sport).filter((entry) =>
-    entry.checkInIds.every((id) => available.has(id)),
-  );
-  const solos = ready.filter((entry) => entry.checkInIds.length === 1).slice(0, size);
-  const first = ready.find(
-    (entry) => entry.checkInIds.length === size || (entry === solos[0] && solos.length === size),
-  );
-  if (!first) return [];
-  return first.checkInIds.length === size ? [first] : solos;
+/** The free people, longest wait first, so that those just off come last. */
+function freeByWait(crowd: Crowd, justOff: readonly string[]): string[] {
+  const played = (crowd.played ?? []).flatMap(({ players }) => checkInIdsOf(players));
+  const lastSeen = new Map([...played, ...justOff].map((id, index) => [id, index]));
+  const wait = (id: string): number => lastSeen.get(id) ?? -1;
+  return checkInIdsOf(freePeople(crowd)).sort((first, second) => wait(first) - wait(second));
 }
 
-function fillSide(hall: Hall, lineUp: LineUp, side: Side): LineUp {
-  const empty = seatsOfSide(side, lineUp.setup.teamSize).filter(
-    (seat) => !lineUp.players.some((player) => player.seat === seat),
+/** Calls the next team from the queue to one side's empty seats. */
+export function fillSide(
+  crowd: Crowd,
+  { setup, players, queueEntryIds }: LineUp,
+  side: Side,
+  justOff: readonly string[] = [],
+): LineUp {
+  const empty = seatsOfSide(side, setup.teamSize).filter(
+    (seat) => !players.some((player) => player.seat === seat),
   );
-  const entries = firstWaiting(hall, lineUp, empty.length);
-  const arrivals = entries.flatMap((entry) => entry.checkInIds);
+  const seated = checkInIdsOf(players);
+  const queue = queueFor(crowd, setup.sport);
+  const available = freeByWait(crowd, justOff).filter((id) => !seated.includes(id));
+  const team = nextTeam(queue, available, empty.length);
+  const called = queue.filter(({ checkInIds }) => checkInIds.some((id) => team.includes(id)));
   return {
-    setup: lineUp.setup,
-    players: [...lineUp.players, ...seatInOrder(empty, arrivals)],
-    queueEntryIds: [...lineUp.queueEntryIds, ...entries.map((entry) => entry.id)],
+    setup,
+    players: [...players, ...seatInOrder(empty, team)],
+    queueEntryIds: [...new Set([...queueEntryIds, ...called.map(({ id }) => id)])],
   };
 }
 
-/** Fills the empty seats from the head of the queue. A waiting pair is never split. */
-export function fillFromQueue(hall: Hall, setup: Setup, seated: SeatedPerson[] = []): LineUp {
+/** Fills the empty seats from the head of the queue. */
+export function fillFromQueue(crowd: Crowd, setup: Setup, seated: SeatedPerson[] = []): LineUp {
   const start: LineUp = { setup, players: seated, queueEntryIds: [] };
-  return SIDES.reduce((lineUp, side) => fillSide(hall, lineUp, side), start);
-}
-
-function seatedIn({ players }: PlayedMatch): SeatedPerson[] {
-  return players.flatMap(({ seat, checkInId }) => (checkInId ? [{ seat, checkInId }] : []));
+  return SIDES.reduce((lineUp, side) => fillSide(crowd, lineUp, side), start);
 }
 
 /**
- * The winners keep their seats, and the first team waiting takes the other side. Seats stay empty
- * where nobody suitable waits, or where a winner has left or sat down elsewhere.
+ * The ids of the entries that a seating passes over: it calls one behind them, and leaves someone
+ * of theirs waiting who is free and has not passed. A seating by hand calls nobody.
  */
-export function winnerStaysLineUp(hall: Hall, match: PlayedMatch, winner: Side): LineUp {
-  const free = new Set(freePeople(hall).map((person) => person.checkInId));
-  const players = seatedIn(match).filter(
-    ({ seat, checkInId }) => sideOf(seat) === winner && free.has(checkInId),
-  );
-  return fillSide(hall, { setup: match.setup, players, queueEntryIds: [] }, otherSide(winner));
+export function entriesPassedOver(
+  crowd: Crowd,
+  { setup, players, queueEntryIds = [], passing = [] }: Omit<Seating, 'stationId'>,
+): string[] {
+  const left = new Set(checkInIdsOf(freePeople(crowd)));
+  for (const id of [...checkInIdsOf(players), ...passing]) left.delete(id);
+  const queue = queueFor(crowd, setup.sport);
+  const places = queueEntryIds.map((called) => queue.findIndex(({ id }) => id === called));
+  return queue
+    .slice(0, Math.max(0, ...places))
+    .filter(({ checkInIds }) => checkInIds.some((id) => left.has(id)))
+    .map(({ id }) => id);
 }
 
-/** The same game again. In table tennis, whoever received first now serves first. */
+export function seatedIn({ players }: Pick<MatchSummary, 'players'>): SeatedPerson[] {
+  return players.flatMap(({ seat, checkInId }) => (checkInId ? [{ seat, checkInId }] : []));
+}
+
+/** The same game again. Whoever received or broke second now goes first. */
 export function rematchSetup(setup: Setup): Setup {
-  if (setup.sport !== 'tt') return setup;
   const { server, receiver } = startState(setup);
-  return { ...setup, firstServer: receiver, firstReceiver: server };
+  return {
+    ...setup,
+    firstServer: receiver,
+    ...(setup.sport === 'tt' && { firstReceiver: server }),
+  };
 }
 
-export function rematchLineUp(match: PlayedMatch): LineUp {
+export function rematchLineUp(match: Pick<MatchSummary, 'setup' | 'players'>): LineUp {
   return { setup: rematchSetup(match.setup), players: seatedIn(match), queueEntryIds: [] };
-}
-
-/** Four of the candidates in two pairs, or null if they are fewer. `random` is as `Math.random`. */
-export function randomDoubles(
-  checkInIds: readonly string[],
-  random: () => number,
-): SeatedPerson[] | null {
-  const hat = [...new Set(checkInIds)];
-  if (hat.length < SEATS.length) return null;
-  const drawn = SEATS.flatMap(() => hat.splice(Math.floor(random() * hat.length), 1));
-  return seatInOrder(SEATS, drawn);
 }

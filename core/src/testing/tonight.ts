@@ -34,7 +34,8 @@ export function matchAt(sides: string): MatchSummary {
     setup: SINGLES,
     players: (['A1', 'B1'] as const).map((seat) => {
       const name = seat === 'A1' ? 'Asha' : 'Ben';
-      return { seat, name, userId: idOf(`user ${name}`), checkInId: idOf(name) };
+      const userId = idOf(`user ${name}`);
+      return { seat, name, userId, playerId: userId, guest: false, checkInId: idOf(name) };
     }),
     club: {
       id: CLUB_ID,
@@ -62,7 +63,9 @@ export function tonightWith(match: MatchSummary, waiting: string[] = []): Tonigh
   const live = match.status === 'live';
   const person = (name: string): Person => ({
     checkInId: idOf(name),
+    playerId: idOf(`user ${name}`),
     userId: idOf(`user ${name}`),
+    guest: false,
     name,
     avatarUrl: null,
     checkedInAt: EVENING,
@@ -77,9 +80,16 @@ export function tonightWith(match: MatchSummary, waiting: string[] = []): Tonigh
   });
   return {
     clubId: CLUB_ID,
+    clubName: 'Riverside',
     version: 1,
     serverTime: EVENING,
     session: { id: idOf('night'), date: '2026-06-05', openedAt: EVENING, closesAt: EVENING + 4e7 },
+    reopenable: null,
+    winnerStays: true,
+    winnerStaysCap: null,
+    rejoinQueue: false,
+    usualGames: {},
+    played: [],
     people: ['Asha', 'Ben', 'Chen', 'Dev'].map(person),
     stations: [
       { ...table('Table 1'), matchId: match.id, heldUntil: live ? null : EVENING + 60_000 },
@@ -91,6 +101,7 @@ export function tonightWith(match: MatchSummary, waiting: string[] = []): Tonigh
       sport: 'tt',
       checkInIds: [idOf(name)],
       joinedAt: EVENING - 6 * 60_000,
+      passedOver: 0,
     })),
   };
 }

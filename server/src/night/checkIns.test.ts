@@ -2,7 +2,6 @@ import { api, LIMITS, type Tonight } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { write } from '../context';
 import { addMember, createTestClub, testServer } from '../testing';
 import { localDate, type Night, openNight } from '../testing/night';
 
@@ -12,6 +11,54 @@ function addGuest({ owner, params }: Night, name: string, checkInId: string = ra
   return owner.call(api.checkInGuest, { params, body: { localDate, checkInId, name } });
 }
 
+function checkInPlayers({ owner, params }: Night, ...playerIds: string[]) {
+  return owner.call(api.checkIn, { params, body: { localDate, playerIds } });
+}
+
+test.each([
+  [-2, false],
+  [-1, true],
+  [1, true],
+  [2, false],
+])("a date %i days from the server's opens a night: %s", async (days, opens) => {
+  const server = await testServer();
+  const { owner, params } = await createTestClub(server, []);
+  const date = new Date(server.clock.now() + days * 86_400_000).toISOString().slice(0, 10);
+  const opening = owner.call(api.checkIn, { params, body: { localDate: date } });
+  if (opens) expect((await opening).session?.date).toBe(date);
+  else await expect(opening).rejects.toThrow("Correct the device's clock");
+});
+
+test('regulars and members are checked in by their player ids, once', async () => {
+  const night = await openNight();
+  const { owner, params } = night;
+  const playerId = randomUUID();
+  await owner.call(api.savePlayer, { params: { ...params, playerId }, body: { name: 'Rita' } });
+  night.server.clock.advance(1);
+  await checkInPlayers(night, playerId);
+  const { people } = await checkInPlayers(night, playerId, playerId, owner.id);
+  expect(people.slice(6)).toMatchObject([
+    { playerId: owner.id, userId: owner.id, guest: false },
+    { playerId, userId: null, name: 'Rita', guest: false },
+  ]);
+});
+
+test('a guest comes to a second night only once they are kept as a regular', async () => {
+  const night = await openNight();
+  const playerId = randomUUID();
+  expect((await addGuest(night, 'Sam', playerId)).people.at(-1)).toMatchObject({
+    playerId,
+    guest: true,
+  });
+  await night.close();
+  await expect(checkInPlayers(night, playerId)).rejects.toThrow('Keep them as a regular');
+  const params = { ...night.params, playerId };
+  await night.owner.call(api.savePlayer, { params, body: { name: 'Sam' } });
+  expect((await checkInPlayers(night, playerId)).people).toMatchObject([
+    { playerId, guest: false },
+  ]);
+});
+
 test("the first check-in opens the night on the opener's date, and later ones join it", async () => {
   const server = await testServer();
   const { owner, members, params } = await createTestClub(server, ['Asha']);
@@ -19,7 +66,7 @@ test("the first check-in opens the night on the opener's date, and later ones jo
 
   const { session } = await members[0].call(api.checkIn, { params, body: { localDate } });
   server.clock.advance(6 * 3_600_000);
-  const later = await owner.call(api.checkIn, { params, body: { localDate: '2027-01-07' } });
+  const later = await owner.call(api.checkIn, { params, body: { localDate: '2001-01-01' } });
   expect(later.session).toEqual({ ...session, date: localDate });
   expect(names(later)).toEqual(['Asha', 'Olive']);
 });
@@ -92,14 +139,15 @@ test('two people of one name can be told apart, in the panel and in a match', as
 
 test('a night has a stated limit, which does not shut out someone coming back', async () => {
   const night = await openNight();
-  const guests = Array.from({ length: LIMITS.checkInsPerNight - 6 }, (_, index) => ({
-    id: randomUUID(),
-    sessionId: night.sessionId,
-    guestName: `Guest ${index}`,
-    namesake: 1,
-    checkedInAt: 0,
-  }));
-  await write(night.server.context, ({ db }) => db.insertInto('checkIns').values(guests).execute());
+  const half = (LIMITS.checkInsPerNight - 6) / 2;
+  for (const name of ['Ann', 'Bo']) {
+    const players = Array.from({ length: half }, (_, index) => ({
+      playerId: randomUUID(),
+      name: `${name} ${index}`,
+    }));
+    await night.owner.call(api.addRegulars, { params: night.params, body: { players } });
+    await checkInPlayers(night, ...players.map(({ playerId }) => playerId));
+  }
   await expect(addGuest(night, 'Sam')).rejects.toMatchObject({ code: 'limit_reached' });
   await night.checkOut('Asha');
   const back = await night.members[0].call(api.checkIn, {

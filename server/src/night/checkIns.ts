@@ -1,94 +1,72 @@
-import { distinctName, isStaff, LIMITS, nextNamesake, type Tonight } from '@club-scoreboard/core';
-import { randomUUID } from 'node:crypto';
+import { isStaff, type Tonight } from '@club-scoreboard/core';
 
-import { namesInClub } from '../clubs/namesakes';
 import type { Transaction } from '../context';
-import type { CheckInRow } from '../database/tables';
+import type { SessionRow } from '../database/tables';
 import { type Membership, requireStaff } from '../http/access';
-import { removeFromQueue } from './queue/entries';
+import { addPlayers } from '../players/add';
+import { ensureCheckIns } from '../players/checkIns';
+import { findPlayers } from '../players/find';
 import { Refusal } from '../Refusal';
+import { actsForAnyone, listPeople } from './people';
+import { removeFromQueue } from './queue/entries';
 import { refillSeats } from './seating/occupancy';
-import { listPeople } from './people';
 import { lockNight, lockOrOpenNight } from './sessions';
 import { publishTonight, readTonight } from './tonight';
 
-interface Arrival {
-  id: string;
-  userId: string | null;
-  name: string;
-  /** Their number in the club, or the first that no member has. */
-  namesake: number;
-}
-
 /** Someone who has already been here tonight gets their check-in back. */
-async function admit(tx: Transaction, sessionId: string, arrivals: Arrival[]): Promise<void> {
-  const people = await listPeople(tx.db, sessionId);
-  const known = new Map(people.map((person) => [person.userId ?? person.checkInId, person]));
-  const shownNames = people.map((person) => person.name);
-  const returning = arrivals.flatMap(({ id, userId }) => known.get(userId ?? id)?.checkInId ?? []);
-  const newcomers = arrivals.filter(({ id, userId }) => !known.has(userId ?? id));
-  if (people.length + newcomers.length > LIMITS.checkInsPerNight) {
-    throw new Refusal('limit_reached', `A night takes ${LIMITS.checkInsPerNight} people at most`);
-  }
-  const rows = newcomers.map(({ id, userId, name, namesake: usual }): CheckInRow => {
-    const namesake = nextNamesake(name, shownNames, usual);
-    shownNames.push(distinctName(name, namesake));
-    const guestName = userId ? null : name;
-    return {
-      id,
-      sessionId,
-      userId,
-      guestName,
-      namesake,
-      checkedInAt: tx.now(),
-      checkedOutAt: null,
-    };
-  });
-  if (rows.length > 0) await insertCheckIns(tx, rows);
-  if (returning.length === 0) return;
+async function admit(
+  tx: Transaction,
+  { id: sessionId, clubId }: SessionRow,
+  playerIds: string[],
+): Promise<Tonight> {
+  const visit = { sessionId, checkedInAt: tx.now(), checkedOutAt: null };
+  const visits = playerIds.map((playerId) => ({ ...visit, playerId }));
+  const checkInIds = await ensureCheckIns(tx.db, clubId, visits);
   await tx.db
     .updateTable('checkIns')
     .set({ checkedOutAt: null })
-    .where('id', 'in', returning)
+    .where('id', 'in', checkInIds)
     .execute();
   await refillSeats(tx, sessionId);
+  return publishTonight(tx, clubId);
 }
 
-async function insertCheckIns({ db }: Transaction, rows: CheckInRow[]): Promise<void> {
-  const inserted = await db
-    .insertInto('checkIns')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
-  // Only a guest's id comes from the device, and it may be one from another night.
-  if (inserted.length < rows.length) {
-    throw new Refusal('not_found', 'That guest is not from tonight. Add them as a new guest.');
+function notFromTonight(): Refusal {
+  const advice = 'Keep them as a regular, or add them as a new guest.';
+  return new Refusal('not_found', `That guest is not from tonight. ${advice}`);
+}
+
+/** Members and regulars. Staff may also bring back one of tonight's guests. */
+async function requireWelcome(
+  { db }: Transaction,
+  actor: Membership,
+  session: SessionRow,
+  playerIds: string[],
+): Promise<void> {
+  const players = await findPlayers(db, session.clubId, playerIds);
+  const cameTonight = new Set((await listPeople(db, session.id)).map(({ playerId }) => playerId));
+  for (const player of playerIds.map((id) => players.get(id))) {
+    if (!player || (player.kind === 'member' && player.archived)) {
+      throw new Refusal('not_found', 'One of those people is not a member of this club');
+    }
+    if (player.kind !== 'guest') continue;
+    requireStaff(actor);
+    if (!cameTonight.has(player.id)) throw notFromTonight();
   }
 }
 
 export async function checkIn(
   tx: Transaction,
   actor: Membership,
-  { localDate, userIds = [actor.userId] }: { localDate: string; userIds?: string[] },
+  request: { localDate: string; userIds?: string[]; playerIds?: string[] },
 ): Promise<Tonight> {
-  if (userIds.some((userId) => userId !== actor.userId)) requireStaff(actor);
-  const session = await lockOrOpenNight(tx, actor, localDate);
-  const members = await tx.db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName as name', 'namesake'])
-    .where('clubId', '=', actor.clubId)
-    .where('userId', 'in', userIds)
-    .where('status', '=', 'active')
-    .orderBy('joinedAt')
-    .execute();
-  if (members.length < new Set(userIds).size) {
-    throw new Refusal('not_found', 'One of those people is not a member of this club');
-  }
-  const arrivals = members.map((member) => ({ ...member, id: randomUUID() }));
-  await admit(tx, session.id, arrivals);
-  return publishTonight(tx, actor.clubId);
+  // A member's player has the id of their account.
+  const named = [...(request.userIds ?? []), ...(request.playerIds ?? [])];
+  const playerIds = named.length > 0 ? named : [actor.userId];
+  if (playerIds.some((id) => id !== actor.userId) && !actsForAnyone(actor)) requireStaff(actor);
+  const session = await lockOrOpenNight(tx, actor, request.localDate);
+  await requireWelcome(tx, actor, session, playerIds);
+  return admit(tx, session, playerIds);
 }
 
 export async function checkInGuest(
@@ -97,9 +75,17 @@ export async function checkInGuest(
   { localDate, checkInId, name }: { localDate: string; checkInId: string; name: string },
 ): Promise<Tonight> {
   const session = await lockOrOpenNight(tx, actor, localDate);
-  const namesake = nextNamesake(name, [...(await namesInClub(tx, actor.clubId)).values()]);
-  await admit(tx, session.id, [{ id: checkInId, userId: null, name, namesake }]);
-  return publishTonight(tx, actor.clubId);
+  const earlier = await tx.db
+    .selectFrom('checkIns')
+    .select(['sessionId', 'playerId'])
+    .where('id', '=', checkInId)
+    .executeTakeFirst();
+  if (earlier?.sessionId === session.id) return admit(tx, session, [earlier.playerId]);
+  if (earlier || (await findPlayers(tx.db, actor.clubId, [checkInId])).size > 0) {
+    throw notFromTonight();
+  }
+  await addPlayers(tx.db, actor.clubId, 'guest', [{ playerId: checkInId, name }]);
+  return admit(tx, session, [checkInId]);
 }
 
 export async function sendHome(tx: Transaction, checkInId: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { lockClub } from '../clubs/changes';
-import { numberMember } from '../clubs/namesakes';
 import type { Transaction } from '../context';
 import { lockMatch } from '../matches/rows';
 import { updateMatch } from '../matches/update';
+import { saveMemberPlayer } from '../players/members';
 import { Refusal } from '../Refusal';
 import { sendHome } from './checkIns';
-import { renumberNamesakes } from './namesakes';
+import { listPeople } from './people';
 import { lockNight } from './sessions';
 import { publishTonight } from './tonight';
 
@@ -28,13 +28,9 @@ async function openScoringOf(tx: Transaction, sessionId: string, userId: string)
 export async function memberLeft(tx: Transaction, clubId: string, userId: string): Promise<void> {
   const session = await lockNight(tx, clubId);
   if (!session) return;
-  const checkIn = await tx.db
-    .selectFrom('checkIns')
-    .select('id')
-    .where('sessionId', '=', session.id)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  if (checkIn) await sendHome(tx, checkIn.id);
+  for (const person of await listPeople(tx.db, session.id)) {
+    if (person.userId === userId) await sendHome(tx, person.checkInId);
+  }
   await openScoringOf(tx, session.id, userId);
   await publishTonight(tx, clubId);
 }
@@ -48,8 +44,7 @@ export async function userRenamed(tx: Transaction, userId: string): Promise<void
     .orderBy('clubId')
     .execute();
   for (const { clubId } of clubs) await lockClub(tx, clubId);
-  for (const { clubId } of clubs) await numberMember(tx, clubId, userId);
-  await renumberNamesakes(tx, userId);
+  for (const { clubId } of clubs) await saveMemberPlayer(tx.db, clubId, userId);
   for (const { clubId, status } of clubs) {
     if (status !== 'pending') await publishTonight(tx, clubId);
   }

@@ -1,6 +1,7 @@
 import { findOpenSession } from '../clubs/openSession';
 import type { Transaction } from '../context';
 import type { MatchRow } from '../database/tables';
+import { followWithQueue } from './queue/rejoin';
 import { occupyStation, refillSeats, vacateStation } from './seating/occupancy';
 import { listStations } from './stations';
 import { publishTonight } from './tonight';
@@ -23,9 +24,13 @@ export async function followMatch(
   const { clubId, sessionId } = after;
   const isBeingSeated = !before && after.stationId !== null;
   if (!clubId || !sessionId || isBeingSeated) return;
-  if ((await findOpenSession(tx.db, clubId))?.id !== sessionId) return;
-  if (before?.status !== after.status) await followWithStation(tx, clubId, after);
+  const session = await findOpenSession(tx.db, clubId);
+  if (session?.id !== sessionId) return;
   await tx.db.deleteFrom('seatUses').where('matchId', '=', after.id).execute();
   await refillSeats(tx, sessionId);
+  if (before && before.status !== after.status) {
+    await followWithStation(tx, clubId, after);
+    await followWithQueue(tx, session, after);
+  }
   await publishTonight(tx, clubId);
 }

@@ -1,25 +1,27 @@
-import { distinctName, isHere, type Person } from '@club-scoreboard/core';
+import { isHere, isStaff, type Person } from '@club-scoreboard/core';
 
 import type { Database } from '../database/open';
+import type { Membership } from '../http/access';
+import { selectPeople } from '../players/people';
 import { Refusal } from '../Refusal';
+
+/** Staff and a station's screen may check in and queue anyone. */
+export function actsForAnyone({ role, screen }: Membership): boolean {
+  return isStaff(role) || screen !== undefined;
+}
 
 /** Everyone who has checked in to a night, in order of arrival. */
 export async function listPeople(db: Database, sessionId: string): Promise<Person[]> {
-  const rows = await db
-    .selectFrom('checkIns')
-    .leftJoin('users', 'users.id', 'checkIns.userId')
+  const rows = await selectPeople(db)
+    .leftJoin('users', 'users.id', 'kept.userId')
     .leftJoin('seatUses', 'seatUses.checkInId', 'checkIns.id')
-    .select(['checkIns.id as checkInId', 'userId', 'guestName', 'displayName', 'namesake'])
     .select(['avatarUrl', 'checkedInAt', 'checkedOutAt', 'matchId'])
-    .where('sessionId', '=', sessionId)
+    .where('checkIns.sessionId', '=', sessionId)
     .orderBy('checkedInAt')
-    .orderBy((eb) => eb.fn.coalesce('guestName', 'displayName'))
-    .orderBy('namesake')
+    .orderBy('kept.name')
+    .orderBy((eb) => eb.fn.coalesce('checkIns.alias', 'kept.shownName'))
     .execute();
-  return rows.map(({ guestName, displayName, namesake, ...person }) => ({
-    ...person,
-    name: distinctName(guestName ?? displayName ?? '', namesake),
-  }));
+  return rows.map(({ kind, ...person }) => ({ ...person, guest: kind === 'guest' }));
 }
 
 /** The people that a request names. Each must be here now, in this night. */

@@ -4,6 +4,7 @@ import { write } from '../context';
 import { type Feature, serve } from '../http/serve';
 import { checkIn, checkInGuest, checkOut } from './checkIns';
 import { queueRoutes } from './queue/routes';
+import { reopenNight } from './reopen';
 import { seatingRoutes } from './seating/routes';
 import { closeNight, closeOverdueNights, currentTonight } from './sessions';
 
@@ -21,6 +22,9 @@ export const night: Feature = {
     ),
     serve(api.closeNight, ({ context, params }) =>
       write(context, (tx) => closeNight(tx, params.clubId, params.sessionId)),
+    ),
+    serve(api.reopenNight, ({ context, params }) =>
+      write(context, (tx) => reopenNight(tx, params.clubId, params.sessionId)),
     ),
     ...queueRoutes,
     ...seatingRoutes,

@@ -1,4 +1,4 @@
-import { api } from '@club-scoreboard/core';
+import { api, localDateOf } from '@club-scoreboard/core';
 import { expect, test } from 'vitest';
 
 import { testFolder, testServer } from '../testing';
@@ -28,7 +28,10 @@ test("a finish that arrives days later counts, and leaves that day's night alone
   const match = await night.seat(0, ['Asha', 'Ben']);
   await night.close();
   server.clock.advance(3 * 86_400_000);
-  const next = await owner.call(api.checkIn, { params, body: { localDate: '2027-01-09' } });
+  const next = await owner.call(api.checkIn, {
+    params,
+    body: { localDate: localDateOf(server.clock.now()) },
+  });
 
   await night.score(match, WIN_FOR_A);
   expect((await night.read(match)).status).toBe('finished');

@@ -1,18 +1,19 @@
-import { closingTime, type Tonight } from '@club-scoreboard/core';
+import { closingTime, isWithinADay, SPORTS, type Tonight } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
 import { lockClub, tellClub } from '../clubs/changes';
+import { readNightRules } from '../clubs/nightRules';
+import { findOpenSession } from '../clubs/openSession';
 import { type Context, type Transaction, write } from '../context';
 import type { SessionRow } from '../database/tables';
 import type { Membership } from '../http/access';
 import { lockMatch } from '../matches/rows';
 import { updateMatch } from '../matches/update';
 import { Refusal } from '../Refusal';
-import { findOpenSession } from '../clubs/openSession';
 import { publishTonight, readTonight } from './tonight';
 
 /** Live matches become abandoned and keep their scorers, so a late finish still lands. */
-async function emptyHall(tx: Transaction, sessionId: string, closedAt: number): Promise<void> {
+async function clearStations(tx: Transaction, sessionId: string, closedAt: number): Promise<void> {
   const { db } = tx;
   const matches = db.selectFrom('matches').select('id').where('sessionId', '=', sessionId);
   for (const { id } of await matches.where('status', '=', 'live').execute()) {
@@ -20,14 +21,12 @@ async function emptyHall(tx: Transaction, sessionId: string, closedAt: number): 
   }
   await db.deleteFrom('stationUses').where('matchId', 'in', matches).execute();
   await db.deleteFrom('seatUses').where('matchId', 'in', matches).execute();
-  await db.deleteFrom('queueEntries').where('sessionId', '=', sessionId).execute();
-  await db.deleteFrom('seatings').where('sessionId', '=', sessionId).execute();
 }
 
 async function close(tx: Transaction, session: SessionRow, closedAt: number): Promise<Tonight> {
   const { db } = tx;
   await db.updateTable('sessions').set({ closedAt }).where('id', '=', session.id).execute();
-  await emptyHall(tx, session.id, closedAt);
+  await clearStations(tx, session.id, closedAt);
   tellClub(tx, session.clubId, 'records');
   return publishTonight(tx, session.clubId);
 }
@@ -46,6 +45,21 @@ export function requireOpen(session: SessionRow | undefined): SessionRow {
   return session;
 }
 
+/** A closed night keeps its queue until the next opens, in case it is reopened. */
+async function forgetLastNight({ db }: Transaction, clubId: string): Promise<void> {
+  const nights = db.selectFrom('sessions').select('id').where('clubId', '=', clubId);
+  await db.deleteFrom('queueEntries').where('sessionId', 'in', nights).execute();
+  await db.deleteFrom('seatings').where('sessionId', 'in', nights).execute();
+  const { usualGames } = await readNightRules(db, clubId);
+  for (const sport of SPORTS.filter((candidate) => usualGames[candidate])) {
+    await db
+      .updateTable('stations')
+      .set({ lastSetup: null })
+      .where((eb) => eb.and({ clubId, sport }))
+      .execute();
+  }
+}
+
 export async function lockOrOpenNight(
   tx: Transaction,
   { clubId, userId }: Membership,
@@ -53,6 +67,14 @@ export async function lockOrOpenNight(
 ): Promise<SessionRow> {
   const open = await lockNight(tx, clubId);
   if (open) return open;
+  if (!isWithinADay(date, tx.now())) {
+    const advice = "Correct the device's clock and try again.";
+    throw new Refusal(
+      'invalid_request',
+      `The date ${date} is over a day from the server's. ${advice}`,
+    );
+  }
+  await forgetLastNight(tx, clubId);
   tellClub(tx, clubId, 'records');
   return tx.db
     .insertInto('sessions')

@@ -1,16 +1,20 @@
 import {
   closingTime,
+  COUNTED_STATUSES,
   type MatchSummary,
+  type TonightResult,
   type Tonight,
   type TonightStation,
 } from '@club-scoreboard/core';
 
-import type { Context, Transaction } from '../context';
-import { presentSummaries } from '../matches/present';
-import { listQueue } from './queue/entries';
+import { NIGHT_RULE_COLUMNS, nightRulesOf } from '../clubs/nightRules';
 import { findOpenSession } from '../clubs/openSession';
+import type { Context, Transaction } from '../context';
+import type { SessionRow } from '../database/tables';
+import { presentSummaries } from '../matches/present';
 import { listPeople } from './people';
 import { pushTonight } from './push';
+import { listQueue } from './queue/entries';
 import { listStations } from './stations';
 
 async function listMatches(
@@ -30,32 +34,75 @@ async function listMatches(
   return presentSummaries(db, [...live, ...held]);
 }
 
-export async function readVersion({ db }: Context, clubId: string): Promise<number> {
-  const { version } = await db
-    .selectFrom('clubs')
-    .select('version')
-    .where('id', '=', clubId)
-    .executeTakeFirstOrThrow();
-  return version;
+export async function listPlayed({ db }: Context, sessionId: string): Promise<TonightResult[]> {
+  const seats = await db
+    .selectFrom('matches')
+    .innerJoin('matchPlayers', 'matchPlayers.matchId', 'matches.id')
+    .select(['id', 'sport', 'stationId', 'winner', 'endedAt', 'seat', 'checkInId'])
+    .where('sessionId', '=', sessionId)
+    .where('status', 'in', COUNTED_STATUSES)
+    .orderBy('endedAt')
+    .orderBy('startedAt')
+    .orderBy('id')
+    .orderBy('seat')
+    .$narrowType<{ endedAt: number; checkInId: string }>()
+    .execute();
+  const played: TonightResult[] = [];
+  for (const { seat, checkInId, ...match } of seats) {
+    if (played.at(-1)?.id !== match.id) played.push({ ...match, players: [] });
+    played.at(-1)?.players.push({ seat, checkInId });
+  }
+  return played;
+}
+
+function presentSession({ id, date, openedAt }: SessionRow): Tonight['session'] {
+  return { id, date, openedAt, closesAt: closingTime(openedAt) };
+}
+
+async function findReopenable({ db, now }: Context, clubId: string): Promise<Tonight['session']> {
+  const last = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('clubId', '=', clubId)
+    .orderBy('openedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last && now() < closingTime(last.openedAt) ? presentSession(last) : null;
 }
 
 /**
- * A fixed number of queries, none of which reads a past night. The version is read first: a change
+ * A fixed number of queries, none of which grows with the club's past. The version is read first: a change
  * that lands halfway through is then pushed under a higher one, and replaces this.
  */
 export async function readTonight(context: Context, clubId: string): Promise<Tonight> {
   const { db } = context;
-  const version = await readVersion(context, clubId);
+  const { version, name, ...rules } = await db
+    .selectFrom('clubs')
+    .select(['version', 'name', ...NIGHT_RULE_COLUMNS])
+    .where('id', '=', clubId)
+    .executeTakeFirstOrThrow();
   const session = await findOpenSession(db, clubId);
   const stations = await listStations(context, clubId);
-  const hall = { clubId, version, serverTime: context.now(), stations };
-  if (!session) return { ...hall, session: null, people: [], matches: [], queue: [] };
-  const { id, date, openedAt } = session;
+  const club = {
+    clubId,
+    clubName: name,
+    version,
+    serverTime: context.now(),
+    ...nightRulesOf(rules),
+    stations,
+  };
+  if (!session) {
+    const reopenable = await findReopenable(context, clubId);
+    return { ...club, session: null, reopenable, people: [], matches: [], played: [], queue: [] };
+  }
+  const { id } = session;
   return {
-    ...hall,
-    session: { id, date, openedAt, closesAt: closingTime(openedAt) },
+    ...club,
+    session: presentSession(session),
+    reopenable: null,
     people: await listPeople(db, id),
     matches: await listMatches(context, id, stations),
+    played: await listPlayed(context, id),
     queue: await listQueue(db, id),
   };
 }

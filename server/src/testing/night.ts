@@ -1,5 +1,6 @@
 import {
   api,
+  localDateOf,
   type Match,
   type MatchAction,
   type Seating,
@@ -16,7 +17,7 @@ import { SINGLES } from './evening';
 import { testServer } from './index';
 import type { TestServer, TestUser } from './server';
 
-export const localDate = '2027-01-06';
+export const localDate = localDateOf(Date.now());
 export const CARROM: Setup = { sport: 'carrom', format: 'bo1', mode: 'simple', teamSize: 1 };
 export const WIN_FOR_A: MatchAction[] = Array(10).fill({ type: 'point', side: 'A' });
 

@@ -12,10 +12,13 @@ export interface SessionRow {
   closedAt: Time | null;
 }
 
-/** Unique: session and user. */
+/** Unique: session and player. */
 export interface CheckInRow {
   id: string;
   sessionId: string;
+  playerId: string;
+  /** Their name for this night only, where another had theirs. */
+  alias: string | null;
   userId: string | null;
   guestName: string | null;
   /** 1, or 2 and up for a later arrival with the same name. */
@@ -30,6 +33,9 @@ export interface QueueEntryRow {
   sport: Sport;
   position: number;
   joinedAt: Time;
+  passedOver: number;
+  /** The match that the team came off. If that is reopened, the entry goes. */
+  afterMatchId: string | null;
 }
 
 /** Key: check-in and sport, so a person waits once per sport. */
@@ -59,6 +65,8 @@ export interface SeatingRow {
   afterMatchId: string | null;
   /** The queue entries that the players were taken from. */
   takenPlaces: Json;
+  /** The ids of the entries that it passed over. */
+  passedOver: Json;
 }
 
 /** A match that was cancelled or deleted on purpose, as against one that a restore lost. */

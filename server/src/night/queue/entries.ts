@@ -4,13 +4,21 @@ import type { Transaction } from '../../context';
 import type { Database } from '../../database/open';
 
 /** Positions only order a queue. Gaps are left open, so that a place can be given back. */
-export type PlacedEntry = QueueEntry & { position: number };
+export type PlacedEntry = QueueEntry & { position: number; afterMatchId?: string | null };
 
 export async function listPlacedEntries(db: Database, sessionId: string): Promise<PlacedEntry[]> {
   const places = await db
     .selectFrom('queueEntries')
     .innerJoin('queuePlaces', 'queuePlaces.entryId', 'queueEntries.id')
-    .select(['id', 'queueEntries.sport', 'position', 'joinedAt', 'checkInId'])
+    .select([
+      'id',
+      'queueEntries.sport',
+      'position',
+      'joinedAt',
+      'passedOver',
+      'afterMatchId',
+      'checkInId',
+    ])
     .where('sessionId', '=', sessionId)
     .orderBy('position')
     .orderBy('checkInId')
@@ -25,23 +33,18 @@ export async function listPlacedEntries(db: Database, sessionId: string): Promis
 
 export async function listQueue(db: Database, sessionId: string): Promise<QueueEntry[]> {
   const entries = await listPlacedEntries(db, sessionId);
-  return entries.map(({ id, sport, checkInIds, joinedAt }) => ({
-    id,
-    sport,
-    checkInIds,
-    joinedAt,
-  }));
+  return entries.map(({ position, afterMatchId, ...entry }) => entry);
 }
 
 /** False, with nothing stored, if the entry's id is taken. */
 export async function insertEntry(
   { db }: Transaction,
   sessionId: string,
-  { id, sport, position, joinedAt }: PlacedEntry,
+  { checkInIds, ...entry }: PlacedEntry,
 ): Promise<boolean> {
   const inserted = await db
     .insertInto('queueEntries')
-    .values({ id, sessionId, sport, position, joinedAt })
+    .values({ ...entry, sessionId })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();

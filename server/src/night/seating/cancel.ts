@@ -13,7 +13,6 @@ import { updateMatch } from '../../matches/update';
 import { lockNight, requireOpen } from '../sessions';
 import { listStations } from '../stations';
 import { publishTonight } from '../tonight';
-import type { PlacedEntry } from '../queue/entries';
 import { giveBackPlaces } from '../queue/places';
 import { Refusal } from '../../Refusal';
 import { occupyStation, refillSeats } from './occupancy';
@@ -91,7 +90,7 @@ export async function cancelSeating(
   if (match.status === 'abandoned') return seating.afterMatchId;
   await withdraw(tx, actor, match);
   await refillSeats(tx, session.id);
-  await giveBackPlaces(tx, session.id, JSON.parse(seating.takenPlaces) as PlacedEntry[]);
+  await giveBackPlaces(tx, seating);
   if (seating.afterMatchId) await returnStation(tx, clubId, seating.afterMatchId);
   await publishTonight(tx, clubId);
   return seating.afterMatchId;

@@ -10,6 +10,7 @@ import {
 import type { Transaction } from '../../context';
 import type { MatchRow } from '../../database/tables';
 import { type Membership, requireMembership, requireStaff } from '../../http/access';
+import { requireOwnStation } from '../../http/screenAccess';
 import { insertMatch } from '../../matches/insert';
 import { findMatch, readMatch } from '../../matches/rows';
 import { isScoredBy } from '../../matches/scorer';
@@ -66,11 +67,11 @@ async function seat(
   ids: { id: string; sessionId: string },
   seating: Seating,
 ): Promise<MatchRow> {
-  const { setup, players, afterMatchId = null, queueEntryIds = [] } = seating;
+  const { setup, players, afterMatchId = null } = seating;
   const { sessionId } = ids;
   const checkInIds = players.map((player) => player.checkInId);
   const station = await requireStation(tx, seater, seating);
-  const taken = await takePlaces(tx, sessionId, setup.sport, checkInIds, queueEntryIds);
+  const queueChanges = await takePlaces(tx, sessionId, seating);
   const people = await requirePresent(tx.db, sessionId, checkInIds);
   requireFree(people);
 
@@ -81,7 +82,7 @@ async function seat(
     stationId: station.id,
     stationLabel: station.label,
     startedAt: tx.now(),
-    players: players.map((player, index) => ({ ...player, userId: people[index]?.userId ?? null })),
+    players: players.map((player, index) => ({ ...player, playerId: people[index]?.playerId })),
     ...(!seating.openScoring && { scorerId: seater.userId, scorerDevice: seater.deviceId }),
   });
   if (!match) throw matchNotFound();
@@ -89,7 +90,7 @@ async function seat(
   await refillSeats(tx, sessionId);
   await tx.db
     .insertInto('seatings')
-    .values({ matchId: match.id, sessionId, afterMatchId, takenPlaces: JSON.stringify(taken) })
+    .values({ matchId: match.id, sessionId, afterMatchId, ...queueChanges })
     .execute();
   await tx.db
     .updateTable('stations')
@@ -107,6 +108,7 @@ export async function seatPlayers(
   seating: Seating,
 ): Promise<MatchRow> {
   const { clubId } = seater;
+  requireOwnStation(seater.screen, seating.stationId);
   const night = await lockNight(tx, clubId);
   const existing = await findMatch(tx.db, id);
   if (existing && existing.clubId !== clubId) throw matchNotFound();

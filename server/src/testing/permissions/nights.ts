@@ -21,6 +21,7 @@ const queueing = (name: 'Asha' | 'Ben') => (cast: Cast) => ({
   ...club(cast),
   body: { id: randomUUID(), sport: 'carrom' as const, checkInIds: [cast.checkInOf(name)] },
 });
+const absentee = (cast: Cast) => ({ body: { checkInIds: [cast.checkInOf('Ben')] } });
 
 export const nightPermissions: Permissions<typeof nightApi> = {
   getTonight: [[MEMBERS, club]],
@@ -43,6 +44,15 @@ export const nightPermissions: Permissions<typeof nightApi> = {
     [STAFF, (cast) => inClub(cast, { checkInId: cast.checkInOf('Ben') }), 'someone else'],
   ],
   closeNight: [[STAFF, thisNight]],
+  reopenNight: [[STAFF, thisNight]],
+  markGone: [
+    [
+      PLAYERS,
+      (cast) => ({ ...cast.onMatch(cast.finished), ...absentee(cast) }),
+      "after the player's match",
+    ],
+    [STAFF, (cast) => ({ ...cast.onMatch(cast.others), ...absentee(cast) }), "at someone else's"],
+  ],
   seatPlayers: [
     [PLAYERS, seating(false), 'to score it'],
     [STAFF, seating(true), 'leaving the scoring open'],
