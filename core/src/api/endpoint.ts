@@ -49,8 +49,8 @@ type FilePart<E extends Endpoint> = {
 
 /** What a caller sends. */
 export type RequestOf<E extends Endpoint> = {
-  [Part in RequestPart & keyof E]: z.input<E[Part]>;
-} & FilePart<E>;
+  [Part in ('params' | 'body') & keyof E]: z.input<E[Part]>;
+} & { [Part in 'query' & keyof E]?: z.input<E[Part]> } & FilePart<E>;
 
 /** What a handler gets, after validation. */
 export type ParsedRequestOf<E extends Endpoint> = {
