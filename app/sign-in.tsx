@@ -6,7 +6,10 @@ import { SignInScreen } from '@/components/account/SignInScreen';
 import { useAccount } from '@/stores/account';
 
 export default function SignInRoute(): ReactElement | null {
-  const { linkToken } = useLocalSearchParams<{ linkToken?: string }>();
+  const { linkToken, invitation } = useLocalSearchParams<{
+    linkToken?: string;
+    invitation?: string;
+  }>();
   const signedIn = useAccount((account) => account.status === 'signedIn');
 
   useFocusEffect(
@@ -15,6 +18,6 @@ export default function SignInRoute(): ReactElement | null {
     }, [signedIn, linkToken]),
   );
 
-  if (linkToken) return <LinkScreen linkToken={linkToken} />;
+  if (linkToken) return <LinkScreen linkToken={linkToken} invitation={invitation} />;
   return signedIn ? null : <SignInScreen />;
 }

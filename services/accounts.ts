@@ -8,12 +8,12 @@ import {
 
 import { call } from './client/api';
 
-export type SignInAddress = RequestOf<typeof api.requestSignIn>['body'];
 export type SignInProof = RequestOf<typeof api.verifySignIn>['body'];
-export type Delivery = ResponseOf<typeof api.requestSignIn>['delivery'];
 
-export async function requestSignIn(address: SignInAddress): Promise<Delivery> {
-  return (await call(api.requestSignIn, { body: address })).delivery;
+export function requestSignIn(
+  body: RequestOf<typeof api.requestSignIn>['body'],
+): Promise<ResponseOf<typeof api.requestSignIn>> {
+  return call(api.requestSignIn, { body });
 }
 
 export function verifySignIn(proof: SignInProof): Promise<SignedIn> {

@@ -1,4 +1,4 @@
-import { api, type Announcement } from '@club-scoreboard/core';
+import { api, type Announcement, type RequestOf } from '@club-scoreboard/core';
 
 import { call } from './client/api';
 import { refetchApi } from './client/queries';
@@ -17,7 +17,7 @@ export async function postAnnouncement(clubId: string, id: string, draft: Draft)
 export async function editAnnouncement(
   clubId: string,
   announcementId: string,
-  changes: Partial<Draft>,
+  changes: RequestOf<typeof api.editAnnouncement>['body'],
 ): Promise<void> {
   await call(api.editAnnouncement, { params: { clubId, announcementId }, body: changes });
   await refetchApi(api.listAnnouncements);

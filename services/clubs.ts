@@ -1,7 +1,8 @@
-import { api, type Club, type MyClub, type RequestOf } from '@club-scoreboard/core';
+import { api, firstStations, type Club, type MyClub, type RequestOf } from '@club-scoreboard/core';
 
 import { call } from './client/api';
 import { refetchApi, setApiData } from './client/queries';
+import { newId } from './platform/ids';
 
 export type NewClub = RequestOf<typeof api.createClub>['body'];
 export type ClubChanges = RequestOf<typeof api.changeClub>['body'];
@@ -12,12 +13,28 @@ async function keep(club: Club): Promise<Club> {
   return club;
 }
 
-export async function createClub(club: NewClub): Promise<Club> {
-  return keep(await call(api.createClub, { body: club }));
+export async function fetchClub(clubId: string): Promise<Club> {
+  return keep(await call(api.getClub, { params: { clubId } }));
+}
+
+/** The caller keeps `id` across retries, so that a lost reply cannot create two. */
+export async function createClub(wanted: NewClub & { id: string }): Promise<Club> {
+  const club = await call(api.createClub, { body: wanted });
+  const stations = firstStations(wanted, newId);
+  const labelsOf = (list: Club['stations']): string => list.map(({ label }) => label).join();
+  if (club.name === wanted.name && labelsOf(club.stations) === labelsOf(stations))
+    return keep(club);
+  // An earlier try got through, and the form has changed since.
+  return changeClub(club.id, { name: wanted.name, stations });
 }
 
 export async function changeClub(clubId: string, changes: ClubChanges): Promise<Club> {
   return keep(await call(api.changeClub, { params: { clubId }, body: changes }));
+}
+
+export async function deleteClub(clubId: string): Promise<void> {
+  await call(api.deleteClub, { params: { clubId } });
+  await refetchApi(api.listMyClubs);
 }
 
 export async function renewInviteCode(clubId: string): Promise<Club> {
@@ -33,4 +50,14 @@ export async function joinClub(code: string): Promise<MyClub> {
 export async function leaveClub(clubId: string): Promise<void> {
   await call(api.leaveClub, { params: { clubId } });
   await refetchApi(api.listMyClubs);
+}
+
+export async function withdrawRequest(clubId: string): Promise<void> {
+  await call(api.withdrawRequest, { params: { clubId } });
+  await refetchApi(api.listMyClubs);
+}
+
+export async function dismissClubNotice(noticeId: string): Promise<void> {
+  await call(api.dismissClubNotice, { params: { noticeId } });
+  await refetchApi(api.listClubNotices);
 }

@@ -30,12 +30,20 @@ export default function ProfileTab(): ReactElement | null {
           />
         }
       />
+      {user.address && (
+        <Row
+          icon={user.address.includes('@') ? 'mail-outline' : 'smartphone'}
+          title={user.address}
+          subtitle="You sign in with this"
+        />
+      )}
       <Memberships />
       <AccountExits />
       <FormDialog
         open={renaming}
         title="Change your name"
         submitLabel="Save"
+        needsConnection
         schema={api.renameMe.body}
         defaultValues={{ displayName: user.displayName }}
         onSubmit={({ displayName }) => saveDisplayName(displayName)}

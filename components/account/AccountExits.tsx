@@ -29,6 +29,7 @@ export function AccountExits(): ReactElement {
         variant="dangerOutline"
         icon="delete-outline"
         label="Delete account"
+        needsConnection
         onPress={() => setDialog('delete')}
       />
       <ConfirmDialog
@@ -47,6 +48,7 @@ export function AccountExits(): ReactElement {
         title="Delete your account?"
         message="You leave every club, and your casual games are deleted. Your club matches stay, under no name. This cannot be undone."
         confirmLabel="Delete for good"
+        needsConnection
         onConfirm={deleteAccount}
         onClose={close}
       >

@@ -5,18 +5,18 @@ import { z } from 'zod';
 
 import { Banner, FormField } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { requestSignIn, signInWith } from '@/hooks/account/actions';
+import { askForCode, openInvitation, signInWith } from '@/hooks/account/actions';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useTask } from '@/hooks/shared/useTask';
+import type { SentCode } from '@/stores/sentCode';
 import { showFailure, showToast } from '@/stores/toast';
 
-import type { Sent } from './AddressStep';
 import { Submit } from './Submit';
 
 const codeSchema = z.object({ code: signInCodeSchema });
 
-function whereToLook({ address, delivery }: Sent): string {
-  const to = 'email' in address ? address.email : address.phone;
+function whereToLook({ address, delivery, to: number }: SentCode): string {
+  const to = 'email' in address ? address.email : (number ?? address.phone);
   return {
     mail: `We sent a link to ${to}. Open it, or enter the code from the same mail.`,
     text: `We sent a code to ${to}.`,
@@ -25,14 +25,17 @@ function whereToLook({ address, delivery }: Sent): string {
   }[delivery];
 }
 
-export function CodeStep({ sent, onBack }: { sent: Sent; onBack: () => void }): ReactElement {
+export function CodeStep({ sent, onBack }: { sent: SentCode; onBack: () => void }): ReactElement {
   const form = useSchemaForm({
     schema: codeSchema,
     defaultValues: { code: '' },
-    onSubmit: ({ code }) => signInWith({ ...sent.address, code }),
+    onSubmit: async ({ code }) => {
+      await signInWith({ ...sent.address, code });
+      if (sent.invitation) openInvitation(sent.invitation);
+    },
   });
   const resend = useTask(async () => {
-    await requestSignIn(sent.address);
+    await askForCode(sent);
     showToast('A new code is ready');
   }, showFailure);
 

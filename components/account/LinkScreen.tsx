@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout';
 import { EmptyState } from '@/components/shared';
 import { Button } from '@/components/ui';
-import { signInWith } from '@/hooks/account/actions';
+import { openInvitation, signInWith } from '@/hooks/account/actions';
 import { useTask } from '@/hooks/shared/useTask';
 import { CAN_CHOOSE_SERVER, useAccount } from '@/stores/account';
 
@@ -12,12 +12,19 @@ import { OpenInApp } from './OpenInApp';
 import { ServerAddress } from './ServerAddress';
 import { Submit } from './Submit';
 
+interface LinkScreenProps {
+  linkToken: string;
+  /** The code of the club to go on to. */
+  invitation?: string;
+}
+
 /** A link works once, so it waits for a tap: a mail scanner or the wrong app must not use it up. */
-export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
+export function LinkScreen({ linkToken, invitation }: LinkScreenProps): ReactElement {
   const user = useAccount((account) => (account.status === 'signedIn' ? account.user : null));
   const { run, restart, busy, error } = useTask(async () => {
     await signInWith({ linkToken });
-    router.dismissTo('/');
+    if (invitation) openInvitation(invitation);
+    else router.dismissTo('/');
   });
 
   return (
@@ -40,7 +47,7 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
             onPress={() => router.setParams({ linkToken: '' })}
           />
         ) : (
-          <OpenInApp linkToken={linkToken} />
+          <OpenInApp page="sign-in" query={{ linkToken, ...(invitation && { invitation }) }} />
         )}
       </EmptyState>
       {CAN_CHOOSE_SERVER && !user && <ServerAddress />}

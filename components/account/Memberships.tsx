@@ -2,6 +2,7 @@ import type { MyClub } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
 import { ROLE_LABELS, sportsLabel } from '@/components/club/labels';
+import { WithdrawButton } from '@/components/club/WithdrawButton';
 import { Row, Section } from '@/components/layout';
 import { ConfirmDialog, QueryState } from '@/components/shared';
 import { Button, Text } from '@/components/ui';
@@ -22,10 +23,13 @@ export function Memberships(): ReactElement {
           : `${ROLE_LABELS[club.role]} · ${sportsLabel(club.sports)}`
       }
       actions={
-        club.status === 'active' && (
+        club.status === 'pending' ? (
+          <WithdrawButton club={club} />
+        ) : (
           <Button
             variant="text"
             label="Leave"
+            needsConnection
             aria-label={`Leave ${club.name}`}
             onPress={() => setLeaving(club)}
           />
@@ -52,6 +56,7 @@ export function Memberships(): ReactElement {
           title={`Leave ${leaving.name}?`}
           message="Your matches stay in its record. To come back you need its code."
           confirmLabel="Leave"
+          needsConnection
           onConfirm={() => leaveClub(leaving.id)}
           onClose={() => setLeaving(null)}
         />

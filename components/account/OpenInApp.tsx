@@ -1,8 +1,9 @@
 export interface OpenInAppProps {
-  linkToken: string;
+  page: 'sign-in' | 'join';
+  query: Record<string, string>;
 }
 
-/** The web twin offers to pass a sign-in link on to the phone app. This is that app. */
+/** The web twin offers to pass a link on to the phone app. This is that app. */
 export function OpenInApp(_props: OpenInAppProps): null {
   return null;
 }

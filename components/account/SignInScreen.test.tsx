@@ -25,7 +25,7 @@ test('a phone with no server offers a casual game and asks for the address', asy
 });
 
 test('a refused code is shown, and the number can be corrected', async () => {
-  jest.mocked(requestSignIn).mockResolvedValue('terminal');
+  jest.mocked(requestSignIn).mockResolvedValue({ delivery: 'terminal' });
   jest.mocked(verifySignIn).mockRejectedValue(new Error('Code not found'));
   open('http://club.test');
 

@@ -1,32 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { UseAsScreenButton } from '@/components/clubScreens/UseAsScreenButton';
 import { CasualGameCard } from '@/components/home/CasualGameCard';
 import { UnfinishedGames } from '@/components/home/UnfinishedGames';
-import { Card, Screen, Section } from '@/components/layout';
+import { Screen, Section } from '@/components/layout';
 import { Text } from '@/components/ui';
 import { CAN_CHOOSE_SERVER, useAccount } from '@/stores/account';
 
-import { AddressStep, type Sent } from './AddressStep';
-import { CodeStep } from './CodeStep';
 import { ServerAddress } from './ServerAddress';
-
-function SignInSteps(): ReactElement {
-  const [sent, setSent] = useState<Sent | null>(null);
-  const [correcting, setCorrecting] = useState(false);
-  const onSent = (next: Sent): void => {
-    setSent(next);
-    setCorrecting(false);
-  };
-  return (
-    <Card>
-      {sent && !correcting ? (
-        <CodeStep sent={sent} onBack={() => setCorrecting(true)} />
-      ) : (
-        <AddressStep last={sent?.address} onSent={onSent} />
-      )}
-    </Card>
-  );
-}
+import { SignInSteps } from './SignInSteps';
 
 export function SignInScreen(): ReactElement {
   const expired = useAccount((account) => account.status === 'expired');
@@ -42,6 +24,7 @@ export function SignInScreen(): ReactElement {
           New here? Signing in makes your account. There is no password.
         </Text>
       </Section>
+      {!expired && !needsServer && <UseAsScreenButton />}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ interface SubmitProps {
 export function Submit({ label, form }: SubmitProps): ReactElement {
   return (
     <>
-      <Button label={label} busy={form.busy} onPress={form.submit} />
+      <Button label={label} needsConnection busy={form.busy} onPress={form.submit} />
       {form.busy && <SlowCall onRetry={form.resubmit} />}
       <Banner tone="error" text={form.failure} />
     </>

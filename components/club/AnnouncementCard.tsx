@@ -47,15 +47,27 @@ export function AnnouncementCard({ clubId, post, mayEdit }: AnnouncementCardProp
         title="Announcement"
         onClose={close}
         items={[
-          { label: 'Edit', icon: 'edit', onPress: () => setDialog('edit') },
-          { label: post.pinned ? 'Unpin' : 'Pin', icon: 'push-pin', onPress: pin.run },
-          { label: 'Delete', icon: 'delete', danger: true, onPress: () => setDialog('delete') },
+          { label: 'Edit', icon: 'edit', needsConnection: true, onPress: () => setDialog('edit') },
+          {
+            label: post.pinned ? 'Unpin' : 'Pin',
+            icon: 'push-pin',
+            needsConnection: true,
+            onPress: pin.run,
+          },
+          {
+            label: 'Delete',
+            icon: 'delete',
+            danger: true,
+            needsConnection: true,
+            onPress: () => setDialog('delete'),
+          },
         ]}
       />
       {dialog === 'edit' && <AnnouncementDialog clubId={clubId} post={post} onClose={close} />}
       <ConfirmDialog
         open={dialog === 'delete'}
         danger
+        needsConnection
         title="Delete this announcement?"
         message="It is removed for everyone."
         confirmLabel="Delete"

@@ -5,6 +5,9 @@ import { Controller } from 'react-hook-form';
 import { FormDialog, FormField } from '@/components/shared';
 import { Switch } from '@/components/ui';
 import { editAnnouncement, newId, postAnnouncement } from '@/hooks/club/actions';
+import { useSharedText } from '@/hooks/club/conflicts';
+
+import { TheirText } from './TheirText';
 
 interface AnnouncementDialogProps {
   clubId: string;
@@ -19,7 +22,7 @@ export function AnnouncementDialog({
   onClose,
 }: AnnouncementDialogProps): ReactElement {
   const [id] = useState(() => post?.id ?? newId());
-  const save = post ? editAnnouncement : postAnnouncement;
+  const shared = useSharedText(post?.body ?? '');
   return (
     <FormDialog
       open
@@ -27,7 +30,14 @@ export function AnnouncementDialog({
       submitLabel={post ? 'Save' : 'Post'}
       schema={announcementDraftSchema}
       defaultValues={{ body: post?.body ?? '', pinned: post?.pinned ?? false }}
-      onSubmit={(draft) => save(clubId, id, draft)}
+      needsConnection
+      onSubmit={(draft, changed) =>
+        post
+          ? shared.save(draft.body, (was) =>
+              editAnnouncement(clubId, id, { ...changed, was: { body: was } }),
+            )
+          : postAnnouncement(clubId, id, draft)
+      }
       onClose={onClose}
     >
       {({ control }) => (
@@ -39,6 +49,7 @@ export function AnnouncementDialog({
             hint={`Up to ${LIMITS.announcement} characters`}
             multiline
           />
+          <TheirText text={shared.theirs} />
           <Controller
             control={control}
             name="pinned"

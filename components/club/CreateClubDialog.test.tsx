@@ -10,7 +10,12 @@ jest.mock('@/services/clubs');
 test('only the chosen sports need a number of stations', async () => {
   jest
     .mocked(createClub)
-    .mockResolvedValue({ id: 'club', name: 'Riverside', inviteCode: 'ABCD2345' });
+    .mockResolvedValue({
+      id: 'club',
+      name: 'Riverside',
+      inviteCode: 'ABCD2345',
+      inviteLink: '/join',
+    });
   renderWithOverlay(<CreateClubDialog open onClose={() => {}} />);
   await type('Club name', 'Riverside');
   await type('Tables', '31');
@@ -21,7 +26,7 @@ test('only the chosen sports need a number of stations', async () => {
   await press('Increase Boards');
   await press('Create');
   expect(jest.mocked(createClub).mock.calls).toEqual([
-    [{ name: 'Riverside', sports: ['carrom'], boardCount: 3 }],
+    [{ id: expect.any(String), name: 'Riverside', sports: ['carrom'], boardCount: 3 }],
   ]);
   expect(screen.getByText('ABCD2345')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 
 import { FormDialog, FormField, Stepper } from '@/components/shared';
 import { Button, Dialog } from '@/components/ui';
-import { createClub, openClub } from '@/hooks/club/actions';
+import { createClub, newId, openClub } from '@/hooks/club/actions';
 
 import { Invitation } from './Invitation';
 import { SportChips } from './SportChips';
@@ -20,7 +20,7 @@ function ClubFields({
   const sports = useController({ control, name: 'sports' });
   return (
     <>
-      <FormField control={control} name="name" label="Club name" autoCapitalize="words" />
+      <FormField control={control} name="name" label="Club name" autoFocus autoCapitalize="words" />
       <SportChips
         value={sports.field.value}
         onChange={sports.field.onChange}
@@ -58,6 +58,11 @@ export function CreateClubDialog({
   onClose: () => void;
 }): ReactElement {
   const [created, setCreated] = useState<Club | null>(null);
+  const [id, setId] = useState(newId);
+  const close = (): void => {
+    setId(newId());
+    onClose();
+  };
   const enter = (club: Club): void => {
     setCreated(null);
     openClub(club.id);
@@ -70,12 +75,13 @@ export function CreateClubDialog({
         submitLabel="Create"
         schema={newClubSchema}
         defaultValues={{ name: '', sports: ['tt', 'carrom'], tableCount: 2, boardCount: 2 }}
-        onSubmit={async (club) => setCreated(await createClub(club))}
-        onClose={onClose}
+        onSubmit={async (club) => setCreated(await createClub({ ...club, id }))}
+        needsConnection
+        onClose={close}
       >
         {({ control }) => <ClubFields control={control} />}
       </FormDialog>
-      {created && (
+      {created && !open && (
         <Dialog
           open
           title={`${created.name} is ready`}

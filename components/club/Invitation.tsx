@@ -1,20 +1,22 @@
 import type { Club } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { Spinner } from '@/components/shared';
+import { Button, Dialog, Text } from '@/components/ui';
 import { copyInviteCode, shareInvitation } from '@/hooks/club/actions';
 import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
-export function Invitation({
-  club: { name, inviteCode, autoApprove },
-}: {
-  club: Club;
-}): ReactElement | null {
+const QrCode = lazy(() => import('./QrCode'));
+
+export function Invitation({ club }: { club: Club }): ReactElement | null {
+  const { name, inviteCode, inviteLink, autoApprove } = club;
+  const [showingQr, setShowingQr] = useState(false);
+  const closeQr = (): void => setShowingQr(false);
   const copy = useTask(copyInviteCode, showFailure);
   const share = useTask(shareInvitation, showFailure);
-  if (!inviteCode) return null;
+  if (!inviteCode || !inviteLink) return null;
   return (
     <>
       <View className="items-center rounded-lg bg-primary-wash py-3">
@@ -45,10 +47,31 @@ export function Invitation({
           variant="outline"
           className="flex-1 px-2"
           icon="share"
-          label="Share"
-          onPress={() => share.run(name, inviteCode)}
+          label="Share link"
+          onPress={() => share.run(club)}
         />
       </View>
+      <Button
+        variant="outline"
+        icon="qr-code"
+        label="Show QR code"
+        onPress={() => setShowingQr(true)}
+      />
+      <Dialog
+        open={showingQr}
+        title={`Join ${name}`}
+        onClose={closeQr}
+        footer={<Button label="Done" onPress={closeQr} />}
+      >
+        <View className="min-h-60 justify-center">
+          <Suspense fallback={<Spinner />}>
+            <QrCode text={inviteLink} label="QR code of the invitation" />
+          </Suspense>
+        </View>
+        <Text testID="invite-link" variant="caption" selectable className="text-center">
+          {inviteLink}
+        </Text>
+      </Dialog>
     </>
   );
 }

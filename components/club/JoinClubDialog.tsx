@@ -2,13 +2,7 @@ import { api } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
 import { FormDialog, FormField } from '@/components/shared';
-import { joinClub } from '@/hooks/club/actions';
-import { showToast } from '@/stores/toast';
-
-async function join({ code }: { code: string }): Promise<void> {
-  const { name, status } = await joinClub(code);
-  showToast(status === 'active' ? `You are a member of ${name}` : `Request sent to ${name}`);
-}
+import { joinWithCode } from '@/hooks/club/actions';
 
 export function JoinClubDialog({
   open,
@@ -24,7 +18,8 @@ export function JoinClubDialog({
       submitLabel="Join"
       schema={api.joinClub.body}
       defaultValues={{ code: '' }}
-      onSubmit={join}
+      needsConnection
+      onSubmit={({ code }) => joinWithCode(code)}
       onClose={onClose}
     >
       {({ control, submit }) => (

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog, Menu, type MenuItem } from '@/components/shared';
 import type { IconName } from '@/components/ui';
-import { changeRole, removeMember } from '@/hooks/club/actions';
+import { changeRole, rejectMember, removeMember } from '@/hooks/club/actions';
 
 const ROLES: { role: Role; label: string; icon: IconName; hint: string }[] = [
   {
@@ -32,8 +32,7 @@ interface MemberDialogsProps {
 export function MemberDialogs({ club, member, isMe, onClose }: MemberDialogsProps): ReactElement {
   const [step, setStep] = useState<'menu' | 'closed' | 'remove' | (typeof ROLES)[number]>('menu');
   const { userId, name } = member;
-  const confirm = { open: true, onClose };
-  const remove = (): Promise<void> => removeMember(club.id, userId);
+  const confirm = { open: true, needsConnection: true, onClose };
 
   if (member.status === 'pending') {
     return (
@@ -43,7 +42,7 @@ export function MemberDialogs({ club, member, isMe, onClose }: MemberDialogsProp
         title={`Reject ${name}?`}
         message="They can ask again with the code."
         confirmLabel="Reject"
-        onConfirm={remove}
+        onConfirm={() => rejectMember(club.id, userId)}
       />
     );
   }
@@ -55,7 +54,7 @@ export function MemberDialogs({ club, member, isMe, onClose }: MemberDialogsProp
         title={`Remove ${name}?`}
         message="They lose access at once, and need approval to return. Their matches stay in the record."
         confirmLabel="Remove"
-        onConfirm={remove}
+        onConfirm={() => removeMember(club.id, userId)}
       />
     );
   }
@@ -74,11 +73,16 @@ export function MemberDialogs({ club, member, isMe, onClose }: MemberDialogsProp
     ({ role }) => role !== member.role && (role !== 'owner' || club.myRole === 'owner'),
   );
   const items: (MenuItem | false)[] = [
-    ...roles.map((choice) => ({ ...choice, onPress: () => setStep(choice) })),
+    ...roles.map((choice) => ({
+      ...choice,
+      needsConnection: true,
+      onPress: () => setStep(choice),
+    })),
     !isMe && {
       label: 'Remove from club',
       icon: 'person-remove',
       danger: true,
+      needsConnection: true,
       onPress: () => setStep('remove'),
     },
   ];

@@ -5,18 +5,20 @@ import { useState, type ReactElement } from 'react';
 import { Card, RowGap, Section } from '@/components/layout';
 import { ConfirmDialog } from '@/components/shared';
 import { renewInviteCode } from '@/hooks/club/actions';
+import { openPlayer } from '@/hooks/players/actions';
 import { useAccount } from '@/stores/account';
 
 import { Invitation } from './Invitation';
 import { MemberDialogs } from './MemberDialogs';
-import { MemberRow, RequestRow } from './MemberRow';
+import { MemberRow } from './MemberRow';
+import { RequestRow } from './RequestRow';
 
 function InvitationSection({ club }: { club: Club }): ReactElement {
   const [renewing, setRenewing] = useState(false);
   return (
     <Section
       title="Invitation code"
-      action={{ label: 'New code', onPress: () => setRenewing(true) }}
+      action={{ label: 'New code', needsConnection: true, onPress: () => setRenewing(true) }}
     >
       <Card>
         <Invitation club={club} />
@@ -26,6 +28,7 @@ function InvitationSection({ club }: { club: Club }): ReactElement {
         title="Replace the code?"
         message="The old code stops working. Members and waiting requests stay."
         confirmLabel="Replace"
+        needsConnection
         onConfirm={() => renewInviteCode(club.id)}
         onClose={() => setRenewing(false)}
       />
@@ -65,7 +68,7 @@ export function MemberList({
       <MemberRow
         member={item}
         isMe={item.userId === myId}
-        hasNamesake={members.some((other) => other !== item && other.name === item.name)}
+        onPress={() => openPlayer(club.id, item.userId)}
         onManage={mayManage ? choose : undefined}
       />
     );

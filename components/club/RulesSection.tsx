@@ -6,10 +6,41 @@ import { Card, Section } from '@/components/layout';
 import { FormDialog, FormField } from '@/components/shared';
 import { Text } from '@/components/ui';
 import { changeClub } from '@/hooks/club/actions';
+import { useSharedText } from '@/hooks/club/conflicts';
+
+import { TheirText } from './TheirText';
 
 const schema = z.object({ rulesText: rulesTextSchema });
 
-export function RulesSection({ club: { id, rulesText, myRole } }: { club: Club }): ReactElement {
+function RulesDialog({ club, onClose }: { club: Club; onClose: () => void }): ReactElement {
+  const shared = useSharedText(club.rulesText);
+  return (
+    <FormDialog
+      open
+      needsConnection
+      title="Club rules"
+      submitLabel="Save"
+      schema={schema}
+      defaultValues={{ rulesText: club.rulesText }}
+      onSubmit={({ rulesText }, changed) =>
+        shared.save(rulesText, (was) =>
+          changeClub(club.id, { ...changed, was: { rulesText: was } }),
+        )
+      }
+      onClose={onClose}
+    >
+      {({ control }) => (
+        <>
+          <FormField control={control} name="rulesText" label="Rules" multiline />
+          <TheirText text={shared.theirs} />
+        </>
+      )}
+    </FormDialog>
+  );
+}
+
+export function RulesSection({ club }: { club: Club }): ReactElement {
+  const { rulesText, myRole } = club;
   const [editing, setEditing] = useState(false);
   const edit = { label: 'Edit', 'aria-label': 'Edit rules', onPress: () => setEditing(true) };
   return (
@@ -21,17 +52,7 @@ export function RulesSection({ club: { id, rulesText, myRole } }: { club: Club }
           <Text className="text-muted">No rules written yet.</Text>
         )}
       </Card>
-      <FormDialog
-        open={editing}
-        title="Club rules"
-        submitLabel="Save"
-        schema={schema}
-        defaultValues={{ rulesText }}
-        onSubmit={(changes) => changeClub(id, changes)}
-        onClose={() => setEditing(false)}
-      >
-        {({ control }) => <FormField control={control} name="rulesText" label="Rules" multiline />}
-      </FormDialog>
+      {editing && <RulesDialog club={club} onClose={() => setEditing(false)} />}
     </Section>
   );
 }

@@ -1,50 +1,96 @@
-import { clubChangesSchema, WINNER_STAYS_SECONDS, type Club } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { WINNER_STAYS_SECONDS, type Club, type ClubSettings } from '@club-scoreboard/core';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
 
+import { ScreensSection } from '@/components/clubScreens/ScreensSection';
 import { Card, Screen } from '@/components/layout';
-import { Banner, DiscardDialog, FormField } from '@/components/shared';
+import { Banner, ConfirmDialog, DiscardDialog, FormField, Segmented } from '@/components/shared';
 import { Button, Switch } from '@/components/ui';
-import { changeClub } from '@/hooks/club/actions';
+import { deleteClubAndLeave } from '@/hooks/club/actions';
+import { useSettingsForm } from '@/hooks/club/useSettingsForm';
 import { useLeaveGuard } from '@/hooks/shared/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
-import { showToast } from '@/stores/toast';
 
-import { StationFields, type ClubSettings } from './StationFields';
+import { StationFields } from './StationFields';
 
-const schema = clubChangesSchema.omit({ rulesText: true }).required();
-
-const SWITCHES = [
-  { name: 'autoApprove', label: 'Auto-approve', hint: 'Anyone with the code joins at once.' },
-  {
-    name: 'winnerStays',
+const SWITCHES = {
+  autoApprove: { label: 'Auto-approve', hint: 'Anyone with the code joins at once.' },
+  winnerStays: {
     label: 'Winner Stays',
     hint: `The winners face the next team in the queue, after ${WINNER_STAYS_SECONDS} seconds.`,
   },
+  rejoinQueue: {
+    label: 'Those who come off rejoin Up Next',
+    hint: 'They go to the back of the queue, losers first.',
+  },
+};
+
+const CAPS = [
+  { value: 0, label: 'No limit' },
+  { value: 2, label: '2 wins' },
+  { value: 3, label: '3 wins' },
 ] as const;
 
-function settingsOf({ name, autoApprove, winnerStays, stations }: Club): ClubSettings {
-  return { name, autoApprove, winnerStays, stations };
+interface FieldProps {
+  control: Control<ClubSettings>;
 }
 
-/** Only what was edited here is sent, so that another organiser's change stands. */
-function edited(before: Record<string, unknown>, after: ClubSettings): Partial<ClubSettings> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    ),
+function SwitchField({
+  control,
+  name,
+}: FieldProps & { name: keyof typeof SWITCHES }): ReactElement {
+  const { field } = useController({ control, name });
+  return <Switch {...SWITCHES[name]} value={field.value} onChange={field.onChange} />;
+}
+
+function WinnerStaysFields({ control }: FieldProps): ReactElement {
+  const on = useWatch({ control, name: 'winnerStays' });
+  const cap = useController({ control, name: 'winnerStaysCap' }).field;
+  return (
+    <>
+      <SwitchField control={control} name="winnerStays" />
+      {on && (
+        <>
+          <Segmented
+            label="Winners come off after"
+            options={CAPS}
+            value={cap.value ?? 0}
+            onChange={(wins) => cap.onChange(wins || null)}
+          />
+          <SwitchField control={control} name="rejoinQueue" />
+        </>
+      )}
+    </>
+  );
+}
+
+function DeleteClub({ club }: { club: Club }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="dangerOutline"
+        icon="delete-outline"
+        label="Delete club"
+        className="mt-4"
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        open={asking}
+        danger
+        needsConnection
+        title={`Delete ${club.name}?`}
+        message="Only a club with no results can be deleted. Its members, players, nights and announcements go with it. This cannot be undone."
+        confirmLabel="Delete for good"
+        onConfirm={() => deleteClubAndLeave(club.id)}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }
 
 export function SettingsScreen({ club }: { club: Club }): ReactElement {
-  const { control, formState, reset, submit, busy, failure } = useSchemaForm({
-    schema,
-    defaultValues: settingsOf(club),
-    onSubmit: async (settings): Promise<void> => {
-      reset(settingsOf(await changeClub(club.id, edited(formState.defaultValues ?? {}, settings))));
-      showToast('Settings saved');
-    },
-  });
+  const { control, formState, submit, busy, failure } = useSettingsForm(club);
   const guard = useLeaveGuard(formState.isDirty);
 
   return (
@@ -55,24 +101,18 @@ export function SettingsScreen({ club }: { club: Club }): ReactElement {
       footer={
         <>
           <Banner tone="error" text={failure} />
-          <Button label="Save" busy={busy} onPress={submit} />
+          <Button label="Save" needsConnection busy={busy} onPress={submit} />
         </>
       }
     >
       <Card>
         <FormField control={control} name="name" label="Club name" autoCapitalize="words" />
-        {SWITCHES.map(({ name, ...text }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field }) => (
-              <Switch {...text} value={field.value} onChange={field.onChange} />
-            )}
-          />
-        ))}
+        <SwitchField control={control} name="autoApprove" />
+        <WinnerStaysFields control={control} />
       </Card>
       <StationFields club={club} control={control} />
+      <ScreensSection club={club} />
+      {club.myRole === 'owner' && <DeleteClub club={club} />}
       <DiscardDialog {...guard} />
     </Screen>
   );

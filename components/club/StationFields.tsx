@@ -1,25 +1,25 @@
 import {
+  defaultSetup,
   LIMITS,
   SPORTS,
   STATION_NOUNS,
+  usualGameOf,
   type Club,
-  type clubChangesSchema,
+  type ClubSettings,
   type Sport,
   type Station,
 } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
-import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
+import { Controller, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import type { z } from 'zod';
 
 import { Card, Section } from '@/components/layout';
-import { FormField } from '@/components/shared';
+import { FormatRow } from '@/components/seating/FormatRow';
+import { FormField, Labelled } from '@/components/shared';
 import { IconButton } from '@/components/ui';
 import { newId } from '@/hooks/club/actions';
 
 import { SportChips } from './SportChips';
-
-export type ClubSettings = Required<Omit<z.infer<typeof clubChangesSchema>, 'rulesText'>>;
 
 /** Labelled with the lowest number that is free. */
 function newStation(sport: Sport, others: readonly Station[]): Station {
@@ -64,10 +64,11 @@ export function StationFields({
       {sports.map((sport) => {
         const noun = STATION_NOUNS[sport];
         const rows = fields.flatMap((station, index) =>
-          station.sport === sport ? { key: station.key, index } : [],
+          station.sport === sport ? { key: station.id, index } : [],
         );
         const add = {
           label: `Add ${noun.toLowerCase()}`,
+          repeatable: true,
           disabled: rows.length >= LIMITS.stationsPerSport,
           onPress: () => append(newStation(sport, stations), { shouldFocus: false }),
         };
@@ -92,6 +93,18 @@ export function StationFields({
                 </View>
               ))}
             </Card>
+            <Controller
+              control={control}
+              name={`usualGames.${sport}`}
+              render={({ field }) => (
+                <Labelled label="Usual game" hint={`Every ${noun.toLowerCase()} starts from it.`}>
+                  <FormatRow
+                    value={field.value ?? defaultSetup(sport)}
+                    onChange={(setup) => field.onChange(usualGameOf(setup))}
+                  />
+                </Labelled>
+              )}
+            />
           </Section>
         );
       })}

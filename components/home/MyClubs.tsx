@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ClubNotices } from '@/components/club/ClubNotices';
 import { CreateClubDialog } from '@/components/club/CreateClubDialog';
 import { JoinClubDialog } from '@/components/club/JoinClubDialog';
+import { WithdrawButton } from '@/components/club/WithdrawButton';
 import { Row, Section } from '@/components/layout';
 import { Avatar, Banner, EmptyState, Pill, QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
@@ -30,8 +32,8 @@ function ClubRow({ club }: { club: MyClub }): ReactElement {
       <Row
         leading={<Avatar name={name} muted />}
         title={name}
-        subtitle="Waiting for staff to approve you"
-        trailing={<Pill tone="warning" label="Pending" />}
+        subtitle="Pending · Waiting for staff to approve you"
+        actions={<WithdrawButton club={club} />}
       />
     );
   }
@@ -54,11 +56,16 @@ function ClubRow({ club }: { club: MyClub }): ReactElement {
 export function MyClubs(): ReactElement {
   const clubs = useMyClubs();
   const [dialog, setDialog] = useState<'create' | 'join' | null>(null);
-  const create = { label: 'Create a club', onPress: () => setDialog('create') };
-  const join = { label: 'Join with code', onPress: () => setDialog('join') };
+  const create = {
+    label: 'Create a club',
+    needsConnection: true,
+    onPress: () => setDialog('create'),
+  };
+  const join = { label: 'Join with code', needsConnection: true, onPress: () => setDialog('join') };
 
   return (
     <>
+      <ClubNotices />
       <QueryState query={clubs}>
         {(list) =>
           list.length === 0 ? (

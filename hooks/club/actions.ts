@@ -1,19 +1,42 @@
+import { isolated, type Club } from '@club-scoreboard/core';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
+import { deleteClub, joinClub } from '@/services/clubs';
 import { shareText } from '@/services/platform/shareText';
-import { accountStore } from '@/stores/account';
 import { selectClub } from '@/stores/selectedClub';
 import { showFailure, showToast } from '@/stores/toast';
 
 export { deleteAnnouncement, editAnnouncement, postAnnouncement } from '@/services/announcements';
-export { changeClub, createClub, joinClub, leaveClub, renewInviteCode } from '@/services/clubs';
+export {
+  changeClub,
+  createClub,
+  dismissClubNotice,
+  leaveClub,
+  renewInviteCode,
+  withdrawRequest,
+} from '@/services/clubs';
 export { newId } from '@/services/platform/ids';
-export { approveMember, changeRole, removeMember } from '@/services/members';
+export { approveMember, changeRole, rejectMember, removeMember } from '@/services/members';
 
 export function openClub(clubId: string): void {
   selectClub(clubId);
   router.navigate('/club');
+}
+
+export async function joinWithCode(code: string): Promise<void> {
+  const { name, status } = await joinClub(code);
+  showToast(status === 'active' ? `You are a member of ${name}` : `Request sent to ${name}`);
+}
+
+export async function acceptInvitation(code: string): Promise<void> {
+  await joinWithCode(code);
+  router.dismissTo('/');
+}
+
+export async function deleteClubAndLeave(clubId: string): Promise<void> {
+  await deleteClub(clubId);
+  router.dismissTo('/');
 }
 
 export async function copyInviteCode(code: string): Promise<void> {
@@ -21,8 +44,7 @@ export async function copyInviteCode(code: string): Promise<void> {
   else showFailure('The code could not be copied. Select it and copy it by hand.');
 }
 
-export async function shareInvitation(clubName: string, code: string): Promise<void> {
-  const { serverUrl } = accountStore.getState();
-  const text = `Join ${clubName} on Club Scoreboard. Sign in at ${serverUrl} and choose "Join with code": ${code}`;
+export async function shareInvitation({ name, inviteLink, inviteCode }: Club): Promise<void> {
+  const text = `Join ${isolated(name)} on Club Scoreboard: ${inviteLink}\nOr choose "Join with code" and enter ${inviteCode}`;
   if ((await shareText(text)) === 'copied') showToast('Invitation copied');
 }

@@ -1,3 +1,4 @@
+import { type CountryCode, getCountries } from 'libphonenumber-js';
 import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
@@ -18,6 +19,8 @@ export interface Settings {
   mailFrom?: string;
   smsWebhookUrl?: string;
   smsWebhookToken?: string;
+  /** Where a phone number without a country code is taken to be. */
+  phoneCountry?: CountryCode;
   trustedProxies: string[];
   requestsPerMinute: number;
   logLevel: string;
@@ -66,6 +69,11 @@ const environmentSchema = z.object({
     .string()
     .regex(/^[!-~]+$/, 'must be one word of ASCII')
     .optional(),
+  PHONE_COUNTRY: z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(getCountries(), "must be a country's two letters, such as GB or IN"))
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -104,6 +112,7 @@ export function readSettings(
     mailFrom: data.MAIL_FROM,
     smsWebhookUrl: data.SMS_WEBHOOK_URL,
     smsWebhookToken: data.SMS_WEBHOOK_TOKEN,
+    phoneCountry: data.PHONE_COUNTRY,
     trustedProxies: data.TRUST_PROXY,
     requestsPerMinute: data.REQUESTS_PER_MINUTE,
     logLevel: data.LOG_LEVEL,

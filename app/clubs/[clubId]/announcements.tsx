@@ -15,7 +15,7 @@ export default function AnnouncementsRoute(): ReactElement {
   const posts = useAnnouncements(clubId);
   const [posting, setPosting] = useState(false);
   const staff = club.data !== undefined && isStaff(club.data.myRole);
-  const compose = { label: 'New post', onPress: () => setPosting(true) };
+  const compose = { label: 'New post', needsConnection: true, onPress: () => setPosting(true) };
 
   return (
     <Screen title="Announcements" subtitle={club.data?.name} back="/club">

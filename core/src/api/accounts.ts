@@ -1,35 +1,56 @@
 import { z } from 'zod';
 
+import { plainDigits } from '../text';
+import { inviteCodeSchema } from './clubs';
 import { endpoint } from './endpoint';
-import { idSchema, okSchema, personNameSchema, timeSchema } from './fields';
+import { boundedText, idSchema, okSchema, personNameSchema, timeSchema } from './fields';
 
-export const emailSchema = z
-  .string()
+export const SIGN_IN_CODE_MINUTES = 15;
+
+export const emailSchema = boundedText(254, 'That address is too long')
   .trim()
   .toLowerCase()
-  .max(254, 'That address is too long')
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as asha@example.com');
 
-export const phoneSchema = z
-  .string()
-  .overwrite((typed) =>
-    typed
-      .normalize('NFKC')
-      .replace(/[\s().\p{Pd}\p{Cf}]/gu, '')
-      .replace(/^00/, '+'),
-  )
-  .regex(/^\+?\d{6,15}$/, 'Enter a phone number, such as +44 7700 900123');
+/** Digits in any script, with the spaces, brackets and dashes that people put between them. */
+function typedDigits(error: string): z.ZodString {
+  return boundedText(100, error).overwrite((typed) =>
+    plainDigits(typed.normalize('NFKC')).replace(/[\s().\p{Pd}\p{Cf}]/gu, ''),
+  );
+}
 
-export const signInCodeSchema = z
-  .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\p{Pd}]/gu, ''))
-  .regex(/^\d{6}$/, 'Enter the 6 digits of the code');
+const NOT_A_PHONE = 'Enter a phone number, such as +44 7700 900123';
+export const phoneSchema = typedDigits(NOT_A_PHONE)
+  .overwrite((digits) => digits.replace(/^00/, '+'))
+  .regex(/^\+?\d{6,15}$/, NOT_A_PHONE);
+
+const NOT_A_COUNTRY = 'Enter one such as +44';
+export const countryCodeSchema = typedDigits(NOT_A_COUNTRY)
+  .overwrite((digits) => digits.replace(/^(\+|00)?(?=\d)/, '+'))
+  .regex(/^(\+\d{1,3})?$/, NOT_A_COUNTRY);
+
+const NOT_A_CODE = 'Enter the 6 digits of the code';
+export const signInCodeSchema = typedDigits(NOT_A_CODE).regex(/^\d{6}$/, NOT_A_CODE);
+
+const byEmail = z.object({ email: emailSchema });
+const byPhone = z.object({
+  phone: phoneSchema,
+  countryCode: countryCodeSchema.optional().describe('For a number that is typed without one.'),
+});
+const invitation = inviteCodeSchema
+  .optional()
+  .describe('The link then leads on to this invitation.');
 
 export const userSchema = z.object({
   id: idSchema,
   displayName: z.string().describe('Empty until the user has chosen one.'),
   avatarUrl: z.string().nullable(),
   createdAt: timeSchema,
+  address: z.string().optional().describe('The e-mail address or phone number that signs in.'),
+  screen: z
+    .object({ clubId: idSchema, stationId: idSchema.nullable() })
+    .optional()
+    .describe('Set on a club screen. A wall has no station.'),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -44,13 +65,25 @@ export const accountApi = {
     access: 'public',
     response: okSchema.extend({ demo: z.boolean() }),
   }),
+  getCountryCode: endpoint({
+    method: 'GET',
+    path: '/api/auth/country-code',
+    summary: "The phone country code of a region such as GB, or else the server's own",
+    access: 'public',
+    query: z.object({ region: boundedText(3).optional() }),
+    response: z.object({ countryCode: z.string().nullable() }),
+  }),
   requestSignIn: endpoint({
     method: 'POST',
     path: '/api/auth/request',
     summary: 'Send a sign-in link to an address, or a code to a phone',
     access: 'public',
-    body: z.union([z.object({ email: emailSchema }), z.object({ phone: phoneSchema })]),
-    response: z.object({ delivery: z.enum(['mail', 'text', 'terminal', 'demo']) }),
+    slow: true,
+    body: z.union([byEmail.extend({ invitation }), byPhone.extend({ invitation })]),
+    response: z.object({
+      delivery: z.enum(['mail', 'text', 'terminal', 'demo']),
+      to: z.string().optional().describe('With `countryCode`: the number that the code went to.'),
+    }),
   }),
   verifySignIn: endpoint({
     method: 'POST',
@@ -58,8 +91,8 @@ export const accountApi = {
     summary: 'Exchange a code, or the token of a link, for an account token',
     access: 'public',
     body: z.union([
-      z.object({ phone: phoneSchema, code: signInCodeSchema }),
-      z.object({ email: emailSchema, code: signInCodeSchema }),
+      byPhone.extend({ code: signInCodeSchema }),
+      byEmail.extend({ code: signInCodeSchema }),
       z.object({ linkToken: z.string().min(1).max(200) }),
     ]),
     response: signedInSchema,
@@ -98,6 +131,7 @@ export const accountApi = {
     path: '/api/me',
     summary: 'Delete the account; its club matches stay, under no name',
     access: 'account',
+    slow: true,
     response: okSchema,
   }),
 };

@@ -44,7 +44,12 @@ export const announcementApi = {
     summary: 'Edit, pin or unpin an announcement',
     access: 'staff',
     params: announcementParams,
-    body: announcementDraftSchema.partial(),
+    body: announcementDraftSchema.partial().extend({
+      was: announcementDraftSchema
+        .pick({ body: true })
+        .optional()
+        .describe("The text that the edit started from. With it, nobody else's edit is undone."),
+    }),
     response: announcementSchema,
   }),
   deleteAnnouncement: endpoint({

@@ -1,10 +1,22 @@
 import { z } from 'zod';
 
+import { repeatedLabels } from '../clubs/stations';
 import { LIMITS } from '../limits';
 import { setupSchema, SPORTS, sportSchema, type Setup, type Sport } from '../match/setup';
 import { defaultSetup } from '../match/setupChoices';
+import { plainDigits } from '../text';
 import { endpoint } from './endpoint';
-import { clubParams, idSchema, lineSchema, okSchema, paragraphsSchema, timeSchema } from './fields';
+import {
+  boundedText,
+  clubParams,
+  idSchema,
+  lineSchema,
+  okSchema,
+  paragraphsSchema,
+  timeSchema,
+} from './fields';
+
+export { firstStations, mergeStations } from '../clubs/stations';
 
 export const roleSchema = z.enum(['owner', 'staff', 'member']);
 export type Role = z.infer<typeof roleSchema>;
@@ -18,12 +30,9 @@ const stationLabelSchema = lineSchema('label', 1, LIMITS.stationLabel);
 export const rulesTextSchema = paragraphsSchema('rules text', 0, LIMITS.rulesText);
 const sportsSchema = z.array(sportSchema).min(1, 'Choose at least one sport').max(2);
 
-export const inviteCodeSchema = z
-  .string()
-  .max(100, 'Code not found')
+export const inviteCodeSchema = boundedText(100, 'Code not found')
   .overwrite((typed) =>
-    typed
-      .normalize('NFKC')
+    plainDigits(typed.normalize('NFKC'))
       .replace(/[\s\p{Pd}\p{C}]/gu, '')
       .toUpperCase(),
   )
@@ -37,6 +46,7 @@ function isStationCount(count = 0): boolean {
 
 export const newClubSchema = z
   .object({
+    id: idSchema.optional().describe('A repeat of it creates no second club.'),
     name: clubNameSchema,
     sports: sportsSchema,
     tableCount: z.int(STATION_RANGE).optional(),
@@ -78,6 +88,10 @@ export function usualGame({ usualGames }: Pick<NightRules, 'usualGames'>, sport:
   return usualGames[sport] ?? defaultSetup(sport);
 }
 
+export function allUsualGames(club: Pick<NightRules, 'usualGames'>): Record<Sport, Setup> {
+  return { tt: usualGame(club, 'tt'), carrom: usualGame(club, 'carrom') };
+}
+
 export const clubSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -89,31 +103,48 @@ export const clubSchema = z.object({
   createdAt: timeSchema,
   myRole: roleSchema,
   inviteCode: z.string().nullable().describe('Shown to staff only.'),
+  inviteLink: z.string().optional().describe('Shown to staff only.'),
   pendingRequests: z.int().describe('0 for anyone but staff.'),
 });
 export type Club = z.infer<typeof clubSchema>;
 
-export const clubChangesSchema = z
-  .object({
-    name: clubNameSchema,
-    autoApprove: z.boolean(),
-    ...nightRulesSchema.shape,
-    rulesText: rulesTextSchema,
-    stations: z
-      .array(stationSchema.extend({ label: stationLabelSchema }))
-      .min(1, 'Choose at least one sport')
-      .refine(
-        (stations) =>
-          SPORTS.every(
-            (sport) =>
-              stations.filter((station) => station.sport === sport).length <=
-              LIMITS.stationsPerSport,
-          ),
-        `A sport can have ${LIMITS.stationsPerSport} stations at most`,
-      )
-      .describe("The whole list, in order; a new id adds one. The club's sports follow from it."),
-  })
-  .partial();
+const TOO_MANY_STATIONS = `A sport can have ${LIMITS.stationsPerSport} stations at most`;
+
+const stationsSchema = z
+  .array(stationSchema.extend({ label: stationLabelSchema }))
+  .max(SPORTS.length * LIMITS.stationsPerSport, { error: TOO_MANY_STATIONS, abort: true });
+
+export const stationListSchema = stationsSchema
+  .min(1, 'Choose at least one sport')
+  .superRefine((stations, context) => {
+    const countOf = (sport: Sport): number => stations.filter((one) => one.sport === sport).length;
+    if (SPORTS.some((sport) => countOf(sport) > LIMITS.stationsPerSport)) {
+      context.addIssue(TOO_MANY_STATIONS);
+    }
+    for (const index of repeatedLabels(stations)) {
+      const message = `Two stations are called ${stations[index]?.label}`;
+      context.addIssue({ code: 'custom', path: [index, 'label'], message });
+    }
+  });
+
+export const clubSettingsSchema = z.object({
+  name: clubNameSchema,
+  autoApprove: z.boolean(),
+  ...nightRulesSchema.shape,
+  stations: stationListSchema.describe(
+    "The whole list, in order; a new id adds one. The club's sports follow from it.",
+  ),
+});
+export type ClubSettings = z.infer<typeof clubSettingsSchema>;
+
+const changeableSchema = clubSettingsSchema.extend({ rulesText: rulesTextSchema }).partial();
+
+const clubChangesSchema = changeableSchema.extend({
+  was: changeableSchema
+    .extend({ stations: stationsSchema.optional() })
+    .optional()
+    .describe("The values that the changes started from. With it, nobody else's change is undone."),
+});
 
 export const myClubSchema = z.object({
   id: idSchema,
@@ -136,6 +167,13 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+const clubNoticeSchema = z.object({
+  id: idSchema,
+  clubName: z.string(),
+  kind: z.enum(['rejected', 'removed', 'deleted']),
+});
+export type ClubNotice = z.infer<typeof clubNoticeSchema>;
+
 const memberParams = clubParams.extend({ userId: idSchema });
 
 export const clubApi = {
@@ -154,6 +192,29 @@ export const clubApi = {
     body: newClubSchema,
     response: clubSchema,
   }),
+  listClubNotices: endpoint({
+    method: 'GET',
+    path: '/api/me/notices',
+    summary: 'Clubs that rejected or removed me, or were deleted',
+    access: 'account',
+    response: z.array(clubNoticeSchema),
+  }),
+  dismissClubNotice: endpoint({
+    method: 'DELETE',
+    path: '/api/me/notices/:noticeId',
+    summary: 'Dismiss such a notice',
+    access: 'account',
+    params: z.object({ noticeId: idSchema }),
+    response: okSchema,
+  }),
+  getInvitation: endpoint({
+    method: 'GET',
+    path: '/api/invitation',
+    summary: 'The name of the club that an invitation code leads to',
+    access: 'public',
+    query: z.object({ code: inviteCodeSchema }),
+    response: z.object({ clubName: z.string() }),
+  }),
   joinClub: endpoint({
     method: 'POST',
     path: '/api/clubs/join',
@@ -161,6 +222,14 @@ export const clubApi = {
     access: 'account',
     body: z.object({ code: inviteCodeSchema }),
     response: myClubSchema,
+  }),
+  withdrawRequest: endpoint({
+    method: 'DELETE',
+    path: '/api/me/requests/:clubId',
+    summary: 'Withdraw my request to join a club',
+    access: 'account',
+    params: clubParams,
+    response: okSchema,
   }),
   getClub: endpoint({
     method: 'GET',
@@ -178,6 +247,14 @@ export const clubApi = {
     params: clubParams,
     body: clubChangesSchema,
     response: clubSchema,
+  }),
+  deleteClub: endpoint({
+    method: 'DELETE',
+    path: '/api/clubs/:clubId',
+    summary: 'Delete a club that has no counted match; only an owner can',
+    access: 'staff',
+    params: clubParams,
+    response: okSchema,
   }),
   renewInviteCode: endpoint({
     method: 'POST',
@@ -207,6 +284,17 @@ export const clubApi = {
     method: 'POST',
     path: '/api/clubs/:clubId/members/:userId/approve',
     summary: 'Approve a request to join',
+    access: 'staff',
+    params: memberParams,
+    body: z
+      .object({ playerId: idSchema.optional().describe('A regular whose results become theirs.') })
+      .optional(),
+    response: okSchema,
+  }),
+  rejectMember: endpoint({
+    method: 'POST',
+    path: '/api/clubs/:clubId/members/:userId/reject',
+    summary: 'Reject a request to join, unless it has been approved',
     access: 'staff',
     params: memberParams,
     response: okSchema,

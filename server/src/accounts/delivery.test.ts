@@ -117,6 +117,16 @@ test.each([500, 401, 307])('a webhook that answers %i is a failure', async (stat
   expect(texts).toHaveLength(1);
 });
 
+test('a send that failed uses no allowance, and leaves no code to guess at', async () => {
+  const { texts, url } = await textServer(500);
+  const { anonymous } = await testServer({ env: { SMS_WEBHOOK_URL: url, LOG_LEVEL: 'silent' } });
+  for (let tries = 0; tries < 25; tries++) {
+    expect((await anonymous.send(api.requestSignIn, { body: { phone } })).status).toBe(502);
+  }
+  const body = { phone, code: /\d{6}/.exec(texts.at(-1).text)[0] };
+  await expect(anonymous.call(api.verifySignIn, { body })).rejects.toThrow('Code not found');
+});
+
 test('a webhook that is down is a failure', async () => {
   const { url, close } = await textServer();
   await close();

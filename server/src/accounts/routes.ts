@@ -1,9 +1,11 @@
 import { api } from '@club-scoreboard/core';
 
-import { type Context, write } from '../context';
+import type { Context } from '../context';
+import { checkWritable } from '../database/writable';
 import { type Feature, OK, serve } from '../http/serve';
 import { redeem, sendCode } from './codes';
-import { deleteAccount, rename } from './profile';
+import { deviceFrom, rememberDevice } from './knownDevices';
+import { countryCodeOf } from './phoneNumbers';
 import { renewSignIn, revokeSignIn } from './signIns';
 import { readUser } from './users';
 
@@ -16,24 +18,29 @@ async function forgetExpired({ db, now }: Context): Promise<void> {
 export const accounts: Feature = {
   routes: [
     serve(api.health, async ({ context }) => {
-      await context.db.selectFrom('meta').select('format').execute();
+      await checkWritable(context.db);
       return { ...OK, demo: context.settings.mode === 'demo' };
     }),
-    serve(api.requestSignIn, ({ context, body, ip }) => sendCode(context, body, ip)),
-    serve(api.verifySignIn, ({ context, body }) => redeem(context, body)),
-    serve(api.renewToken, ({ context, caller }) => renewSignIn(context, caller)),
+    serve(api.getCountryCode, async ({ context, query }) => ({
+      countryCode: countryCodeOf(context, query.region),
+    })),
+    serve(api.requestSignIn, ({ context, body, ip, deviceId }) =>
+      sendCode(context, body, { ip, deviceId: deviceFrom(deviceId) }),
+    ),
+    serve(api.verifySignIn, ({ context, body, deviceId }) =>
+      redeem(context, body, deviceFrom(deviceId)),
+    ),
+    // These two also make known a device that signed in under format 1.
+    serve(api.renewToken, async ({ context, caller }) => {
+      await rememberDevice(context, caller.userId, deviceFrom(caller.deviceId));
+      return renewSignIn(context, caller);
+    }),
     serve(api.signOut, async ({ context, caller }) => {
+      await rememberDevice(context, caller.userId, deviceFrom(caller.deviceId));
       await revokeSignIn(context, caller);
       return OK;
     }),
     serve(api.getMe, ({ context, caller }) => readUser(context, caller.userId)),
-    serve(api.renameMe, ({ context, caller, body }) =>
-      write(context, (tx) => rename(tx, caller.userId, body.displayName)),
-    ),
-    serve(api.deleteMe, async ({ context, caller }) => {
-      await write(context, (tx) => deleteAccount(tx, caller.userId));
-      return OK;
-    }),
   ],
   jobs: [{ everyMs: 60 * 60_000, run: forgetExpired }],
 };

@@ -2,33 +2,35 @@ import type { User } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
+import { findScreen } from '../http/screenAccess';
 
 export type Address = { email: string } | { phone: string };
 
-const USER_COLUMNS = ['id', 'displayName', 'avatarUrl', 'createdAt'] as const;
-
-export function readUser({ db }: Context, userId: string): Promise<User> {
-  return db
+async function findUser({ db }: Context, by: Address | { id: string }): Promise<User> {
+  const { email, phone, ...user } = await db
     .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where('id', '=', userId)
+    .select(['id', 'displayName', 'avatarUrl', 'createdAt', 'email', 'phone'])
+    .where((eb) => eb.and(by))
     .executeTakeFirstOrThrow();
+  return { ...user, address: email ?? phone ?? undefined };
+}
+
+export async function readUser(context: Context, id: string): Promise<User> {
+  const user = await findUser(context, { id });
+  const { clubId, stationId = null } = (await findScreen(context.db, id)) ?? {};
+  return clubId ? { ...user, screen: { clubId, stationId } } : user;
 }
 
 /** The account at an address, made on first use. */
 export async function ensureUser(
-  { db, now }: Context,
+  context: Context,
   address: Address,
   displayName = '',
 ): Promise<User> {
-  await db
+  await context.db
     .insertInto('users')
-    .values({ ...address, id: randomUUID(), displayName, createdAt: now() })
+    .values({ ...address, id: randomUUID(), displayName, createdAt: context.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return db
-    .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where((eb) => eb.and(address))
-    .executeTakeFirstOrThrow();
+  return findUser(context, address);
 }

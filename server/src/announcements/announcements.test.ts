@@ -59,3 +59,17 @@ test("another club's post cannot be read, edited or deleted by its id", async ()
     secret,
   ]);
 });
+
+test("an edit from an old form does not undo another's", async () => {
+  const { owner, params } = await createTestClub(await testServer(), []);
+  const id = randomUUID();
+  await owner.call(api.postAnnouncement, { params, body: { id, body: 'At 7', pinned: false } });
+  const edit = (changes) =>
+    owner.call(api.editAnnouncement, {
+      params: { ...params, announcementId: id },
+      body: { ...changes, was: { body: 'At 7' } },
+    });
+  await edit({ body: 'At 8' });
+  await expect(edit({ body: 'At 9' })).rejects.toMatchObject({ code: 'changed_elsewhere' });
+  expect(await edit({ pinned: true })).toMatchObject({ body: 'At 8', pinned: true });
+});

@@ -1,9 +1,11 @@
-import { type Announcement, distinctName, LIMITS } from '@club-scoreboard/core';
+import { type Announcement, LIMITS, shownName } from '@club-scoreboard/core';
 
-import { tellClub } from '../clubs/changes';
+import { checkUnchanged } from '../clubs/conflicts';
 import type { Context, Transaction } from '../context';
 import { toFlag } from '../database/flag';
 import type { Membership } from '../http/access';
+import { lockClub, tellClub } from '../live/changes';
+import { nameInClub } from '../players/names';
 import { Refusal } from '../Refusal';
 
 type Draft = Pick<Announcement, 'id' | 'body' | 'pinned'>;
@@ -16,20 +18,16 @@ export async function listAnnouncements(
 ): Promise<Announcement[]> {
   const rows = await db
     .selectFrom('announcements as post')
-    .innerJoin('users', 'users.id', 'post.authorId')
-    .leftJoin('memberships as member', (join) =>
-      join.onRef('member.clubId', '=', 'post.clubId').onRef('member.userId', '=', 'users.id'),
-    )
-    .select('namesake')
-    .select(['post.id', 'displayName as authorName', 'body', 'pinned', 'post.createdAt'])
+    .select(['post.id', 'body', 'pinned', 'post.createdAt'])
+    .select(nameInClub('post.clubId', 'post.authorId').as('authorName'))
     .where((eb) => eb.and({ 'post.clubId': clubId, 'post.id': id }))
     .orderBy('pinned', 'desc')
     .orderBy('post.createdAt', 'desc')
     .limit(LIMITS.announcementsListed)
     .execute();
-  return rows.map(({ namesake, ...row }) => ({
+  return rows.map((row) => ({
     ...row,
-    authorName: distinctName(row.authorName, namesake),
+    authorName: shownName(row.authorName),
     pinned: row.pinned === 1,
   }));
 }
@@ -63,8 +61,11 @@ export async function post(
 export async function edit(
   tx: Transaction,
   clubId: string,
-  { id, body, pinned }: Partial<Draft> & { id: string },
+  { id, body, pinned, was }: Partial<Draft> & { id: string; was?: { body: string } },
 ): Promise<Announcement> {
+  await lockClub(tx, clubId);
+  const current = await readOne(tx, clubId, id);
+  checkUnchanged({ body: 'this announcement' }, { was, wanted: { body }, current });
   await tx.db
     .updateTable('announcements')
     .set((eb) => ({ body: body ?? eb.ref('body'), pinned: toFlag(pinned) }))

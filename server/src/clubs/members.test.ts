@@ -14,6 +14,7 @@ async function setUp() {
     chen: await server.signIn('Chen'),
     join: (user, code = club.inviteCode) => user.call(api.joinClub, { body: { code } }),
     approve: (user) => owner.call(api.approveMember, { params: of(user) }),
+    reject: (user) => owner.call(api.rejectMember, { params: of(user) }),
     setRole: (by, user, role) => by.call(api.changeRole, { params: of(user), body: { role } }),
     remove: (by, user) => by.call(api.removeMember, { params: of(user) }),
     autoApprove: () => owner.call(api.changeClub, { params, body: { autoApprove: true } }),
@@ -41,6 +42,75 @@ test('a rejected request is gone, and cannot be approved from a stale screen', a
   await remove(owner, chen);
   await expect(approve(chen)).rejects.toMatchObject({ status: 404 });
   expect(await chen.call(api.listMyClubs)).toEqual([]);
+});
+
+test('Reject from a stale list does not remove someone who has been approved', async () => {
+  const { chen, join, approve, reject } = await setUp();
+  await join(chen);
+  await approve(chen);
+  await expect(reject(chen)).rejects.toMatchObject({ code: 'changed_elsewhere' });
+  expect(await chen.call(api.listMyClubs)).toMatchObject([{ status: 'active' }]);
+});
+
+test('those rejected or removed are told which, until they dismiss it or ask again', async () => {
+  const { owner, ben, chen, join, reject, remove } = await setUp();
+  await join(chen);
+  await reject(chen);
+  await reject(chen);
+  await remove(owner, ben);
+  expect(await chen.call(api.listClubNotices)).toMatchObject([
+    { clubName: 'Riverside', kind: 'rejected' },
+  ]);
+  const [notice] = await ben.call(api.listClubNotices);
+  expect(notice.kind).toBe('removed');
+
+  await chen.call(api.dismissClubNotice, { params: { noticeId: notice.id } });
+  expect(await ben.call(api.listClubNotices)).toEqual([notice]);
+  await ben.call(api.dismissClubNotice, { params: { noticeId: notice.id } });
+  await join(chen);
+  for (const user of [ben, chen]) expect(await user.call(api.listClubNotices)).toEqual([]);
+});
+
+test('a request can be withdrawn, which is no way round approval', async () => {
+  const { owner, asha, ben, params, join, remove, autoApprove } = await setUp();
+  await autoApprove();
+  await remove(owner, ben);
+  await join(ben);
+  await ben.call(api.withdrawRequest, { params });
+  expect(await owner.call(api.getClub, { params })).toMatchObject({ pendingRequests: 0 });
+  expect(await join(ben)).toMatchObject({ status: 'pending' });
+  await expect(asha.call(api.withdrawRequest, { params })).rejects.toThrow('been approved');
+});
+
+test('approving attaches a regular, and a refused attachment approves nobody', async () => {
+  const { owner, asha, chen, params, join } = await setUp();
+  const playerId = randomUUID();
+  await owner.call(api.savePlayer, { params: { ...params, playerId }, body: { name: 'Chen L' } });
+  await join(chen);
+  const approveAs = (id) =>
+    owner.call(api.approveMember, {
+      params: { ...params, userId: chen.id },
+      body: { playerId: id },
+    });
+  await expect(approveAs(asha.id)).rejects.toMatchObject({ code: 'merge_refused' });
+  expect(await chen.call(api.listMyClubs)).toMatchObject([{ status: 'pending' }]);
+
+  await approveAs(playerId);
+  const players = () => owner.call(api.listPlayers, { params });
+  expect((await players()).find(({ userId }) => userId === chen.id).merged).toEqual([
+    { playerId, name: 'Chen L' },
+  ]);
+  await chen.call(api.deleteMe);
+  expect(JSON.stringify(await players())).not.toContain('Chen');
+});
+
+test('an invitation names its club to someone signed out, until the code is replaced', async () => {
+  const { server, club, owner, params } = await setUp();
+  const code = new URL(club.inviteLink).searchParams.get('code');
+  const open = () => server.anonymous.call(api.getInvitation, { query: { code } });
+  expect(await open()).toEqual({ clubName: 'Riverside' });
+  await owner.call(api.renewInviteCode, { params });
+  await expect(open()).rejects.toThrow('Code not found');
 });
 
 test('auto-approve admits newcomers and those who left, but not those removed', async () => {

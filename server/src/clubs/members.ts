@@ -3,11 +3,12 @@ import { LIMITS, type MyClub, type Role } from '@club-scoreboard/core';
 import type { Context, Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
 import { type Membership, requireMembership, requireStaff } from '../http/access';
-import { memberLeft } from '../night/clubChanges';
+import { lockClub, tellClub, tellUser } from '../live/changes';
+import { saveMemberPlayer } from '../players/members';
+import { mergePlayers } from '../players/merge';
 import { Refusal } from '../Refusal';
-import { lockClub, tellClub, tellUser } from './changes';
-import { numberMember } from './namesakes';
-import { listMyClubs, readClubName, STANDINGS } from './read';
+import { clearNotice, leaveNotice } from './notices';
+import { findInvitingClub, listMyClubs, readClubName, STANDINGS } from './read';
 
 function findMember(
   { db }: Context,
@@ -51,22 +52,28 @@ async function saveMember(tx: Transaction, member: MembershipRow): Promise<void>
 }
 
 export async function joinClub(tx: Transaction, userId: string, code: string): Promise<MyClub> {
-  const club = await tx.db
-    .selectFrom('clubs')
-    .select(['id', 'autoApprove'])
-    .where('inviteCode', '=', code)
-    .executeTakeFirst();
-  if (!club) throw new Refusal('code_not_found', 'Code not found');
+  const club = await findInvitingClub(tx, code);
   await lockClub(tx, club.id);
-  const before = (await findMember(tx, club.id, userId))?.status;
-  if (before !== 'active' && before !== 'pending') {
+  const before = await findMember(tx, club.id, userId);
+  if (before?.status !== 'active' && before?.status !== 'pending') {
     await checkRoomForClub(tx, userId);
-    const status = club.autoApprove && before !== 'removed' ? 'active' : 'pending';
-    const joined = { clubId: club.id, userId, joinedAt: tx.now(), namesake: 1 };
-    await saveMember(tx, { ...joined, role: 'member', status });
-    await numberMember(tx, club.id, userId);
+    const needsApproval = before?.needsApproval ?? 0;
+    const status = club.autoApprove && !needsApproval ? 'active' : 'pending';
+    const joined = { clubId: club.id, userId, joinedAt: tx.now() };
+    await saveMember(tx, { ...joined, role: 'member', status, needsApproval });
+    await clearNotice(tx, joined);
+    await saveMemberPlayer(tx.db, club.id, userId);
   }
   return (await listMyClubs(tx, userId)).find(({ id }) => id === club.id) as MyClub;
+}
+
+export async function withdraw(tx: Transaction, clubId: string, userId: string): Promise<void> {
+  await lockClub(tx, clubId);
+  const request = await findMember(tx, clubId, userId);
+  if (request?.status === 'active') {
+    throw new Refusal('changed_elsewhere', 'You have been approved. You can leave in Profile.');
+  }
+  if (request?.status === 'pending') await endMembership(tx, request, 'left');
 }
 
 /** Locks the club, and reads both people afresh, as either may have changed since the check. */
@@ -83,7 +90,7 @@ async function lockPair(
   return { actor, target };
 }
 
-function requireOwner({ role }: Membership): void {
+export function requireOwner({ role }: Membership): void {
   if (role !== 'owner') throw new Refusal('forbidden', 'Only an owner can do that');
 }
 
@@ -106,11 +113,23 @@ export async function checkNotLastOwner(context: Context, member: Membership): P
   throw new Refusal('last_owner', `${name} needs an owner. Make someone else an owner first.`);
 }
 
-export async function approve(tx: Transaction, staff: Membership, userId: string): Promise<void> {
+/** With `playerId`, that regular's record becomes theirs. If it cannot, nobody is approved. */
+export async function approve(
+  tx: Transaction,
+  staff: Membership,
+  userId: string,
+  playerId?: string,
+): Promise<void> {
   const { target } = await lockPair(tx, staff, userId);
-  if (target.status === 'active') return;
-  if (target.status !== 'pending') throw new Refusal('not_found', 'That request is no longer open');
-  await saveMember(tx, { ...target, status: 'active', joinedAt: tx.now() });
+  if (target.status === 'pending') {
+    await saveMember(tx, { ...target, status: 'active', joinedAt: tx.now(), needsApproval: 0 });
+  } else if (target.status !== 'active') {
+    throw new Refusal('not_found', 'That request is no longer open');
+  }
+  if (!playerId) return;
+  await mergePlayers(tx.db, staff.clubId, playerId, userId);
+  await tx.reactions.clubChanged(tx, staff.clubId);
+  tellClub(tx, staff.clubId, 'records');
 }
 
 export async function changeRole(
@@ -135,14 +154,28 @@ export async function endMembership(
   // First, so that they hear nothing of what follows.
   tx.afterCommit(() => tx.live.dropMember(member.clubId, member.userId));
   await saveMember(tx, { ...member, role: 'member', status });
-  if (member.status === 'active') await memberLeft(tx, member.clubId, member.userId);
+  if (member.status === 'active') await tx.reactions.memberLeft(tx, member.clubId, member.userId);
+}
+
+async function turnAway(tx: Transaction, target: MembershipRow): Promise<void> {
+  if (target.status === 'active') await leaveNotice(tx, target, 'removed');
+  if (target.status === 'pending') await leaveNotice(tx, target, 'rejected');
+  await endMembership(tx, { ...target, needsApproval: 1 }, 'removed');
+}
+
+export async function reject(tx: Transaction, staff: Membership, userId: string): Promise<void> {
+  const { target } = await lockPair(tx, staff, userId);
+  if (target.status === 'active') {
+    throw new Refusal('changed_elsewhere', 'Someone has approved this request meanwhile.');
+  }
+  if (target.status === 'pending') await turnAway(tx, target);
 }
 
 export async function remove(tx: Transaction, staff: Membership, userId: string): Promise<void> {
   const { actor, target } = await lockPair(tx, staff, userId);
   if (target.role === 'owner') requireOwner(actor);
   await checkNotLastOwner(tx, target);
-  await endMembership(tx, target, 'removed');
+  await turnAway(tx, target);
 }
 
 export async function leave(tx: Transaction, { clubId, userId }: Membership): Promise<void> {

@@ -1,7 +1,7 @@
 import {
   closingTime,
-  distinctName,
   isStaff,
+  shownName,
   SPORTS,
   type Club,
   type Member,
@@ -11,9 +11,12 @@ import {
 
 import type { Context } from '../context';
 import type { Database } from '../database/open';
+import type { ClubRow } from '../database/tables';
 import type { Membership } from '../http/access';
-import { findOpenSession } from '../night/openSession';
+import { nameInClub } from '../players/names';
+import { Refusal } from '../Refusal';
 import { NIGHT_RULE_COLUMNS, nightRulesOf } from './nightRules';
+import { findOpenSession } from './openSession';
 
 type Standing = Member['status'];
 export const STANDINGS: Standing[] = ['pending', 'active'];
@@ -25,6 +28,17 @@ function sportsOf(stations: { sport: Sport }[]): Sport[] {
 export async function readClubName(db: Database, clubId: string): Promise<string> {
   const club = db.selectFrom('clubs').select('name').where('id', '=', clubId);
   return (await club.executeTakeFirstOrThrow()).name;
+}
+
+export async function findInvitingClub(
+  { db }: Context,
+  code: string,
+): Promise<Pick<ClubRow, 'id' | 'name' | 'autoApprove'>> {
+  return db
+    .selectFrom('clubs')
+    .select(['id', 'name', 'autoApprove'])
+    .where('inviteCode', '=', code)
+    .executeTakeFirstOrThrow(() => new Refusal('code_not_found', 'Code not found'));
 }
 
 async function countRequests({ db }: Context, clubId: string): Promise<number> {
@@ -59,6 +73,7 @@ export async function readClub(context: Context, { clubId, role }: Membership): 
     ...nightRulesOf(club),
     myRole: role,
     inviteCode: isStaff(role) ? club.inviteCode : null,
+    ...(isStaff(role) && { inviteLink: `${context.publicUrl()}/join?code=${club.inviteCode}` }),
     pendingRequests: isStaff(role) ? await countRequests(context, clubId) : 0,
   };
 }
@@ -113,14 +128,14 @@ export async function listMembers({ db }: Context, viewer: Membership): Promise<
   const members = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName as name', 'avatarUrl', 'role', 'status', 'joinedAt'])
-    .select('namesake')
+    .select(['userId', 'avatarUrl', 'role', 'status', 'joinedAt'])
+    .select(nameInClub('memberships.clubId', 'memberships.userId').as('name'))
     .where('clubId', '=', viewer.clubId)
     .where('status', 'in', isStaff(viewer.role) ? STANDINGS : ['active'])
     .orderBy('joinedAt')
     .$narrowType<{ status: Standing }>()
     .execute();
   return members
-    .map(({ namesake, ...member }) => ({ ...member, name: distinctName(member.name, namesake) }))
+    .map((member) => ({ ...member, name: shownName(member.name) }))
     .sort((first, second) => BY_NAME.compare(first.name, second.name));
 }

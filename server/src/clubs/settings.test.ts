@@ -1,4 +1,4 @@
-import { api, LIMITS } from '@club-scoreboard/core';
+import { allUsualGames, api, LIMITS } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
@@ -38,6 +38,7 @@ test('a change touches only what it names, and members hear of it', async () => 
     ...changed,
     myRole: 'member',
     inviteCode: null,
+    inviteLink: undefined,
   });
   await expect
     .poll(() => feed.heard('club:changed'), PATIENT)
@@ -82,6 +83,66 @@ test("another club's station, a repeated one and a change of sport are refused",
     });
   }
   expect(await other.owner.call(api.getClub, { params: other.params })).toEqual(other.club);
+});
+
+test('two stations cannot have one label', async () => {
+  const { owner, club, params } = await createTestClub(await testServer(), []);
+  const stations = [club.stations[0], { ...club.stations[3], label: ' table  1' }];
+  await expect(owner.call(api.changeClub, { params, body: { stations } })).rejects.toThrow(
+    'Two stations are called table 1',
+  );
+});
+
+test('edits from old forms add up, and only a real conflict is refused', async () => {
+  const { owner, club, params } = await createTestClub(await testServer(), [], { sports: ['tt'] });
+  const { name, rulesText, stations } = club;
+  const was = { name, rulesText, stations, usualGames: allUsualGames(club) };
+  const save = (changes) => owner.call(api.changeClub, { params, body: { ...changes, was } });
+  const [first, second, third] = stations;
+  const another = () => ({ id: randomUUID(), sport: 'tt', label: 'Table 4' });
+  const usual = (format) => ({ usualGames: { tt: { ...was.usualGames.tt, format } } });
+
+  await save({ stations: [...stations, another()], rulesText: 'Be kind', ...usual('tt11') });
+  const edit = { name: 'Hall', stations: [{ ...first, label: 'Window' }, second] };
+  const saved = await save(edit);
+  expect(labels(saved)).toEqual(['Window', 'Table 2', 'Table 4']);
+  expect(await save(edit)).toEqual(saved);
+
+  for (const changes of [
+    { name: 'Annexe' },
+    { rulesText: 'Be quick' },
+    usual('tt21'),
+    { stations: [{ ...first, label: 'Door' }, second, third] },
+    { stations: [first, second, { ...third, label: 'Door' }] },
+    { stations: [...stations, another()] },
+  ]) {
+    await expect(save(changes)).rejects.toMatchObject({ code: 'changed_elsewhere' });
+  }
+  expect(await owner.call(api.getClub, { params })).toEqual(saved);
+});
+
+test('a new club has no cap and rejoins the queue, and keeps a usual game for each sport', async () => {
+  const { owner, club, params } = await createTestClub(await testServer(), []);
+  expect(club).toMatchObject({ winnerStaysCap: null, rejoinQueue: true, usualGames: {} });
+  const save = (body) => owner.call(api.changeClub, { params, body });
+  const tt = { sport: 'tt', format: 'tt11', mode: 'quick', teamSize: 2 };
+  const carrom = { sport: 'carrom', format: 'pts29', mode: 'simple', teamSize: 1 };
+  await save({ usualGames: { tt }, winnerStaysCap: 2 });
+  expect(await save({ usualGames: { carrom } })).toMatchObject({
+    usualGames: { tt, carrom },
+    winnerStaysCap: 2,
+  });
+  await expect(save({ usualGames: { tt: carrom } })).rejects.toThrow('the other sport');
+});
+
+test('creating a club again with its id makes no second one, and shows it to nobody else', async () => {
+  const server = await testServer();
+  const [asha, ben] = [await server.signIn('Asha'), await server.signIn('Ben')];
+  const body = { id: randomUUID(), name: 'Hall', sports: ['tt'], tableCount: 1 };
+  const [club, again] = await Promise.all([1, 2].map(() => asha.call(api.createClub, { body })));
+  expect(again).toEqual(club);
+  expect(await asha.call(api.listMyClubs)).toHaveLength(1);
+  await expect(ben.call(api.createClub, { body })).rejects.toMatchObject({ status: 403 });
 });
 
 test('Home shows who is here, until the night is 12 hours old', async () => {

@@ -1,7 +1,6 @@
 import type { Station } from '@club-scoreboard/core';
 
 import type { Transaction } from '../context';
-import { retireStations } from '../night/clubChanges';
 import { Refusal } from '../Refusal';
 
 /** Makes the club's stations match the list. One that is left out stays on record, as removed. */
@@ -41,9 +40,6 @@ export async function saveStations(
     .where('id', 'not in', ids)
     .returning('id')
     .execute();
-  if (removed.length > 0)
-    await retireStations(
-      tx,
-      removed.map(({ id }) => id),
-    );
+  const removedIds = removed.map(({ id }) => id);
+  await tx.reactions.stationsRemoved(tx, removedIds);
 }

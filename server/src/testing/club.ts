@@ -14,7 +14,7 @@ export interface TestClub<Names extends readonly string[]> {
 
 export async function addMember(owner: TestUser, club: Club, member: TestUser): Promise<TestUser> {
   await member.call(api.joinClub, { body: { code: club.inviteCode ?? '' } });
-  await owner.call(api.approveMember, { params: { clubId: club.id, userId: member.id } });
+  await owner.call(api.approveMember, { params: { clubId: club.id, userId: member.id }, body: {} });
   return member;
 }
 

@@ -23,8 +23,19 @@ export interface SignInCodeRow {
   linkHash: string;
   codeHash: string;
   address: string;
+  /** The device that asked for it, or '' if it gave no id. */
+  deviceId: string;
+  /** On that device, and on all others. */
   tries: number;
+  triesElsewhere: number;
   expiresAt: Time;
+}
+
+/** A device that has signed in to the account. Key: user and device. */
+export interface KnownDeviceRow {
+  userId: string;
+  deviceId: string;
+  seenAt: Time;
 }
 
 /** How much of a limit has been used in its current period. */
@@ -38,5 +49,6 @@ export interface AccountTables {
   users: UserRow;
   signIns: SignInRow;
   signInCodes: SignInCodeRow;
+  knownDevices: KnownDeviceRow;
   allowances: AllowanceRow;
 }

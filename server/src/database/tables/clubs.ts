@@ -1,4 +1,4 @@
-import type { Role, Sport } from '@club-scoreboard/core';
+import type { ClubNotice, Role, Sport } from '@club-scoreboard/core';
 
 import type { Flag, Json, Time } from './columns';
 
@@ -23,11 +23,11 @@ export interface MembershipRow {
   clubId: string;
   userId: string;
   role: Role;
-  /** `removed` is by staff, and needs approval to return; `left` is by choice. */
+  /** `removed` is by staff; `left` is by choice. */
   status: 'pending' | 'active' | 'left' | 'removed';
   joinedAt: Time;
-  /** 2 for the club's second member of this name. */
-  namesake: number;
+  /** From a removal or a rejection until the next approval, auto-approve does not apply. */
+  needsApproval: Flag | null;
 }
 
 export interface StationRow {
@@ -49,7 +49,15 @@ export interface AnnouncementRow {
   createdAt: Time;
 }
 
+export interface ClubNoticeRow extends ClubNotice {
+  userId: string;
+  /** Null once the club is deleted. */
+  clubId: string | null;
+  at: Time;
+}
+
 export interface ClubTables {
+  clubNotices: ClubNoticeRow;
   clubs: ClubRow;
   memberships: MembershipRow;
   stations: StationRow;

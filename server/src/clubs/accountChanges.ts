@@ -1,13 +1,12 @@
 import type { User } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
-import { lockClub, tellClub, tellUser } from '../clubs/changes';
-import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from '../clubs/members';
+import { readUser } from '../accounts/users';
+import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from './members';
+import { leaveNotice } from './notices';
 import type { Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
-import { userRenamed } from '../night/clubChanges';
-import { forgetCasualRivalries } from '../stats/tallies';
-import { readUser } from './users';
+import { lockClub, tellClub, tellUser } from '../live/changes';
 
 export async function rename(tx: Transaction, userId: string, displayName: string): Promise<User> {
   await tx.db
@@ -16,7 +15,7 @@ export async function rename(tx: Transaction, userId: string, displayName: strin
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .execute();
-  await userRenamed(tx, userId);
+  await tx.reactions.userRenamed(tx, userId);
   for (const { clubId } of await membershipsOf(tx, userId)) tellClub(tx, clubId, 'members');
   tellUser(tx, userId);
   return readUser(tx, userId);
@@ -32,7 +31,10 @@ async function shutClub(tx: Transaction, clubId: string): Promise<void> {
     .where('clubId', '=', clubId)
     .where('status', '=', 'pending')
     .execute();
-  for (const request of requests) await endMembership(tx, request, 'removed');
+  for (const request of requests) {
+    await leaveNotice(tx, request, 'deleted');
+    await endMembership(tx, request, 'removed');
+  }
 }
 
 async function leaveForGood(tx: Transaction, member: MembershipRow): Promise<void> {
@@ -42,7 +44,7 @@ async function leaveForGood(tx: Transaction, member: MembershipRow): Promise<voi
   await endMembership(tx, member, 'left');
 }
 
-/** The row stays, blank, so that club matches keep their players. Casual matches go. */
+/** The row stays, blank, so that club matches keep their players. */
 export async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
   await tx.db
     .updateTable('users')
@@ -55,10 +57,10 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<vo
     .returning('id')
     .execute();
   tx.afterCommit(() => signIns.forEach(({ id }) => tx.live.dropSignIn(id)));
+  await tx.db.deleteFrom('knownDevices').where('userId', '=', userId).execute();
+  await tx.db.deleteFrom('clubNotices').where('userId', '=', userId).execute();
   for (const { clubId } of await membershipsOf(tx, userId)) await lockClub(tx, clubId);
   // Read again, as a role may have changed before its club was locked.
   for (const member of await membershipsOf(tx, userId)) await leaveForGood(tx, member);
-  await userRenamed(tx, userId);
-  await tx.db.deleteFrom('matches').where('ownerId', '=', userId).execute();
-  await forgetCasualRivalries(tx.db, userId);
+  await tx.reactions.userRenamed(tx, userId);
 }
