@@ -1,7 +1,6 @@
 import {
-  gameNoun,
-  nameAt,
-  sideName,
+  gamesPlayed,
+  scoresLabel,
   type Game,
   type Players,
   type Setup,
@@ -13,19 +12,17 @@ import { Card } from '@/components/layout';
 import { SIDE_COLORS } from '@/components/setup';
 import { Text } from '@/components/ui';
 
+import { gameDetails, gameTitle as titleOf } from './gameWording';
+
+export { queenLine } from './gameWording';
+
+export const gameTitle = (setup: Setup, players: Players, game: Game, index: number): string =>
+  titleOf(setup, players, Array<Game>(index + 1).fill(game), index);
+
 interface GameListProps {
   setup: Setup;
   players: Players;
   games: readonly Game[];
-}
-
-export function gameTitle(setup: Setup, players: Players, { winner }: Game, index: number): string {
-  return `${gameNoun(setup)} ${index + 1} · ${winner ? sideName(players, winner) : 'unfinished'}`;
-}
-
-export function queenLine(players: Players, { queen }: Game): string | null {
-  if (!queen) return null;
-  return queen === 'none' ? 'Queen not covered' : `Queen: ${nameAt(players, queen)}`;
 }
 
 /** Each game's winner, score and queen. */
@@ -33,17 +30,17 @@ export function GameList({ setup, players, games }: GameListProps): ReactElement
   if (games.length === 0) return null;
   return (
     <Card testID="games">
-      {games.map((game, index) => (
+      {gamesPlayed(games).map((game, index) => (
         <View key={index} className="flex-row items-center gap-3">
           <View className="flex-1">
             <Text variant="strong" style={game.winner && { color: SIDE_COLORS[game.winner] }}>
-              {gameTitle(setup, players, game, index)}
+              {titleOf(setup, players, games, index)}
             </Text>
-            {game.queen && <Text variant="caption">{queenLine(players, game)}</Text>}
+            {setup.sport === 'carrom' && (
+              <Text variant="caption">{gameDetails(setup, players, game)}</Text>
+            )}
           </View>
-          <Text variant="score">
-            {game.scoreA}–{game.scoreB}
-          </Text>
+          <Text variant="score">{scoresLabel(game)}</Text>
         </View>
       ))}
     </Card>

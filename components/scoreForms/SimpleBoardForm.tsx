@@ -19,7 +19,7 @@ import { Button } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 
-import { QUEEN_LABEL, queenOptions } from './queenOptions';
+import { QUEEN_LABEL, queenOptions } from './options';
 
 export const WINNER_NEEDED = 'Choose the winner';
 

@@ -1,3 +1,6 @@
-export { QUEEN_LABEL, queenOptions } from './queenOptions';
+export { GameForm } from './GameForm';
+export { RETIRED_NEEDED, valuesOf, WINNER_NEEDED, type GameValues } from './gameValues';
+export { numberOptions, QUEEN_LABEL, queenOptions, USUAL_BOARD_POINTS } from './options';
 export { QuickScoreForm, type Scores } from './QuickScoreForm';
-export { SimpleBoardForm, WINNER_NEEDED, type BoardEntry } from './SimpleBoardForm';
+export { ResultEditor } from './ResultEditor';
+export { SimpleBoardForm, type BoardEntry } from './SimpleBoardForm';

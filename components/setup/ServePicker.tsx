@@ -10,6 +10,7 @@ import {
   type Players,
   type Seat,
   type ServePair,
+  type Setup,
 } from '@club-scoreboard/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,14 +18,13 @@ import { View } from 'react-native';
 import { ChoiceChips } from '@/components/shared';
 import { Button } from '@/components/ui';
 
-import type { SetupProps } from './SetupPickers';
-import { seatOptions, SIDE_COLORS } from './sides';
+import { seatOptions, SIDE_COLORS, type SetupProps } from './sides';
 
 interface ServeChoicesProps {
   pair: ServePair;
-  teamSize: 1 | 2;
+  setup: Setup;
   players: Players;
-  when: 'first' | 'next';
+  when: 'first' | 'next' | 'this board';
   hint?: string;
   onServer: (seat: Seat) => void;
   onReceiver: (seat: Seat) => void;
@@ -34,7 +34,7 @@ interface ServeChoicesProps {
 
 export function ServeChoices({
   pair,
-  teamSize,
+  setup: { sport, teamSize },
   players,
   when,
   hint,
@@ -48,7 +48,7 @@ export function ServeChoices({
       <View className="flex-row flex-wrap items-start gap-2">
         <View className="min-w-[60%] flex-1">
           <ChoiceChips
-            label={`Serves ${when}`}
+            label={`${sport === 'tt' ? 'Serves' : 'Breaks'} ${when}`}
             hint={hint}
             color={SIDE_COLORS[sideOf(pair.server)]}
             options={seatOptions(players, seatsFor(teamSize))}
@@ -58,7 +58,7 @@ export function ServeChoices({
         </View>
         {children}
       </View>
-      {teamSize === 2 && (
+      {sport === 'tt' && teamSize === 2 && (
         <ChoiceChips
           label={`Receives ${when}`}
           color={SIDE_COLORS[receivers]}
@@ -71,14 +71,14 @@ export function ServeChoices({
   );
 }
 
-/** Who serves and receives first, with a toss. Only Player mode follows the serve. */
+/** Who serves and receives, or breaks, first, with a toss. Quick mode follows no serve. */
 export function ServePicker({
   value,
   onChange,
   players,
 }: SetupProps & { players: Players }): ReactElement | null {
   const [tossed, setTossed] = useState<Seat | undefined>();
-  if (value.mode !== 'player') return null;
+  if (value.mode === 'quick') return null;
 
   const pair = startState(value);
   const toss = (): void => {
@@ -90,13 +90,20 @@ export function ServePicker({
     <ServeChoices
       when="first"
       pair={pair}
-      teamSize={value.teamSize}
+      setup={value}
       players={players}
       hint={tossed === pair.server ? `${nameAt(players, tossed)} won the toss` : undefined}
       onServer={(seat) => onChange(withFirstServer(value, seat))}
       onReceiver={(firstReceiver) => onChange({ ...value, firstReceiver })}
     >
-      <Button variant="outline" icon="casino" label="Toss" className="mt-[26px]" onPress={toss} />
+      <Button
+        repeatable
+        variant="outline"
+        icon="casino"
+        label="Toss"
+        className="mt-[26px]"
+        onPress={toss}
+      />
     </ServeChoices>
   );
 }

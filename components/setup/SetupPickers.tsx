@@ -1,17 +1,19 @@
 import {
   BEST_OF,
-  bestOf,
   CARROM_FORMATS,
   CARROM_VARIANTS,
   defaultSetup,
+  formatLabel,
   MODE_LABELS,
   MODES_BY_SPORT,
+  rulesOf,
   TABLE_TENNIS_FORMATS,
-  targetOf,
   TEAM_SIZE_LABELS,
   VARIANT_LABELS,
+  withFormat,
   withTeamSize,
   type Mode,
+  type Players,
   type Setup,
   type Sport,
 } from '@club-scoreboard/core';
@@ -20,17 +22,15 @@ import { View } from 'react-native';
 
 import { ChoiceChips, Segmented } from '@/components/shared';
 
+import { HeadStartButton } from './HeadStartButton';
+import { HouseRulesButton } from './HouseRulesButton';
+import type { SetupProps } from './sides';
 import { SportSwitch } from './SportSwitch';
-
-export interface SetupProps {
-  value: Setup;
-  onChange: (setup: Setup) => void;
-}
 
 const TEAM_SIZES = ([1, 2] as const).map((value) => ({ value, label: TEAM_SIZE_LABELS[value] }));
 
 const MODE_HINTS: Record<Mode, string> = {
-  player: 'Tap each point. The board follows the serve.',
+  player: 'Tap each point. The scoreboard follows the serve.',
   quick: 'Enter only the final score.',
   simple: "Enter each game's result.",
   advance: 'Tap each point, for the player who made it.',
@@ -43,10 +43,10 @@ function TableTennisFormat({ value, onChange }: SetupProps): ReactElement {
         label="Points in a game"
         options={TABLE_TENNIS_FORMATS.map((format) => ({
           value: format,
-          label: `To ${targetOf(format)}`,
+          label: `To ${rulesOf({ format }).target}`,
         }))}
         value={value.format}
-        onChange={(format) => onChange({ ...value, format })}
+        onChange={(format) => onChange(withFormat(value, format))}
       />
       <Segmented
         label="Games in the match"
@@ -62,20 +62,19 @@ function TableTennisFormat({ value, onChange }: SetupProps): ReactElement {
 }
 
 function CarromFormat({ value, onChange }: SetupProps): ReactElement {
+  const labelOf = (setup: Setup): string => formatLabel({ ...setup, carromVariant: 'standard' });
+  // The setup in hand comes last: it replaces the format of its name, or adds its house rules' own.
+  const offered = [...CARROM_FORMATS.map((format) => withFormat(value, format)), value];
+  const byLabel = new Map(offered.map((setup) => [labelOf(setup), setup]));
   return (
     <>
       <ChoiceChips
         label="Format"
-        options={CARROM_FORMATS.map((format) => {
-          const games = bestOf({ ...value, format });
-          return {
-            value: format,
-            label: games ? `Best of ${games}` : `${targetOf(format)} points`,
-          };
-        })}
-        value={value.format}
-        onChange={(format) => onChange({ ...value, format })}
+        options={[...byLabel.keys()].map((label) => ({ value: label, label }))}
+        value={labelOf(value)}
+        onChange={(label) => onChange(byLabel.get(label) ?? value)}
       />
+      <HouseRulesButton value={value} onChange={onChange} />
       <Segmented
         label="Variant"
         options={CARROM_VARIANTS.map((variant) => ({
@@ -89,13 +88,25 @@ function CarromFormat({ value, onChange }: SetupProps): ReactElement {
   );
 }
 
-/** Team size, format and mode. Given `sports`, it offers the choice of sport too. */
+interface SetupPickersProps extends SetupProps {
+  /** Offers the choice of sport too. */
+  sports?: readonly Sport[];
+  hideMode?: boolean;
+  /** For a club's usual game, which has no head start. */
+  usual?: boolean;
+  /** Whoever is seated so far, to name the side that gets a head start. */
+  players?: Players;
+}
+
+/** Team size, format and mode. */
 export function SetupPickers({
   value,
   onChange,
   sports = [],
   hideMode = false,
-}: SetupProps & { sports?: readonly Sport[]; hideMode?: boolean }): ReactElement {
+  usual = false,
+  players = [],
+}: SetupPickersProps): ReactElement {
   const Format = value.sport === 'tt' ? TableTennisFormat : CarromFormat;
   const changeSport = (sport: Sport): void => {
     if (sport !== value.sport) onChange(withTeamSize(defaultSetup(sport), value.teamSize));
@@ -122,6 +133,9 @@ export function SetupPickers({
           value={value.mode}
           onChange={(mode) => onChange({ ...value, mode })}
         />
+      )}
+      {value.sport === 'tt' && !usual && (
+        <HeadStartButton value={value} onChange={onChange} players={players} />
       )}
     </View>
   );

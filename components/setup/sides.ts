@@ -1,6 +1,19 @@
-import { nameAt, sideName, SIDES, type Players, type Seat, type Side } from '@club-scoreboard/core';
+import {
+  nameAt,
+  sideName,
+  SIDES,
+  type Players,
+  type Seat,
+  type Setup,
+  type Side,
+} from '@club-scoreboard/core';
 
 import { colors } from '@/constants/theme';
+
+export interface SetupProps {
+  value: Setup;
+  onChange: (setup: Setup) => void;
+}
 
 export const SIDE_COLORS: Record<Side, string> = { A: colors.side.a, B: colors.side.b };
 
@@ -12,5 +25,5 @@ export function seatOptions(
 }
 
 export function sideOptions(players: Players): { value: Side; label: string }[] {
-  return SIDES.map((side) => ({ value: side, label: sideName(players, side) }));
+  return SIDES.map((side) => ({ value: side, label: sideName(players, side) || `Side ${side}` }));
 }

@@ -1,4 +1,4 @@
-import { applyAction, type Seat } from '@club-scoreboard/core';
+import { applyAction, type Seat, type Setup } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
 import { ServeChoices } from '@/components/setup';
@@ -7,6 +7,10 @@ import { playOrThrow } from '@/hooks/scoreboard/play';
 import { useMatch } from '@/hooks/device/useMatch';
 
 import type { MatchDialogProps } from '../carrom/EndGameDialog';
+
+export function serveCorrectionLabel({ sport }: Setup): string {
+  return sport === 'tt' ? 'Correct the serve' : 'Correct the break';
+}
 
 /** Choosing a server proposes the receiver who keeps the order of play. */
 export function ServeDialog({ match, onClose }: MatchDialogProps): ReactElement | null {
@@ -23,16 +27,16 @@ export function ServeDialog({ match, onClose }: MatchDialogProps): ReactElement 
   return (
     <ConfirmDialog
       open
-      title="Correct the serve"
+      title={serveCorrectionLabel(setup)}
       message="The points stand."
       confirmLabel="Save"
       onConfirm={save}
       onClose={onClose}
     >
       <ServeChoices
-        when="next"
+        when={setup.sport === 'tt' ? 'next' : 'this board'}
         pair={pair}
-        teamSize={setup.teamSize}
+        setup={setup}
         players={players}
         onServer={(server) => setChoice({ server })}
         onReceiver={(receiver) => setChoice({ server: pair.server, receiver })}

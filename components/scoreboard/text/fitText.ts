@@ -57,3 +57,7 @@ export function fitLine(text: string, width: number): number {
 export function linesIn(height: number, size: number): number {
   return Math.max(1, Math.floor(height / (size * LINE_HEIGHT)));
 }
+
+export function linesOf(text: string, width: number, size: number): number {
+  return linesNeeded(wordWidths(text), width / size);
+}

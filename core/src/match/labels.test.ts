@@ -9,7 +9,7 @@ const titleOf = (a, b) =>
   ]);
 
 it('keeps side A on the left whatever the script of its name', () => {
-  expect(titleOf('Asha', 'محمد')).toBe('Asha vs محمد');
-  expect(titleOf('محمد', 'Asha')).toBe('\u200Eمحمد vs Asha');
-  expect(titleOf('🏓 דוד', 'Asha')).toBe('\u200E🏓 דוד vs Asha');
+  expect(titleOf('Asha', 'محمد')).toBe('Asha vs \u200E\u2068محمد\u2069');
+  expect(titleOf('محمد', 'Asha')).toBe('\u200E\u2068محمد\u2069 vs Asha');
+  expect(titleOf('🏓 דוד', 'Asha')).toBe('\u200E\u2068🏓 דוד\u2069 vs Asha');
 });

@@ -1,3 +1,4 @@
+import { isolated } from '../text';
 import { rulesOf, type Rules } from './rules';
 import { sideOf, type Seat, type Side } from './seats';
 import type { CarromVariant, Mode, Setup, Sport } from './setup';
@@ -55,15 +56,13 @@ export function sideName(players: Players, side: Side): string {
   return players
     .filter((player) => sideOf(player.seat) === side)
     .sort((first, second) => (first.seat < second.seat ? -1 : 1))
-    .map((player) => player.name)
+    .map((player) => isolated(player.name))
     .join(' & ');
 }
 
 /** Such as "Asha & Ben vs Chen & Dev". */
 export function matchTitle(players: Players): string {
-  const title = `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
-  // A first name in a right-to-left script would turn the line, and so swap the sides of its score.
-  return /^\P{L}*[\u0590-\u08FF]/u.test(title) ? `\u200E${title}` : title;
+  return `${sideName(players, 'A')} vs ${sideName(players, 'B')}`;
 }
 
 /** A deleted account has no name, nor has a new one until it chooses one. */

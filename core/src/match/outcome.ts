@@ -28,6 +28,19 @@ export function setsOf(setup: Setup, games: readonly Game[]): SetScore[] {
   return setsSoFar(rules, countGames(rules, games));
 }
 
+/** A game's set, and its number within that set, both counted from 1. */
+export function placeOfGame(
+  setup: Setup,
+  games: readonly Game[],
+  index: number,
+): { set: number; board: number } {
+  const rules = rulesOf(setup);
+  const oneSet = !rules.addsUp || (rules.bestOf === 1 && endingOf(games) !== 'asWritten');
+  if (oneSet) return { set: 1, board: index + 1 };
+  const { earlierSets, boardsInSet } = countGames(rules, games.slice(0, index + 1));
+  return { set: earlierSets.length + 1, board: boardsInSet };
+}
+
 export function endingOf(games: readonly Game[]): Ending | null {
   return currentGame({ games }).ending?.kind ?? null;
 }

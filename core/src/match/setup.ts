@@ -16,21 +16,21 @@ export const sportSchema = z.enum(SPORTS);
 export const seatSchema = z.enum(SEATS);
 export const sideSchema = z.enum(['A', 'B']);
 
-/** The least and the most that each house rule can be. */
-export const HOUSE_RULE_RANGES = {
-  target: { min: 5, max: 99 },
-  boardLimit: { min: 1, max: 50 },
-  minutes: { min: 1, max: 240 },
-  queenPoints: { min: 0, max: 99 },
-  queenUpTo: { min: 0, max: 999 },
-} as const;
-export type HouseRule = keyof typeof HOUSE_RULE_RANGES;
-
-function houseRuleSchema(rule: HouseRule, noun: string): z.ZodOptional<z.ZodInt> {
-  const { min, max } = HOUSE_RULE_RANGES[rule];
+function wholeNumber(noun: string, min: number, max: number): z.ZodOptional<z.ZodInt> {
   const range = `${noun} is a whole number from ${min} to ${max}`;
   return z.int(range).min(min, range).max(max, range).optional();
 }
+
+export const HOUSE_RULE_SCHEMAS = {
+  target: wholeNumber('The target', 5, 99),
+  boardLimit: wholeNumber('The limit on boards', 1, 99),
+  minutes: wholeNumber('The limit on minutes', 1, 240),
+  queenPoints: wholeNumber("The queen's value", 0, 99),
+  queenUpTo: wholeNumber("The queen's cut-off", 0, 999),
+};
+export type HouseRule = keyof typeof HOUSE_RULE_SCHEMAS;
+
+const HEAD_START_NEEDED = 'A head start is a whole number of points, from 1';
 
 /** Strict, since a field that was dropped unread would replay the match by other rules. */
 const setupFields = z.strictObject({
@@ -42,13 +42,9 @@ const setupFields = z.strictObject({
   firstServer: seatSchema.optional().describe('In carrom, who breaks first.'),
   firstReceiver: seatSchema.optional(),
   carromVariant: z.enum(CARROM_VARIANTS).optional(),
-  target: houseRuleSchema('target', 'The target'),
-  boardLimit: houseRuleSchema('boardLimit', 'The limit on boards'),
-  minutes: houseRuleSchema('minutes', 'The limit on minutes'),
-  queenPoints: houseRuleSchema('queenPoints', "The queen's value"),
-  queenUpTo: houseRuleSchema('queenUpTo', "The queen's cut-off"),
+  ...HOUSE_RULE_SCHEMAS,
   headStart: z
-    .strictObject({ side: sideSchema, points: z.int().min(1, 'A head start is at least 1 point') })
+    .strictObject({ side: sideSchema, points: z.int(HEAD_START_NEEDED).min(1, HEAD_START_NEEDED) })
     .optional(),
 });
 

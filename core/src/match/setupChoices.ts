@@ -1,6 +1,7 @@
+import { rulesOf } from './rules';
 import { seatsFor, sideOf, type Seat } from './seats';
 import { firstPair } from './serve';
-import { largestHeadStart, type Format, type Setup, type Sport } from './setup';
+import { largestHeadStart, type Format, type HouseRule, type Setup, type Sport } from './setup';
 
 const DEFAULT_SETUPS: Record<Sport, Setup> = {
   tt: { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1, bestOf: 1, firstServer: 'A1' },
@@ -40,6 +41,27 @@ export function withFormat(setup: Setup, format: Format): Setup {
   if (!setup.headStart) return changed;
   const points = Math.min(setup.headStart.points, largestHeadStart(changed));
   return { ...changed, headStart: { ...setup.headStart, points } };
+}
+
+export type HouseRules = Pick<Setup, HouseRule | 'bestOf'>;
+
+/** The house rules of a carrom setup. Where games won decide, it has no target. */
+export function houseRulesOf(setup: Setup): HouseRules {
+  const { boardLimit, minutes, bestOf, queenPoints, queenUpTo } = setup;
+  const target = rulesOf(setup).target ?? undefined;
+  return { target, boardLimit, minutes, bestOf, queenPoints, queenUpTo };
+}
+
+/** A format that the rules leave as it is, but for the queen, stays. Any other is a points game. */
+export function withHouseRules(setup: Setup, rules: HouseRules): Setup {
+  const { target, boardLimit, minutes, queenPoints, queenUpTo, bestOf, ...plain } = setup;
+  const limited = rules.boardLimit || rules.minutes || (rules.bestOf ?? 1) > 1;
+  const stays = !limited && (rules.target ?? null) === rulesOf(plain).target;
+  const changed = stays
+    ? { queenPoints: rules.queenPoints, queenUpTo: rules.queenUpTo }
+    : { ...rules, format: INTERNATIONAL_RULES.format };
+  const given = Object.entries(changed).filter(([, value]) => value !== undefined);
+  return { ...plain, ...Object.fromEntries(given) };
 }
 
 /** The chosen receiver is kept while they are still on the other side. */

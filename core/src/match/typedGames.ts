@@ -1,7 +1,10 @@
+import { checkAction } from './checkAction';
 import type { TypedAction } from './events';
 import { currentGame, scoreOf, type Game } from './game';
+import { applyAction } from './replay';
 import { otherSide } from './seats';
 import type { Setup } from './setup';
+import type { MatchState } from './state';
 
 function typedScore(setup: Setup, game: Game): TypedAction | null {
   const { scoreA, scoreB, winner, coins, ending } = game;
@@ -24,7 +27,7 @@ function typedScore(setup: Setup, game: Game): TypedAction | null {
 }
 
 /** A game as it would be typed in; nothing for one that is still in play. */
-export function typedGame(setup: Setup, game: Game): TypedAction[] {
+function typedGame(setup: Setup, game: Game): TypedAction[] {
   const score = typedScore(setup, game);
   if (!score) return [];
   const actions: TypedAction[] = [];
@@ -45,4 +48,19 @@ export function typedGames(setup: Setup, games: readonly Game[]): TypedAction[][
     ...(queen && { queen }),
   }));
   return [[{ type: 'written', winner: ending.winner, games: written }]];
+}
+
+/** Plays actions in turn. At the first that is refused it stops, and gives the reason. */
+export function tryActions(
+  setup: Setup,
+  before: MatchState,
+  actions: readonly TypedAction[],
+): { state: MatchState; problem: string | null } {
+  let state = before;
+  for (const action of actions) {
+    const problem = checkAction(setup, state, action);
+    if (problem) return { state, problem };
+    state = applyAction(setup, state, action);
+  }
+  return { state, problem: null };
 }
