@@ -1,2 +1,4 @@
+export * from './leaderboard';
 export * from './nameList';
 export * from './names';
+export * from './periods';

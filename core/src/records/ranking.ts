@@ -1,6 +1,7 @@
 import type { PlayerStats, Tally } from '../api/stats';
 
 export const CHEMISTRY_MIN_MATCHES = 3;
+export const CHEMISTRY_PAIRS = 10;
 
 /** From 0 to 1, or null with no finished match. */
 function winRate({ wins, losses }: Tally): number | null {
@@ -18,6 +19,10 @@ export function winRateLabel(tally: Tally): string {
 /** The leaderboard's order: most wins first, then the higher win rate. */
 export function byWins(first: Tally, second: Tally): number {
   return second.wins - first.wins || (winRate(second) ?? 0) - (winRate(first) ?? 0);
+}
+
+export function byWinRate(first: Tally, second: Tally): number {
+  return (winRate(second) ?? 0) - (winRate(first) ?? 0) || second.wins - first.wins;
 }
 
 export type Ranked<Row> = Row & { rank: number };

@@ -5,6 +5,7 @@ import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
 import { findPlayers, hasRecord } from './find';
 import { lastingNames } from './names';
+import { newResultKey } from './results';
 
 export interface NewPlayer {
   playerId: string;
@@ -47,7 +48,7 @@ export async function addPlayers(
     await refuseAccountIds(db, newIds);
     const rows = newIds.map((id) => {
       const name = names.get(id) ?? '';
-      return { clubId, id, keptId: id, kind, name, shownName: taken.take(name) };
+      return { clubId, id, keptId: id, kind, name, shownName: taken.take(name), resultKey: newResultKey() };
     });
     await db.insertInto('players').values(rows).execute();
     if (kind === 'regular') await checkRegularCount(db, clubId);

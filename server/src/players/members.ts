@@ -1,5 +1,6 @@
 import type { Database } from '../database/open';
 import { giveName } from './names';
+import { newResultKey } from './results';
 
 /**
  * Makes an account's player, or gives it the account's present name. Once the account is deleted,
@@ -13,7 +14,7 @@ export async function saveMemberPlayer(db: Database, clubId: string, id: string)
     .executeTakeFirstOrThrow();
   await db
     .insertInto('players')
-    .values({ clubId, id, keptId: id, userId: id, kind: 'member', name, shownName: name })
+    .values({ clubId, id, keptId: id, userId: id, kind: 'member', name, shownName: name, resultKey: newResultKey() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   if (deletedAt !== null) {

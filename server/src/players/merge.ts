@@ -7,18 +7,10 @@ import { selectPeople } from './people';
 import { storeResults } from './results';
 import { matchesOfPlayer } from './seats';
 
-/** The matches in which both had a seat, themselves or as anyone merged into them. */
-async function sharedMatches(
-  db: Database,
-  clubId: string,
-  a: string,
-  b: string,
-): Promise<string[]> {
-  const rows = await matchesOfPlayer(db, a, clubId)
-    .select('matches.id')
-    .intersect(matchesOfPlayer(db, b, clubId).select('matches.id'))
-    .execute();
-  return rows.map(({ id }) => id);
+/** The matches in which they had a seat, themselves or as anyone merged into them. */
+async function matchIdsOf(db: Database, { clubId, id }: PlayerRow): Promise<string[]> {
+  const rows = await matchesOfPlayer(db, id, clubId).select('matches.id').execute();
+  return rows.map((match) => match.id);
 }
 
 async function areBothHere(db: Database, clubId: string, ids: string[]): Promise<boolean> {
@@ -36,7 +28,8 @@ async function areBothHere(db: Database, clubId: string, ids: string[]): Promise
 
 async function whyTwoPeople(db: Database, a: PlayerRow, b: PlayerRow): Promise<string | null> {
   if (a.userId && b.userId) return 'both have accounts';
-  if ((await sharedMatches(db, a.clubId, a.id, b.id)).length > 0) {
+  const played = new Set(await matchIdsOf(db, a));
+  if ((await matchIdsOf(db, b)).some((id) => played.has(id))) {
     return 'have played in the same match';
   }
   return (await areBothHere(db, a.clubId, [a.id, b.id])) ? 'are both here tonight' : null;
@@ -68,10 +61,12 @@ export async function mergePlayers(
   // A guest is never the one kept: the other would drop off the leaderboard.
   const swapped = player.userId !== null || (into.kind === 'guest' && player.kind !== 'guest');
   const [merged, kept] = swapped ? [into, player] : [player, into];
+  const matchIds = await matchIdsOf(db, merged);
   const inClub = db.updateTable('players').where('clubId', '=', clubId);
   await inClub.set({ mergedInto: kept.id }).where('id', '=', merged.id).execute();
   await inClub.set({ keptId: kept.id }).where('keptId', '=', merged.id).execute();
   await giveName(db, kept);
+  await storeResults(db, matchIds);
   return kept.id;
 }
 
@@ -94,5 +89,5 @@ export async function undoMerge(db: Database, clubId: string, playerId: string):
   await inClub.set({ mergedInto: null }).where('id', '=', playerId).execute();
   await inClub.set({ keptId: playerId }).where('id', 'in', withMerged(playerId)).execute();
   await giveName(db, player);
-  await storeResults(db, await sharedMatches(db, clubId, playerId, kept.id));
+  await storeResults(db, await matchIdsOf(db, player));
 }

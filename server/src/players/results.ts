@@ -1,61 +1,70 @@
 import { COUNTED_STATUSES, type Game, queensCovered, sideOf } from '@club-scoreboard/core';
+import { createHash, randomInt } from 'node:crypto';
 
 import { batches } from '../database/batches';
 import type { Database } from '../database/open';
 import type { MatchPlayerRow, MatchRow, ResultRow } from '../database/tables';
 
-/** The partner in doubles of someone whose own partner counts for nothing. */
-const NOBODY = '';
+// Result rows name people by integer keys, which an index counts twice as fast as it does ids.
 
-type Who = Pick<MatchPlayerRow, 'userId'> & { playerId?: string | null; name: string | null };
+/** In place of a partner or an opponent for whom the match does not count. */
+const NOBODY = 0;
 
-interface CountedSeat
-  extends
-    Who,
-    Pick<MatchPlayerRow, 'matchId' | 'seat'>,
-    Pick<MatchRow, 'clubId' | 'ownerId' | 'sport' | 'winner' | 'games'> {
-  keptId: string | null;
-  date: string | null;
+export function newResultKey(): number {
+  return randomInt(1, 2 ** 48);
 }
 
-/** A seat's `playerId` in the results. In a casual match, people are told apart by name. */
-export function resultKey({ playerId, userId, name }: Who): string {
-  return playerId ?? userId ?? `"${name?.toLowerCase()}"`;
+/** Of a name typed into an account's casual matches, or with no name, of the account itself. */
+export function casualKey(ownerId: string, typedName = ''): number {
+  const digest = createHash('sha256').update(`${ownerId}${typedName.toLowerCase()}`).digest();
+  // Negative, so that no name can be chosen to match a club's player.
+  return -1 - digest.readUIntBE(0, 6);
 }
 
-function readCountedSeats(db: Database, matchIds: string[]): Promise<CountedSeat[]> {
-  return db
+type Played = Pick<MatchRow, 'sport' | 'status' | 'winner' | 'games'> & Pick<ResultRow, 'date'>;
+export type KeyedSeat = Played & Pick<MatchPlayerRow, 'matchId' | 'seat'> & { key: number };
+
+/** Each seat of the matches, with the key of whoever it stands for after merges. */
+export async function readKeyedSeats(db: Database, matchIds: string[]): Promise<KeyedSeat[]> {
+  const rows = await db
     .selectFrom('matches')
-    .innerJoin('matchPlayers as seat', 'seat.matchId', 'matches.id')
     .leftJoin('sessions', 'sessions.id', 'matches.sessionId')
+    .innerJoin('matchPlayers as seat', 'seat.matchId', 'matches.id')
     .leftJoin('players', (join) =>
       join.onRef('players.clubId', '=', 'matches.clubId').onRef('players.id', '=', 'seat.playerId'),
     )
-    .select(['matchId', 'seat', 'seat.playerId', 'seat.userId', 'typedName as name', 'keptId'])
-    .select(['matches.clubId', 'ownerId', 'sport', 'winner', 'games', 'date'])
+    .leftJoin('players as kept', (join) =>
+      join.onRef('kept.clubId', '=', 'players.clubId').onRef('kept.id', '=', 'players.keptId'),
+    )
+    .select(['matchId', 'seat', 'seat.userId', 'typedName', 'kept.resultKey', 'ownerId'])
+    .select(['sport', 'status', 'winner', 'games', 'date'])
     .where('matches.id', 'in', matchIds)
-    .where('status', 'in', COUNTED_STATUSES)
     .execute();
+  return rows.map((row) => {
+    const typedName = row.userId ? '' : (row.typedName ?? '');
+    return Object.assign(row, { key: row.resultKey ?? casualKey(row.ownerId ?? '', typedName) });
+  });
 }
 
-function rowsOfMatch(seats: CountedSeat[]): ResultRow[] {
+function rowsOfMatch(seats: KeyedSeat[]): ResultRow[] {
+  const [match] = seats;
+  if (!match || !COUNTED_STATUSES.includes(match.status)) return [];
+  const { matchId, date, sport, winner } = match;
+  const games = JSON.parse(match.games) as Game[];
   // A match that arrives after two of its players were merged counts for neither of them.
-  const counts = (seat: CountedSeat): boolean =>
-    !seat.keptId || !seats.some((other) => other !== seat && other.keptId === seat.keptId);
-  const games = JSON.parse(seats[0]?.games ?? '[]') as Game[];
+  const counts = (seat: KeyedSeat): boolean =>
+    !seats.some((other) => other !== seat && other.key === seat.key);
+  const keyOf = (seat: KeyedSeat): number => (counts(seat) ? seat.key : NOBODY);
+
   return seats.filter(counts).map((own) => {
-    const side = sideOf(own.seat);
-    const partner = seats.find((other) => other !== own && sideOf(other.seat) === side);
-    return {
-      matchId: own.matchId,
-      homeId: own.clubId ?? own.ownerId ?? '',
-      playerId: resultKey(own),
-      partnerId: partner ? (counts(partner) ? resultKey(partner) : NOBODY) : null,
-      date: own.date ?? '',
-      sport: own.sport,
-      won: side === own.winner ? 1 : 0,
-      queens: queensCovered(games, own.seat),
-    };
+    const isOwnSide = ({ seat }: KeyedSeat): boolean => sideOf(seat) === sideOf(own.seat);
+    const [partner = null] = seats.filter((seat) => seat !== own && isOwnSide(seat)).map(keyOf);
+    const [opponent = NOBODY, secondOpponent = null] = seats
+      .filter((seat) => !isOwnSide(seat))
+      .map(keyOf);
+    const won = sideOf(own.seat) === winner ? 1 : 0;
+    const queens = queensCovered(games, own.seat);
+    return { matchId, player: own.key, partner, opponent, secondOpponent, date, sport, won, queens };
   });
 }
 
@@ -63,8 +72,8 @@ function rowsOfMatch(seats: CountedSeat[]): ResultRow[] {
 export async function storeResults(db: Database, matchIds: readonly string[]): Promise<void> {
   for (const ids of batches(matchIds)) {
     await db.deleteFrom('results').where('matchId', 'in', ids).execute();
-    const seats = new Map(ids.map((id) => [id, [] as CountedSeat[]]));
-    for (const seat of await readCountedSeats(db, ids)) seats.get(seat.matchId)?.push(seat);
+    const seats = new Map(ids.map((id) => [id, [] as KeyedSeat[]]));
+    for (const seat of await readKeyedSeats(db, ids)) seats.get(seat.matchId)?.push(seat);
     for (const rows of batches([...seats.values()].flatMap(rowsOfMatch))) {
       await db.insertInto('results').values(rows).execute();
     }

@@ -16,18 +16,23 @@ export const PLAYER_STEPS: MigrationStep[] = [
     "shownName" text not null,
     "mergedInto" text,
     "keptId" text not null,
+    "resultKey" bigint not null unique,
     "archivedAt" bigint,
     primary key ("clubId", id)
   ) without rowid`,
-  `insert into players ("clubId", id, "keptId", kind, "userId", name, "shownName")
-    select "clubId", "userId", "userId", 'member', "userId", "displayName",
-      ${shown('"displayName"', 'namesake')}
-    from memberships join users on users.id = "userId"`,
-  `insert into players ("clubId", id, "keptId", kind, name, "shownName")
-    select "clubId", "checkIns".id, "checkIns".id, 'guest', "guestName",
-      ${shown('"guestName"', 'namesake')}
-    from "checkIns" join sessions on sessions.id = "sessionId"
-    where "userId" is null
+  // Keys rise with ids, so that pairs who are level keep their order.
+  `insert into players ("clubId", id, kind, "userId", name, "shownName", "keptId", "resultKey")
+    select everyone.*, id, row_number() over (order by id) from (
+      select "clubId", "userId" as id, 'member' as kind, "userId", "displayName",
+        ${shown('"displayName"', 'namesake')}
+      from memberships join users on users.id = "userId"
+      union all
+      select "clubId", "checkIns".id, 'guest', null, "guestName",
+        ${shown('"guestName"', 'namesake')}
+      from "checkIns" join sessions on sessions.id = "sessionId"
+      where "userId" is null
+    ) as everyone
+    order by kind desc
     on conflict do nothing`,
   `create index "playersById" on players (id)`,
   `create index "playersByKept" on players ("keptId", "clubId")`,

@@ -14,6 +14,8 @@ export interface PlayerRow {
   mergedInto: string | null;
   /** Where the chain of merges ends: the player's own id while they are not merged. */
   keptId: string;
+  /** Stands for them in `results`. Unique across clubs. */
+  resultKey: number;
   archivedAt: Time | null;
 }
 

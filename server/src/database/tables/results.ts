@@ -26,16 +26,18 @@ export interface TallyRow {
   queens: number;
 }
 
-/** One player's part in a match that counts. Derived from the match, and rewritten with it. */
+/**
+ * One player's part in a match that counts. It is derived, and rewritten whenever the match changes
+ * or one of its players is merged. People are given by their keys: see `players/results.ts`.
+ */
 export interface ResultRow {
   matchId: string;
-  /** The match's club, or the account that owns a casual match. */
-  homeId: string;
-  /** As seated; readers follow merges. In a casual match, the account or a typed name in quotes. */
-  playerId: string;
-  partnerId: string | null;
-  /** The night's. Empty for a casual match. */
-  date: string;
+  player: number;
+  partner: number | null;
+  opponent: number;
+  secondOpponent: number | null;
+  /** The night's. Null in a casual match. */
+  date: string | null;
   sport: Sport;
   won: Flag;
   queens: number;
