@@ -17,15 +17,16 @@ export function Chemistry({ pairs }: { pairs: (PairStats & { sport: Sport })[] }
     <Section title="Partner Chemistry" testID="chemistry">
       {pairs.map((pair) => (
         <FigureRow
-          key={[pair.sport, ...pair.players.map((player) => player.userId)].join()}
-          title={pair.players.map((player) => player.name).join(' & ')}
+          key={[pair.sport, ...pair.players.map((player) => player.playerId)].join()}
+          clubId={pair.clubId}
+ players={pair.players}
           subtitle={`${SPORT_LABELS[pair.sport]} · ${pair.wins} won · ${pair.losses} lost`}
           figure={winRateLabel(pair)}
         />
       ))}
       {pairs.length === 0 && (
         <Text variant="caption">
-          A pair shows here after {CHEMISTRY_MIN_MATCHES} finished doubles matches together.
+          A pair shows here after {CHEMISTRY_MIN_MATCHES} doubles matches together at a club. Casual games do not count.
         </Text>
       )}
     </Section>

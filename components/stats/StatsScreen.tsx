@@ -27,7 +27,7 @@ export function StatsScreen({ clubId }: { clubId: string | null }): ReactElement
       {mine ? (
         <MyStats />
       ) : clubId ? (
-        <ClubStats clubId={clubId} clubSports={club?.sports ?? []} />
+        <ClubStats clubId={clubId} />
       ) : (
         <EmptyState
           icon="groups"

@@ -1,5 +1,5 @@
 import { winRateLabel, type Tally } from '@club-scoreboard/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/layout';
@@ -10,9 +10,11 @@ const NO_MATCHES: Tally = { wins: 0, losses: 0 };
 export function TallyCard({
   title,
   tally = NO_MATCHES,
+  children,
 }: {
   title: string;
-  tally: Tally | undefined;
+  tally?: Tally;
+  children?: ReactNode;
 }): ReactElement {
   const figures = { Wins: tally.wins, Losses: tally.losses, 'Win rate': winRateLabel(tally) };
   return (
@@ -28,6 +30,7 @@ export function TallyCard({
           </View>
         ))}
       </View>
+      {children}
     </Card>
   );
 }

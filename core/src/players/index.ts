@@ -1,4 +1,5 @@
 export * from './leaderboard';
+export * from './merging';
 export * from './nameList';
 export * from './names';
 export * from './periods';

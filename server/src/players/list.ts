@@ -1,4 +1,4 @@
-import { type Player, RECENT_NIGHTS, shownName } from '@club-scoreboard/core';
+import { type Player, RECENT_NIGHTS, TakenNames } from '@club-scoreboard/core';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/open';
@@ -62,7 +62,8 @@ export async function listPlayers(
     });
   }
   for (const { mergedInto, playerId, name } of rows) {
-    players.get(mergedInto ?? '')?.merged.push({ playerId, name: shownName(name) });
+    const merged = players.get(mergedInto ?? '')?.merged;
+    merged?.push({ playerId, name: new TakenNames(merged.map((one) => one.name)).take(name) });
   }
   return [...players.values()].sort((first, second) => BY_NAME.compare(first.name, second.name));
 }

@@ -1,3 +1,5 @@
+import { keptInMerge } from '@club-scoreboard/core';
+
 import type { Database } from '../database/open';
 import type { PlayerRow } from '../database/tables';
 import { Refusal } from '../Refusal';
@@ -58,9 +60,8 @@ export async function mergePlayers(
     throw new Refusal('merge_refused', `${both} ${reason}, so they cannot be merged`);
   }
 
-  // A guest is never the one kept: the other would drop off the leaderboard.
-  const swapped = player.userId !== null || (into.kind === 'guest' && player.kind !== 'guest');
-  const [merged, kept] = swapped ? [into, player] : [player, into];
+  const kept = keptInMerge(player, into);
+  const merged = kept === into ? player : into;
   const matchIds = await matchIdsOf(db, merged);
   const inClub = db.updateTable('players').where('clubId', '=', clubId);
   await inClub.set({ mergedInto: kept.id }).where('id', '=', merged.id).execute();

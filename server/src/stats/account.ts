@@ -15,13 +15,15 @@ import type { Database } from '../database/open';
 import { casualKey } from '../players/results';
 import { readResults, tallyBy, totalOf } from './ownResults';
 
+type Partner = NamedPlayer & { clubId: string };
+
 /** By key, without guests and deleted accounts. A member is the same one in all their clubs. */
-async function readPartners(db: Database, keys: number[]): Promise<Map<number | null, NamedPlayer>> {
+async function readPartners(db: Database, keys: number[]): Promise<Map<number | null, Partner>> {
   const partners = db.selectFrom('results').select('partner').where('player', 'in', keys);
   const rows = await db
     .selectFrom('players')
     .leftJoin('users', 'users.id', 'players.userId')
-    .select(['resultKey', 'players.id as playerId', 'userId', 'shownName as name'])
+    .select(['resultKey', 'players.clubId', 'players.id as playerId', 'userId', 'shownName as name'])
     .where('resultKey', 'in', partners)
     .where('players.kind', '!=', 'guest')
     .where('deletedAt', 'is', null)
@@ -50,7 +52,7 @@ export async function readMyStats(context: Context, userId: string): Promise<Sta
     const pairs = [...tallyBy(results, ({ partner }) => [partners.get(partner)])]
       .filter(([, { wins, losses }]) => wins + losses >= CHEMISTRY_MIN_MATCHES)
       .sort(([first], [second]) => (first.playerId < second.playerId ? -1 : 1))
-      .map(([partner, tally]) => ({ ...tally, players: [me, partner] }))
+      .map(([{ clubId, ...partner }, tally]) => ({ ...tally, clubId, players: [me, partner] }))
       .sort(byWinRate);
     return {
       players: results.length > 0 ? [{ ...me, ...totalOf(results) }] : [],

@@ -48,7 +48,7 @@ export async function readPlayerRecord(
   const byKey = new Map(everyone.map((player) => [player.resultKey as number | null, player]));
 
   const inSport = async (sport: Sport): Promise<SportRecord> => {
-    const results = await readResults(db, resultKey, sport);
+    const results = await readResults(db, [resultKey], sport);
     const meetings = (...roles: (keyof OwnResult)[]): Meetings[] =>
       [...tallyBy(results, (result) => roles.map((role) => byKey.get(result[role])))]
         .map(([{ playerId, userId, name, kind }, tally]) => {
