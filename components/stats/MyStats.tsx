@@ -16,21 +16,17 @@ function MyFigures({ stats }: { stats: Stats }): ReactElement {
   return (
     <ScrollView tabIndex={0}>
       <View className="gap-2 pb-4">
-        {played.map((sport) => (
+        {played.length === 0 && (
+          <EmptyState
+            icon="leaderboard"
+            title="No games yet"
+            message="Finish a club match, or a casual game with a seat marked as you."
+          />
+        )}
+        {(played.length > 0 ? played : SPORTS).map((sport) => (
           <TallyCard key={sport} title={SPORT_LABELS[sport]} tally={stats[sport].players[0]} />
         ))}
-        {played.length > 0 ? (
-          <Chemistry pairs={pairs} />
-        ) : (
-          <>
-            <EmptyState
-              icon="leaderboard"
-              title="No games yet"
-              message="Finish a club match, or a casual game with a seat marked as you."
-            />
-            <TallyCard title="Your games" />
-          </>
-        )}
+        {played.length > 0 && <Chemistry pairs={pairs} />}
         {played.includes('carrom') && (
           <Section title="King of Queen" testID="queens">
             <FigureRow title="Queens you covered" figure={stats.carrom.players[0]?.queens ?? 0} />

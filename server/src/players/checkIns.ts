@@ -92,12 +92,7 @@ export async function ensureCheckIns(
     if (existing) return existing;
     const id = guestIds.delete(player.id) ? player.id : randomUUID();
     const alias = night.add(player, id, inClub);
-    const old = {
-      userId: player.userId,
-      guestName: player.userId ? null : player.name,
-      namesake: 1,
-    };
-    rows.push({ id, sessionId, playerId: player.id, alias, checkedInAt, checkedOutAt, ...old });
+    rows.push({ id, sessionId, playerId: player.id, alias, checkedInAt, checkedOutAt });
     return id;
   });
   for (const batch of batches(rows)) await db.insertInto('checkIns').values(batch).execute();

@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../migrationStep';
+import { rebuildTable } from '../rebuildTable';
 
 /** A name as format 1 showed it. */
 function shown(name: string, namesake: string): string {
@@ -36,21 +37,31 @@ export const PLAYER_STEPS: MigrationStep[] = [
     on conflict do nothing`,
   `create index "playersById" on players (id)`,
   `create index "playersByKept" on players ("keptId", "clubId")`,
+  `alter table memberships drop column namesake`,
 
-  `alter table "checkIns" add column "playerId" text`,
-  `alter table "checkIns" add column alias text`,
-  `update "checkIns" set "playerId" = coalesce("userId", id), alias = (
-    select nullif(${shown('name', '"checkIns".namesake')}, "shownName")
-    from sessions join players on players."clubId" = sessions."clubId"
-    where sessions.id = "checkIns"."sessionId" and players.id = "checkIns"."userId"
-  )`,
-  `create unique index "checkInsByPlayer" on "checkIns" ("playerId", "sessionId")`,
+  `drop index "checkInsByUser"`,
+  rebuildTable(
+    'checkIns',
+    `(
+      id text not null primary key,
+      "sessionId" text not null references sessions,
+      "playerId" text not null,
+      alias text,
+      "checkedInAt" bigint not null,
+      "checkedOutAt" bigint,
+      unique ("sessionId", "playerId")
+    )`,
+    {
+      playerId: `coalesce("userId", id)`,
+      alias: `(select nullif(${shown('name', 'namesake')}, "shownName")
+        from sessions join players on players."clubId" = sessions."clubId"
+        where sessions.id = "checkIns"."sessionId" and players.id = "checkIns"."userId")`,
+    },
+  ),
+  `create index "checkInsByPlayer" on "checkIns" ("playerId", "sessionId")`,
 
   `alter table "matchPlayers" add column "playerId" text`,
-  `update "matchPlayers" set "playerId" = coalesce("userId", "checkInId")
+  `update "matchPlayers" set "playerId" = coalesce("userId", "checkInId"), "userId" = null
     where "checkInId" is not null`,
   `create index "seatsByPlayer" on "matchPlayers" ("playerId", "matchId")`,
-
-  `alter table memberships drop column namesake`,
-  `alter table memberships add column namesake integer not null default 1`,
 ];

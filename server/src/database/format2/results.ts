@@ -25,6 +25,9 @@ function keyIn(order: string): string {
 }
 
 export const RESULT_STEPS: MigrationStep[] = [
+  `drop table tallies`,
+  `drop table appearances`,
+
   `create table "resultKeys" (
     home text not null, who text not null, key bigint not null, primary key (home, who)
   ) without rowid`,

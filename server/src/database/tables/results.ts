@@ -1,30 +1,6 @@
 import type { Sport } from '@club-scoreboard/core';
 
-import type { Flag, Time } from './columns';
-
-/** Key: match and user. Puts a match in the history of each member in it, or of its owner. */
-export interface AppearanceRow {
-  matchId: string;
-  userId: string;
-  clubId: string | null;
-  sessionId: string | null;
-  sport: Sport;
-  startedAt: Time;
-}
-
-/** A running total over the matches that count. Key: every column but the three counts. */
-export interface TallyRow {
-  /** A club, or an account for its own figures across clubs and casual matches. */
-  scopeId: string;
-  /** `first` alone, `first` partnered with `second`, or the team `first` against `second`. */
-  kind: 'player' | 'pair' | 'rivalry';
-  sport: Sport;
-  first: string;
-  second: string;
-  wins: number;
-  losses: number;
-  queens: number;
-}
+import type { Flag } from './columns';
 
 /**
  * One player's part in a match that counts. It is derived, and rewritten whenever the match changes
@@ -45,6 +21,4 @@ export interface ResultRow {
 
 export interface ResultTables {
   results: ResultRow;
-  appearances: AppearanceRow;
-  tallies: TallyRow;
 }
