@@ -17,7 +17,12 @@ interface MergeDialogProps {
   onClose: () => void;
 }
 
-export function MergeDialog({ clubId, player, attaching, onClose }: MergeDialogProps): ReactElement {
+export function MergeDialog({
+  clubId,
+  player,
+  attaching,
+  onClose,
+}: MergeDialogProps): ReactElement {
   const players = usePlayers(clubId);
   const [otherId, setOtherId] = useState<string | null>(null);
   const other = players.data?.find(({ playerId }) => playerId === otherId);

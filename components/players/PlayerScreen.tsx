@@ -65,7 +65,9 @@ export function PlayerScreen(ids: { clubId: string; playerId: string }): ReactEl
         )
       }
     >
-      <QueryState query={record}>{(found) => <PlayerPage clubId={clubId} player={found} />}</QueryState>
+      <QueryState query={record}>
+        {(found) => <PlayerPage clubId={clubId} player={found} />}
+      </QueryState>
       {menu.dialogs}
     </Screen>
   );

@@ -49,7 +49,11 @@ export function PlayersScreen({ clubId }: { clubId: string }): ReactElement {
         onPress={() => openPlayer(clubId, item.playerId)}
         actions={
           staff && (
-            <IconButton icon="more-vert" label={`Manage ${item.name}`} onPress={() => menu.open(item)} />
+            <IconButton
+              icon="more-vert"
+              label={`Manage ${item.name}`}
+              onPress={() => menu.open(item)}
+            />
           )
         }
       />
@@ -62,7 +66,11 @@ export function PlayersScreen({ clubId }: { clubId: string }): ReactElement {
       testID="players"
       back="/club"
       scroll={false}
-      action={staff ? { label: 'Add players', needsConnection: true, onPress: () => setAdding(true) } : undefined}
+      action={
+        staff
+          ? { label: 'Add players', needsConnection: true, onPress: () => setAdding(true) }
+          : undefined
+      }
     >
       <Input
         aria-label="Search players"
@@ -88,7 +96,13 @@ export function PlayersScreen({ clubId }: { clubId: string }): ReactElement {
           />
         )}
       </QueryState>
-      {adding && <AddPlayersDialog clubId={clubId} onAdded={() => setSearch('')} onClose={() => setAdding(false)} />}
+      {adding && (
+        <AddPlayersDialog
+          clubId={clubId}
+          onAdded={() => setSearch('')}
+          onClose={() => setAdding(false)}
+        />
+      )}
       {menu.dialogs}
     </Screen>
   );

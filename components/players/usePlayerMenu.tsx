@@ -84,11 +84,23 @@ export function usePlayerMenu(clubId: string): {
         onClose={onClose}
       >
         {({ control, submit }) => (
-          <FormField control={control} name="name" label="Name" autoFocus autoCapitalize="words" onSubmitEditing={submit} />
+          <FormField
+            control={control}
+            name="name"
+            label="Name"
+            autoFocus
+            autoCapitalize="words"
+            onSubmitEditing={submit}
+          />
         )}
       </FormDialog>
       {(step === 'merge' || step === 'attach') && (
-        <MergeDialog clubId={clubId} player={player} attaching={step === 'attach'} onClose={onClose} />
+        <MergeDialog
+          clubId={clubId}
+          player={player}
+          attaching={step === 'attach'}
+          onClose={onClose}
+        />
       )}
       {typeof step === 'object' && (
         <ConfirmDialog

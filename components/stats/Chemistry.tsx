@@ -19,14 +19,15 @@ export function Chemistry({ pairs }: { pairs: (PairStats & { sport: Sport })[] }
         <FigureRow
           key={[pair.sport, ...pair.players.map((player) => player.playerId)].join()}
           clubId={pair.clubId}
- players={pair.players}
+          players={pair.players}
           subtitle={`${SPORT_LABELS[pair.sport]} · ${pair.wins} won · ${pair.losses} lost`}
           figure={winRateLabel(pair)}
         />
       ))}
       {pairs.length === 0 && (
         <Text variant="caption">
-          A pair shows here after {CHEMISTRY_MIN_MATCHES} doubles matches together at a club. Casual games do not count.
+          A pair shows here after {CHEMISTRY_MIN_MATCHES} doubles matches together at a club. Casual
+          games do not count.
         </Text>
       )}
     </Section>

@@ -31,7 +31,13 @@ const ORDERS = [
 ] as const;
 const MINIMUM = `Players with at least ${WIN_RATE_MIN_MATCHES} matches in this period.`;
 
-function KingOfQueen({ clubId, players }: { clubId: string; players: PlayerStats[] }): ReactElement {
+function KingOfQueen({
+  clubId,
+  players,
+}: {
+  clubId: string;
+  players: PlayerStats[];
+}): ReactElement {
   const kings = kingsOfQueen(players).slice(0, FIRST_SHOWN);
   return (
     <Section title="King of Queen" testID="queens">
@@ -39,7 +45,13 @@ function KingOfQueen({ clubId, players }: { clubId: string; players: PlayerStats
         {kings.length > 0 ? 'Queens covered in finished matches.' : 'No queen is covered yet.'}
       </Text>
       {kings.map((king) => (
-        <FigureRow key={king.playerId} clubId={clubId} players={[king]} rank={king.rank} figure={king.queens} />
+        <FigureRow
+          key={king.playerId}
+          clubId={clubId}
+          players={[king]}
+          rank={king.rank}
+          figure={king.queens}
+        />
       ))}
     </Section>
   );
@@ -120,7 +132,9 @@ export function ClubFigures({
         </View>
       }
       ListEmptyComponent={
-        <Text variant="caption">{players.length > 0 ? 'Nobody has that many yet.' : 'No games yet'}</Text>
+        <Text variant="caption">
+          {players.length > 0 ? 'Nobody has that many yet.' : 'No games yet'}
+        </Text>
       }
       ListFooterComponent={
         <View className="gap-2 pb-4 pt-2">

@@ -44,7 +44,13 @@ export function ClubStats({ clubId }: { clubId: string }): ReactElement {
       </View>
       <QueryState query={stats}>
         {(figures) => (
-          <ClubFigures clubId={clubId} sport={sport} stats={figures[sport]} order={order} onOrder={setOrder}>
+          <ClubFigures
+            clubId={clubId}
+            sport={sport}
+            stats={figures[sport]}
+            order={order}
+            onOrder={setOrder}
+          >
             <SportSwitch sports={played} value={sport} onChange={setSport} />
           </ClubFigures>
         )}

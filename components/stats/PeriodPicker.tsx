@@ -28,13 +28,11 @@ export function PeriodPicker({ openNight, value, onChange }: PeriodPickerProps):
   const onClose = (): void => setDialog(null);
   const chosen = NAMES.find((name) => periodLabel(periodNamed(name, today)) === periodLabel(value));
   const label = chosen ? PERIOD_LABELS[chosen] : periodLabel(value);
-  const items = [...NAMES, undefined].map(
-    (name): MenuItem => ({
-      label: name ? PERIOD_LABELS[name] : 'Two dates',
-      icon: name === chosen ? 'radio-button-checked' : 'radio-button-unchecked',
-      onPress: () => (name ? onChange(periodNamed(name, today)) : setDialog('dates')),
-    }),
-  );
+  const items = [...NAMES, undefined].map((name): MenuItem => ({
+    label: name ? PERIOD_LABELS[name] : 'Two dates',
+    icon: name === chosen ? 'radio-button-checked' : 'radio-button-unchecked',
+    onPress: () => (name ? onChange(periodNamed(name, today)) : setDialog('dates')),
+  }));
 
   return (
     <>
@@ -44,7 +42,10 @@ export function PeriodPicker({ openNight, value, onChange }: PeriodPickerProps):
         label={label}
         aria-label={`Period: ${label}`}
         className="shrink"
-        onPress={() => { setAskedAt(Date.now()); setDialog('menu'); }}
+        onPress={() => {
+          setAskedAt(Date.now());
+          setDialog('menu');
+        }}
       />
       <Menu open={dialog === 'menu'} title="Period" items={items} onClose={onClose} />
       <FormDialog

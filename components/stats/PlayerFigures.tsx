@@ -31,7 +31,11 @@ function LastResults({ results }: { results: SportRecord['lastResults'] }): Reac
             aria-label={`${won ? 'Won' : 'Lost'} on ${nightLabel(date)}`}
             className={`h-7 w-7 shrink items-center justify-center rounded-md ${won ? 'bg-primary' : 'bg-chip'}`}
           >
-            <Text variant="label" maxFontSizeMultiplier={1.3} className={won ? 'text-white' : 'text-chip-ink'}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.3}
+              className={won ? 'text-white' : 'text-chip-ink'}
+            >
               {won ? 'W' : 'L'}
             </Text>
           </View>
@@ -82,7 +86,12 @@ export function PlayerFigures({ clubId, sport, record }: PlayerFiguresProps): Re
         {record.queens > 0 && <Text>{countOf(record.queens, 'queen')} covered</Text>}
       </TallyCard>
       <MeetingList clubId={clubId} title="Partners" testID="partners" others={record.partners} />
-      <MeetingList clubId={clubId} title="Head to head" testID="opponents" others={record.opponents} />
+      <MeetingList
+        clubId={clubId}
+        title="Head to head"
+        testID="opponents"
+        others={record.opponents}
+      />
     </>
   );
 }

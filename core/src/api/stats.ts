@@ -26,7 +26,10 @@ export type Period = z.infer<typeof periodSchema>;
 const playerStatsSchema = tallySchema.extend({ ...namedPlayerSchema.shape, queens: z.int() });
 export type PlayerStats = z.infer<typeof playerStatsSchema>;
 
-const pairStatsSchema = tallySchema.extend({ players: z.array(namedPlayerSchema), clubId: idSchema.optional().describe("In an account's own figures: a club where they played.") });
+const pairStatsSchema = tallySchema.extend({
+  players: z.array(namedPlayerSchema),
+  clubId: idSchema.optional().describe("In an account's own figures: a club where they played."),
+});
 export type PairStats = z.infer<typeof pairStatsSchema>;
 
 const sportStatsSchema = z.object({

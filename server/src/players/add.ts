@@ -48,7 +48,15 @@ export async function addPlayers(
     await refuseAccountIds(db, newIds);
     const rows = newIds.map((id) => {
       const name = names.get(id) ?? '';
-      return { clubId, id, keptId: id, kind, name, shownName: taken.take(name), resultKey: newResultKey() };
+      return {
+        clubId,
+        id,
+        keptId: id,
+        kind,
+        name,
+        shownName: taken.take(name),
+        resultKey: newResultKey(),
+      };
     });
     await db.insertInto('players').values(rows).execute();
     if (kind === 'regular') await checkRegularCount(db, clubId);

@@ -14,7 +14,16 @@ export async function saveMemberPlayer(db: Database, clubId: string, id: string)
     .executeTakeFirstOrThrow();
   await db
     .insertInto('players')
-    .values({ clubId, id, keptId: id, userId: id, kind: 'member', name, shownName: name, resultKey: newResultKey() })
+    .values({
+      clubId,
+      id,
+      keptId: id,
+      userId: id,
+      kind: 'member',
+      name,
+      shownName: name,
+      resultKey: newResultKey(),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   if (deletedAt !== null) {

@@ -64,7 +64,17 @@ function rowsOfMatch(seats: KeyedSeat[]): ResultRow[] {
       .map(keyOf);
     const won = sideOf(own.seat) === winner ? 1 : 0;
     const queens = queensCovered(games, own.seat);
-    return { matchId, player: own.key, partner, opponent, secondOpponent, date, sport, won, queens };
+    return {
+      matchId,
+      player: own.key,
+      partner,
+      opponent,
+      secondOpponent,
+      date,
+      sport,
+      won,
+      queens,
+    };
   });
 }
 

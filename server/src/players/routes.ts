@@ -1,6 +1,6 @@
 import { api } from '@club-scoreboard/core';
 
-import { lockClub, tellClub } from '../clubs/changes';
+import { lockClub, tellClub } from '../live/changes';
 import { type Context, type Transaction, write } from '../context';
 import { type Feature, serve } from '../http/serve';
 import { addPlayers } from './add';

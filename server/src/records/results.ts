@@ -1,6 +1,6 @@
 import { countsInStats } from '@club-scoreboard/core';
 
-import { tellClub } from '../clubs/changes';
+import { tellClub } from '../live/changes';
 import type { Transaction } from '../context';
 import type { MatchRow } from '../database/tables';
 import { storeResults } from '../players/results';

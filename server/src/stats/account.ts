@@ -23,7 +23,13 @@ async function readPartners(db: Database, keys: number[]): Promise<Map<number | 
   const rows = await db
     .selectFrom('players')
     .leftJoin('users', 'users.id', 'players.userId')
-    .select(['resultKey', 'players.clubId', 'players.id as playerId', 'userId', 'shownName as name'])
+    .select([
+      'resultKey',
+      'players.clubId',
+      'players.id as playerId',
+      'userId',
+      'shownName as name',
+    ])
     .where('resultKey', 'in', partners)
     .where('players.kind', '!=', 'guest')
     .where('deletedAt', 'is', null)
