@@ -64,6 +64,7 @@ module.exports = defineConfig([
     files: ['*.config.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  { files: ['server/**/*.js'], languageOptions: { globals: { Buffer: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

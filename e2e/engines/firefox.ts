@@ -1,4 +1,4 @@
-import { firefox } from '@playwright/test';
+import { launch } from 'puppeteer-core';
 
 import { findProgram } from '../../scripts/lib/findProgram.mjs';
 import { NOWHERE, type Engine } from './Engine';
@@ -26,19 +26,19 @@ const QUIET = {
   'network.proxy.failover_direct': false,
 };
 
+/** Playwright needs its own build of Firefox. Puppeteer drives the one that people have. */
 export async function openFirefox(): Promise<Engine> {
-  const browser = await firefox.launch({
-    channel: 'moz-firefox',
+  const browser = await launch({
+    browser: 'firefox',
     executablePath: findProgram('firefox-esr') ?? findProgram('firefox'),
-    args: [],
-    firefoxUserPrefs: QUIET,
+    extraPrefsFirefox: QUIET,
   });
-  const page = await browser.newPage({ hasTouch: false, serviceWorkers: 'allow' });
+  const page = await browser.newPage();
   return {
     goto: (url) => page.goto(url),
     evaluate: (script) => page.evaluate(script),
     click: (x, y) => page.mouse.click(x, y),
-    resize: (width, height) => page.setViewportSize({ width, height }),
+    resize: (width, height) => page.setViewport({ width, height }),
     close: () => browser.close(),
   };
 }

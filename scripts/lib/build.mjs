@@ -27,7 +27,8 @@ export function buildServer() {
     async (folder) => {
       const { build, stop } = await import('esbuild');
       await build({
-        entryPoints: [inRoot('server/src/cli.ts')],
+        entryPoints: [inRoot('server/src/cli.ts'), inRoot('server/src/imports/cellsWorker.js')],
+        entryNames: '[name]',
         outdir: folder,
         bundle: true,
         platform: 'node',
