@@ -24,10 +24,7 @@ export interface Endpoint {
   response: z.ZodType;
   /** Set on a route that answers with a file in place of JSON. */
   download?: 'text/csv';
-  /**
-   * Set on a route that takes a file's bytes, as `file`. If it has a `body` too, the file may come
-   * there instead, in base64, and bare bytes are read as `{ file }`.
-   */
+  /** Set on a route whose body has a `file`, in base64. Bare bytes are read as `{ file }`. */
   upload?: true;
   /** Set on a route that may take long to answer, so that its caller waits longer. */
   slow?: true;
@@ -43,19 +40,15 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
 
 type RequestPart = 'params' | 'query' | 'body';
 
-type FilePart<E extends Endpoint> = {
-  [Flag in 'upload' & keyof E as 'body' extends keyof E ? never : 'file']: Uint8Array;
-};
-
 /** What a caller sends. */
 export type RequestOf<E extends Endpoint> = {
   [Part in ('params' | 'body') & keyof E]: z.input<E[Part]>;
-} & { [Part in 'query' & keyof E]?: z.input<E[Part]> } & FilePart<E>;
+} & { [Part in 'query' & keyof E]?: z.input<E[Part]> };
 
 /** What a handler gets, after validation. */
 export type ParsedRequestOf<E extends Endpoint> = {
   [Part in RequestPart & keyof E]: z.output<E[Part]>;
-} & FilePart<E>;
+};
 
 export type ResponseOf<E extends Endpoint> = z.output<E['response']>;
 

@@ -2,7 +2,6 @@ import { type Endpoint, errorBodySchema, UPLOAD_BYTES, UPLOAD_TYPE } from '@club
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
 import { version } from '../../../package.json';
 
@@ -11,7 +10,7 @@ export function describeEndpoint(
   document: Parameters<SwaggerTransform>[0],
 ): ReturnType<SwaggerTransform> {
   const content = { [download ?? 'application/json']: { schema: response } };
-  return jsonSchemaTransform({
+  const described = jsonSchemaTransform({
     ...document,
     schema: {
       summary,
@@ -20,10 +19,15 @@ export function describeEndpoint(
       params,
       querystring: query,
       body,
-      ...(upload && { consumes: [UPLOAD_TYPE], body: z.file().max(UPLOAD_BYTES) }),
       response: { 200: { content }, default: errorBodySchema },
     },
   });
+  if (upload) {
+    const bytes = { schema: { type: 'string', format: 'binary', maxLength: UPLOAD_BYTES } };
+    const json = { schema: described.schema.body };
+    described.schema.body = { content: { [UPLOAD_TYPE]: bytes, 'application/json': json } };
+  }
+  return described;
 }
 
 export async function addOpenApi(app: FastifyInstance): Promise<void> {

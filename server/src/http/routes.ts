@@ -47,24 +47,22 @@ function optionsOf(context: Context, route: Route): RouteOptions {
   };
 }
 
-/** A file is read as it is, whatever its type is said to be, and only from someone who may send it. */
+/** Anything but JSON is the file itself. It is read only from someone who may send it. */
 function addUploadRoute(app: FastifyInstance, context: Context, route: Route): void {
   const { endpoint } = route;
   void app.register(async (scope) => {
     scope.removeAllContentTypeParsers();
     const asBytes = { parseAs: 'buffer', bodyLimit: UPLOAD_BYTES } as const;
     scope.addContentTypeParser('*', asBytes, (_request, bytes, done) =>
-      done(null, endpoint.body ? { file: bytes.toString('base64') } : bytes),
+      done(null, { file: bytes.toString('base64') }),
     );
-    if (endpoint.body) {
-      // Base64 takes a third more, and the other fields need room too.
-      const asText = { parseAs: 'string', bodyLimit: UPLOAD_BYTES * 1.5 } as const;
-      scope.addContentTypeParser(
-        'application/json',
-        asText,
-        scope.getDefaultJsonParser('error', 'error'),
-      );
-    }
+    // Base64 takes a third more, and the other fields need room too.
+    const asText = { parseAs: 'string', bodyLimit: UPLOAD_BYTES * 1.5 } as const;
+    scope.addContentTypeParser(
+      'application/json',
+      asText,
+      scope.getDefaultJsonParser('error', 'error'),
+    );
     scope.route({
       ...optionsOf(context, route),
       preParsing: async (request) => {

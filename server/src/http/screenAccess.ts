@@ -13,6 +13,7 @@ const OWN_MATCH_ROUTES = new Set<Endpoint>([
   api.seatPlayers,
   api.cancelSeating,
   api.freeStation,
+  api.markGone,
   api.getMatch,
   api.postEvents,
   api.takeOverMatch,
@@ -25,6 +26,8 @@ const STATION_ROUTES = new Set<Endpoint>([
   api.checkIn,
   api.joinQueue,
   api.leaveQueue,
+  api.sendOfflineMatch,
+  api.checkMatches,
 ]);
 
 const findByUser = prepared((db, { userId }: { userId: string }) =>

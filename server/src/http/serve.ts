@@ -106,9 +106,8 @@ export async function callRoute(
   const { params, membership } = await admitRequest(context, endpoint, caller, request.params);
   const query = parseQuery(endpoint, request.query);
   const body = endpoint.body && parseInput(endpoint.body, request.body);
-  const file = endpoint.upload && (request.body ?? new Uint8Array());
   const { ip, deviceId } = request;
-  return handle({ context, caller, membership, params, query, body, file, ip, deviceId } as never);
+  return handle({ context, caller, membership, params, query, body, ip, deviceId } as never);
 }
 
 /** The caller's device, for the routes that need one. */

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { testServer, TestUser } from '../testing';
 import { pointsForA } from '../testing/evening';
-import { localDate, openNight } from '../testing/night';
+import { localDate, openNight, WIN_FOR_A } from '../testing/night';
 import { eventually } from '../testing/process';
 import { addScreen } from '../testing/screens';
 
@@ -67,6 +67,19 @@ test('a check-in at a screen opens the night', async () => {
   const { session, people } = await (await add()).call(api.checkIn, { params, body });
   expect(session.id).not.toBe(sessionId);
   expect(people).toMatchObject([{ name: 'Asha' }]);
+});
+
+test('a screen marks as gone the team that it calls', async () => {
+  const { add, seat, score, queue, onMatch, checkInOf } = await setUp();
+  const screen = await add();
+  const match = await seat(0, ['Asha', 'Ben'], { by: screen });
+  const entryId = await queue(['Chen']);
+  await score(match, WIN_FOR_A, screen);
+  const tonight = await screen.call(api.markGone, {
+    ...onMatch(match),
+    body: { checkInIds: [checkInOf('Chen')] },
+  });
+  expect(tonight.queue.map(({ id }) => id)).not.toContain(entryId);
 });
 
 test("staff take over a screen's match, and it cannot take it back", async () => {

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { pointsForA } from '../evening';
 import { localDate } from '../night';
 import type { ScreenCast } from '../roles';
+import { recordPermissions } from './records';
 import { bare, club, clubMatch, inClub, lineUp, type RouteName } from './shared';
 
 export type ScreenKind = keyof ScreenCast['screens'];
@@ -71,6 +72,18 @@ export const SCREEN_REQUESTS: ScreenRequests = {
     [STATION, (cast) => cast.onMatch(cast.ownFinished)],
     [NEITHER, (cast) => cast.onMatch(cast.finished), ELSEWHERE],
   ],
+  markGone: [
+    [
+      NEITHER,
+      (cast) => ({
+        ...cast.onMatch(cast.finished),
+        body: { checkInIds: [cast.checkInOf('Chen')] },
+      }),
+      ELSEWHERE,
+    ],
+  ],
+  checkMatches: [[STATION, (cast) => ({ body: { ids: [cast.own.id] } })]],
+  sendOfflineMatch: [[STATION, recordPermissions.sendOfflineMatch[0]![1]]],
   getMatch: [
     [STATION, ownMatch],
     [NEITHER, clubMatch, ELSEWHERE],
