@@ -21,3 +21,9 @@ export function useOutage(): keyof typeof OUTAGE_LABELS | null {
   );
   return signInEnded ? 'signInEnded' : outage;
 }
+
+/** Whether the server is out of this account's reach. */
+export function useIsCutOff(): boolean {
+  const outage = useOutage();
+  return outage === 'offline' || outage === 'signInEnded';
+}

@@ -5,6 +5,10 @@ export type { DeviceMatch } from './sync/deviceMatch';
 
 export const {
   startCasualMatch,
+  startOfflineMatch,
+  amendGame,
+  deleteGame,
+  addToAccount,
   recordAction,
   adoptMatch,
   takeOver,

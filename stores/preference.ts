@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 
 import { storage } from '@/services/platform/deviceStorage';
+import type { Upgrades } from '@/services/platform/storage';
 
 import { device } from './device';
 
@@ -23,6 +24,7 @@ export function definePreference<Value>(
   name: string,
   schema: z.ZodType<Value>,
   fallback: Value,
+  upgrades?: Upgrades,
 ): Preference<Value> {
   const useStored = create<{ value: Value }>(() => ({ value: fallback }));
   const key = (): string =>
@@ -31,7 +33,7 @@ export function definePreference<Value>(
   async function load(): Promise<void> {
     useStored.setState({ value: fallback });
     const before = useStored.getState();
-    const value = await storage.read(key(), schema);
+    const value = await storage.read(key(), schema, upgrades);
     if (value !== null && useStored.getState() === before) useStored.setState({ value });
   }
   loaders.add(load);

@@ -19,7 +19,13 @@ const { account, connection } = device;
 
 /** Picks up a name that was changed elsewhere, and finds out if the token has been revoked. */
 function refreshUser(): void {
-  if (account.store.getState().token) call(api.getMe).then(account.setUser, () => {});
+  const { token, user } = account.store.getState();
+  if (!token) return;
+  // Renewal is the one account route that is open to a club's screen.
+  const asking = user?.screen
+    ? call(api.renewToken).then((renewed) => renewed.user)
+    : call(api.getMe);
+  asking.then(account.setUser, () => {});
 }
 
 async function switchAccount({ user }: AccountState): Promise<void> {

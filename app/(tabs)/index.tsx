@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExpiredBanner } from '@/components/account/ExpiredBanner';
+import { DeviceGamesLink } from '@/components/home/DeviceGames';
 import { GamesElsewhere } from '@/components/home/GamesElsewhere';
 import { MyClubs } from '@/components/home/MyClubs';
 import { SignedOutGamesOffer } from '@/components/home/SignedOutGamesOffer';
@@ -22,6 +23,7 @@ export default function HomeTab(): ReactElement {
       <UnfinishedGames />
       <MyClubs />
       <GamesElsewhere />
+      <DeviceGamesLink />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { shownScore } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
@@ -15,7 +16,7 @@ export function GamesElsewhere(): ReactElement | null {
           key={match.id}
           match={match}
           state="watched"
-          score={<Points {...match.score.points} />}
+          score={<Points {...shownScore(match.setup, match.score)} />}
         />
       ))}
     </Section>

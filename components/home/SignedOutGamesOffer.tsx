@@ -10,7 +10,7 @@ import { showFailure } from '@/stores/toast';
 
 export function SignedOutGamesOffer(): ReactElement | null {
   const { count, answer } = useSignedOutGames();
-  const { run } = useTask(answer, showFailure);
+  const { run, busy } = useTask(answer, showFailure);
   if (count === 0) return null;
   return (
     <Card>
@@ -20,7 +20,7 @@ export function SignedOutGamesOffer(): ReactElement | null {
       </Text>
       <View className="flex-row gap-2">
         <Button variant="outline" className="flex-1" label="No thanks" onPress={() => run(false)} />
-        <Button className="flex-1" label="Add to account" onPress={() => run(true)} />
+        <Button className="flex-1" label="Add to account" busy={busy} onPress={() => run(true)} />
       </View>
     </Card>
   );

@@ -1,16 +1,21 @@
-import { liveScore } from '@club-scoreboard/core';
+import { liveScore, shownScore } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout';
 import { Banner } from '@/components/shared';
 import { useDeviceMatchIds, useStorageNotice } from '@/hooks/device/useDeviceMatches';
 import { useMatch } from '@/hooks/device/useMatch';
+import { useConnection } from '@/stores/connection';
 
 import { GameRow, Points } from './GameRow';
+import { UnsentMatches } from './UnsentMatches';
 
-/** Home stays mounted under a board, so only this leaf is drawn again at each point. */
+const UPDATE_NOTICE =
+  'Update the app: its server is newer. Your scores are kept, and you can go on scoring.';
+
+/** Home stays mounted under a scoreboard, so only this leaf is drawn again at each point. */
 function DevicePoints({ id }: { id: string }): ReactElement | undefined {
-  const points = useMatch(id, ({ setup, state }) => liveScore(setup, state).points);
+  const points = useMatch(id, ({ setup, state }) => shownScore(setup, liveScore(setup, state)));
   return points && <Points {...points} />;
 }
 
@@ -29,8 +34,10 @@ function DeviceGame({
 export function UnfinishedGames(): ReactElement {
   const unfinished = useDeviceMatchIds('unfinished');
   const lost = useDeviceMatchIds('lost').filter((id) => !unfinished.includes(id));
+  const outdated = useConnection((connection) => connection.outdated);
   return (
     <>
+      <Banner tone="warning" icon="system-update" text={outdated ? UPDATE_NOTICE : null} />
       <Banner tone="warning" text={useStorageNotice()} />
       {unfinished.length > 0 && (
         <Section title="Unfinished games" testID="unfinished-games">
@@ -39,6 +46,7 @@ export function UnfinishedGames(): ReactElement {
           ))}
         </Section>
       )}
+      <UnsentMatches omit={unfinished} />
       {lost.length > 0 && (
         <Section title="Points that were not sent" testID="lost-games">
           {lost.map((id) => (

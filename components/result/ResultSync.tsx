@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { SyncDialog } from '@/components/scoreboard/syncStatus/SyncDialog';
-import { lostScore, syncLook } from '@/components/scoreboard/syncStatus/syncLooks';
+import { lostScore, useSyncLook } from '@/components/scoreboard/syncStatus/syncLooks';
 import { Banner } from '@/components/shared';
 import type { MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
 import { useMatch } from '@/hooks/device/useMatch';
@@ -10,9 +10,10 @@ import { useMatch } from '@/hooks/device/useMatch';
 export function ResultSync({ match }: { match: MatchFacts }): ReactElement | null {
   const [open, setOpen] = useState(false);
   const held = useMatch(match.id, (whole) => whole);
+  const lookOf = useSyncLook(match.id);
   if (!held || held.role === 'watcher' || held.role === 'open') return null;
 
-  const { icon, label, tone } = syncLook(held, true);
+  const { icon, label, tone } = lookOf(held);
   const saved = held.club ? 'Saved to the club' : 'Saved to your account';
   const lost = lostScore(held);
   return (

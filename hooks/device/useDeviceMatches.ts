@@ -1,40 +1,62 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { HOUR_MS } from '@/services/platform/clock';
+import { DAY_MS, HOUR_MS } from '@/services/platform/clock';
 import { device } from '@/stores/device';
 import type { DeviceMatch } from '@/stores/matches';
+import { lastActiveAt } from '@/stores/sync/log';
 import type { MatchesState } from '@/stores/sync/matchStore';
 
 const LOST_SHOWN_MS = 12 * HOUR_MS;
+const RELEASED_SHOWN_MS = DAY_MS;
 
-const LISTS = {
-  unfinished: ({ status, role }: DeviceMatch) =>
-    status === 'live' && (role === 'scorer' || role === 'otherTab'),
-  /** Taken over with points unsent, perhaps while nobody was looking at the board. */
-  lost: ({ droppedAt }: DeviceMatch) =>
-    droppedAt !== null && Date.now() - droppedAt < LOST_SHOWN_MS,
-  unsynced: ({ unsent }: DeviceMatch) => unsent,
-};
+type MatchTest = (match: DeviceMatch) => boolean;
 
-function idsIn({ matches }: MatchesState, list: keyof typeof LISTS): string[] {
-  return [...matches.values()]
-    .filter(LISTS[list])
-    .sort((first, second) => second.startedAt - first.startedAt)
-    .map((match) => match.id);
+/** Staff freed its station or closed its night. Its scorer can still play it out. */
+export function isReleased({ status, state }: DeviceMatch): boolean {
+  return status === 'abandoned' && !state.abandoned;
 }
 
-/** This device's matches, newest first. */
+function isUnfinished(match: DeviceMatch): boolean {
+  if (match.role !== 'scorer' && match.role !== 'otherTab') return false;
+  if (isReleased(match)) return Date.now() - lastActiveAt(match) < RELEASED_SHOWN_MS;
+  return match.status === 'live';
+}
+
+const LISTS = {
+  unfinished: isUnfinished,
+  /** Taken over with points unsent, perhaps while nobody was looking at the scoreboard. */
+  lost: ({ droppedAt }) => droppedAt !== null && Date.now() - droppedAt < LOST_SHOWN_MS,
+  unsynced: ({ unsent, signedOut }) => unsent && !signedOut,
+  signedOut: ({ signedOut }) => signedOut,
+} satisfies Record<string, MatchTest>;
+
+/** Newest first. */
+export function matchesWhere({ matches }: MatchesState, test: MatchTest): DeviceMatch[] {
+  return [...matches.values()]
+    .filter(test)
+    .sort((first, second) => second.startedAt - first.startedAt);
+}
+
+export function useDeviceMatches(test: MatchTest): DeviceMatch[] {
+  return useStore(
+    device.matches,
+    useShallow((state) => matchesWhere(state, test)),
+  );
+}
+
+/** Unlike the matches themselves, their ids do not change with each point. */
 export function useDeviceMatchIds(list: keyof typeof LISTS): string[] {
   return useStore(
     device.matches,
-    useShallow((state) => idsIn(state, list)),
+    useShallow((state) => matchesWhere(state, LISTS[list]).map(({ id }) => id)),
   );
 }
 
 const STORAGE_NOTICES = {
-  newer: 'Some saved data is from a newer version of the app. It is untouched: update to see it.',
+  newer: 'Some saved data is from a newer version. It is untouched. Update the app to see it.',
   unreadable: 'Some saved data on this device could not be read. It has been kept, not erased.',
+  denied: 'This device does not let the app store anything. Games last until the app is closed.',
 };
 
 export function useStorageNotice(): string | null {

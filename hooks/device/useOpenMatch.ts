@@ -13,7 +13,7 @@ export interface OpenMatch {
   retry: () => void;
 }
 
-/** Finds a match on the device or the server, and follows it. A board takes it for this tab. */
+/** Finds a match on the device or the server, and follows it. A scoreboard takes it for this tab. */
 export function useOpenMatch(id: string, { board = false } = {}): OpenMatch {
   const userId = useAccount((account) => account.user?.id);
   const found = useMatch(id, (match) => ({ clubId: match.club?.id }));
@@ -28,5 +28,9 @@ export function useOpenMatch(id: string, { board = false } = {}): OpenMatch {
 
   if (found) return { phase: 'ready', error: null, retry };
   if (!error) return { phase: 'loading', error, retry };
-  return { phase: error.temporary ? 'error' : 'missing', error, retry };
+  return {
+    phase: error.temporary || error.code === 'update_needed' ? 'error' : 'missing',
+    error,
+    retry,
+  };
 }

@@ -2,20 +2,19 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { matchesWhere } from '@/hooks/device/useDeviceMatches';
 import { device } from '@/stores/device';
 import type { DeviceMatch } from '@/stores/matches';
 
-export function isUnsynced(match: DeviceMatch): boolean {
-  return match.unsent || match.sync === 'deviceOnly';
+export function isUnsynced({ unsent }: DeviceMatch): boolean {
+  return unsent;
 }
 
 function read(): DeviceMatch[] {
-  return [...device.matches.getState().matches.values()]
-    .filter(isUnsynced)
-    .sort((first, second) => second.startedAt - first.startedAt);
+  return matchesWhere(device.matches.getState(), isUnsynced);
 }
 
-/** Followed only while the screen is in front: a list behind a board must not draw at each point. */
+/** Followed only while its screen is in front: a list under a scoreboard must not draw each point. */
 export function useUnsyncedMatches(): DeviceMatch[] {
   const [matches, setMatches] = useState(read);
   useFocusEffect(

@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { call, type ApiError } from '@/services/client/api';
 import type { CallArguments } from '@/services/client/createClient';
@@ -14,7 +14,7 @@ import { watchClub } from '@/services/client/live';
 import { apiKey, clubIdOf, queryClient } from '@/services/client/queries';
 import { useAccount } from '@/stores/account';
 
-type QueryPart<E extends Endpoint> = RequestOf<E> extends { query: infer Q } ? Partial<Q> : never;
+type QueryPart<E extends Endpoint> = RequestOf<E> extends { query?: infer Q } ? Partial<Q> : never;
 
 function fetchAnswer<E extends Endpoint>(endpoint: E, request: unknown): Promise<ResponseOf<E>> {
   return call(endpoint, ...([request] as CallArguments<E>));
@@ -45,7 +45,20 @@ export function useApiQuery<E extends Endpoint>(
   );
 }
 
-/** The same for a paged read. `nextPage` gives what to add to the query, or null at the end. */
+/** Fetches a read once, so that the device has it when the connection goes. */
+export function usePrefetch<E extends Endpoint>(endpoint: E, request: RequestOf<E>): void {
+  const [asked] = useState(request);
+  useEffect(() => {
+    const queryFn = (): Promise<unknown> => fetchAnswer(endpoint, asked);
+    void queryClient.prefetchQuery({
+      queryKey: apiKey(endpoint, asked),
+      queryFn,
+      staleTime: Infinity,
+    });
+  }, [endpoint, asked]);
+}
+
+/** Like `useApiQuery`, for a paged read. `nextPage` gives what to add to the query, or null at the end. */
 export function useApiPages<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E> | null,

@@ -3,7 +3,6 @@ import {
   API_VERSION,
   API_VERSION_HEADER,
   pathOf,
-  UPLOAD_TYPE,
   type Endpoint,
   type RequestOf,
   type ResponseOf,
@@ -52,7 +51,6 @@ interface AnyRequest {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
-  file?: Uint8Array;
 }
 
 function timeoutOf(endpoint: Endpoint): number {
@@ -62,17 +60,15 @@ function timeoutOf(endpoint: Endpoint): number {
 function configOf(who: Identity, endpoint: Endpoint, request: AnyRequest): AxiosRequestConfig {
   if (!who.serverUrl) throw new ApiError('offline', "Enter the address of your club's server.");
   const token = endpoint.access === 'public' ? null : who.token;
-  const { params, query, file, body = endpoint.method === 'POST' ? {} : undefined } = request;
+  const { params, query, body = endpoint.method === 'POST' ? {} : undefined } = request;
   return {
     method: endpoint.method,
     url: who.serverUrl + pathOf(endpoint, params),
     params: query,
-    // axios sends the whole buffer behind a view, so the bytes are copied into one of their own.
-    data: file ? new Uint8Array(file).buffer : body,
+    data: body,
     headers: {
       'X-Device-Id': who.deviceId,
       Authorization: token && `Bearer ${token}`,
-      ...(file && { 'Content-Type': UPLOAD_TYPE }),
     },
     responseType: endpoint.download ? 'text' : undefined,
     timeout: timeoutOf(endpoint),

@@ -1,42 +1,69 @@
-import { api, type ClubTopic, type Endpoint } from '@club-scoreboard/core';
+import { api, type ClubTopic, type Endpoint, type Tonight } from '@club-scoreboard/core';
 
 import { onLive, onResync } from './live';
-import { refetchApi, refetchWhere, setApiData } from './queries';
+import { refetchWhere, setApiData } from './queries';
 
-const pathsOf = (...endpoints: Endpoint[]): string[] => endpoints.map(({ path }) => path);
+type PathTest = (path: string) => boolean;
+
+function oneOf(...endpoints: Endpoint[]): PathTest {
+  return (path) => endpoints.some((endpoint) => endpoint.path === path);
+}
 
 /** Reads that no result can change. Every other read is a record or a statistic. */
-const NOT_RECORDS = pathsOf(
+const isNoRecord = oneOf(
   api.getMe,
   api.listMyClubs,
   api.getClub,
   api.listMembers,
   api.listAnnouncements,
+  api.listScreens,
   api.getTonight,
 );
 
-const TOUCHED_BY: Record<ClubTopic, (path: string) => boolean> = {
-  details: (path) => pathsOf(api.getClub, api.listMyClubs).includes(path),
-  // Names and memberships show almost everywhere. The tonight panel has messages of its own.
-  members: (path) => path !== api.getTonight.path,
-  announcements: (path) => path === api.listAnnouncements.path,
-  records: (path) => !NOT_RECORDS.includes(path),
+/** Names show almost everywhere. The tonight panel has messages of its own. */
+const showsNames: PathTest = (path) => path !== api.getTonight.path;
+
+const TOUCHED_BY: Record<ClubTopic | 'attendance', PathTest> = {
+  details: oneOf(api.getClub, api.listMyClubs, api.listScreens),
+  members: showsNames,
+  players: showsNames,
+  announcements: oneOf(api.listAnnouncements),
+  groups: (path) => path.includes('/groups'),
+  screens: oneOf(api.listScreens),
+  records: (path) => !isNoRecord(path),
+  attendance: oneOf(api.listMyClubs, api.listNights, api.getNight, api.listPlayers),
 };
 
 /** Also refreshes the account's own reads, which span its clubs. */
-function refresh(topic: ClubTopic, clubId: string | null): void {
-  void refetchWhere((path, ofClub) => (!ofClub || ofClub === clubId) && TOUCHED_BY[topic](path));
+function refresh(topic: keyof typeof TOUCHED_BY, clubId: string | null): void {
+  // A newer server may name a topic that this app does not know.
+  const isTouched = TOUCHED_BY[topic] ?? showsNames;
+  void refetchWhere((path, ofClub) => (!ofClub || ofClub === clubId) && isTouched(path));
+}
+
+function attendanceOf({ session, people }: Tonight): string {
+  return [session?.id, ...people.map(({ checkedOutAt }) => checkedOutAt ?? 'here')].join();
 }
 
 /** Keeps every read on screen fresh. A point causes no fetch. */
 export function refreshQueriesLive(): void {
   // An undo takes a match that has ended out of the records again.
   const ended = new Set<string>();
-  onResync(() => void refetchWhere(() => true));
+  const attendance = new Map<string, string>();
+  onResync(() => {
+    attendance.clear();
+    void refetchWhere(() => true);
+  });
   onLive('club:changed', ({ topic, clubId }) => refresh(topic, clubId));
-  onLive('club:tonight', () => void refetchApi(api.listMyClubs));
-  onLive('club:tonightChanged', ({ attendanceChanged }) => {
-    if (attendanceChanged) void refetchApi(api.listMyClubs);
+  onLive('club:tonight', (tonight) => {
+    const { clubId } = tonight;
+    if (attendance.get(clubId) !== attendanceOf(tonight)) refresh('attendance', clubId);
+    attendance.set(clubId, attendanceOf(tonight));
+  });
+  onLive('club:tonightChanged', ({ clubId, attendanceChanged }) => {
+    if (!attendanceChanged) return;
+    attendance.delete(clubId);
+    refresh('attendance', clubId);
   });
   onLive('match:changed', ({ clubId }) => clubId ?? refresh('records', null));
   onLive('match:scored', ({ clubId, matchId, score, status }) => {

@@ -5,12 +5,21 @@ const LOCK_PREFIX = 'tab:';
 /** A tab that crashed releases nothing, so its locks run out. */
 const LOCK_MS = 12 * HOUR_MS;
 
+/** Where storage is denied, even reading throws. Tabs then share nothing, and need no lock. */
+function readLock(key: string): string | null {
+  try {
+    return localStorage.getItem(LOCK_PREFIX + key);
+  } catch {
+    return null;
+  }
+}
+
 /** Plain HTTP has no Web Locks. A lock is a stamp in localStorage, which a tap can read at once. */
 export function browserTabLocks(tabId: string): TabLocks {
   const taken = new Set<string>();
 
   const holder: TabLocks['holder'] = (key) => {
-    const [id, since] = localStorage.getItem(LOCK_PREFIX + key)?.split(' ') ?? [];
+    const [id, since] = readLock(key)?.split(' ') ?? [];
     if (id === tabId) return 'this';
     return Math.abs(Date.now() - Number(since)) < LOCK_MS ? 'other' : 'none';
   };
@@ -30,7 +39,7 @@ export function browserTabLocks(tabId: string): TabLocks {
       try {
         localStorage.setItem(LOCK_PREFIX + key, `${tabId} ${Date.now()}`);
       } catch {
-        // The storage is full. Saving the match fails alike, and that is shown.
+        // The storage is full or denied. Saving the match fails alike, and that is shown.
       }
     },
     onChange(listener) {

@@ -24,3 +24,20 @@ export function inTurnPer<Subject extends object>(
     return runner();
   };
 }
+
+/** Runs at most `limit` of the tasks that it is given at once, in the order in which they came. */
+export function atMost(limit: number): (task: () => Promise<void>) => Promise<void> {
+  const waiting: (() => void)[] = [];
+  let running = 0;
+  return async (task) => {
+    if (running < limit) running += 1;
+    else await new Promise<void>((start) => waiting.push(start));
+    try {
+      await task();
+    } finally {
+      const next = waiting.shift();
+      if (next) next();
+      else running -= 1;
+    }
+  };
+}

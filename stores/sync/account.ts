@@ -1,13 +1,14 @@
-import { api, userSchema, type SignedIn, type User } from '@club-scoreboard/core';
+import { api, type SignedIn, type User } from '@club-scoreboard/core';
 import { jwtDecode } from 'jwt-decode';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiError } from '@/services/client/ApiError';
 import type { Identity } from '@/services/client/createClient';
+import { serverUrlFrom } from '@/services/client/serverAddress';
 import { createRetry, DAY_MS, HOUR_MS } from '@/services/platform/clock';
 import { inTurn } from '@/services/platform/inTurn';
-import { serverUrlFrom } from '@/services/client/serverAddress';
+import { storedAs } from '@/services/platform/storage';
 
 import type { Platform } from './platform';
 
@@ -20,10 +21,12 @@ const grantSchema = z.object({ serverUrl: z.string(), token: z.string() });
 const storedSchema = z.object({
   deviceId: z.string(),
   chosenServerUrl: z.string().nullable(),
-  user: userSchema.nullable(),
+  user: storedAs<User>(z.object({ id: z.string(), displayName: z.string() })).nullable(),
   grant: grantSchema.nullable(),
   /** Sign-ins that ended offline, kept until their server has revoked them. */
   toRevoke: z.array(grantSchema),
+  /** By account id: the server and the address that it was signed in with. */
+  addresses: z.record(z.string(), z.string()).default({}),
 });
 type Stored = z.infer<typeof storedSchema>;
 
@@ -41,7 +44,9 @@ export interface Account {
   ensureSaved: () => Promise<void>;
   signIn: (signedIn: SignedIn) => Promise<void>;
   setUser: (user: User) => void;
-  signOut: () => Promise<void>;
+  signOut: (options: { deleted: boolean }) => Promise<void>;
+  /** Accounts that had the present one's address on this server, until a restore lost them. */
+  formerIds: () => string[];
   setServerAddress: (typed: string) => Promise<void>;
   /** Renews the token if that is due, and revokes what is left to revoke. */
   maintain: () => Promise<void>;
@@ -71,6 +76,7 @@ export function createAccount(platform: Platform): Account {
     user: null,
     grant: null,
     toRevoke: [],
+    addresses: {},
   };
   let idIsOnDisk = false;
   let renewedAt = -Infinity;
@@ -93,6 +99,10 @@ export function createAccount(platform: Platform): Account {
 
   function change(changes: Partial<Stored>): Promise<void> {
     stored = { ...stored, ...changes };
+    const { user, grant, addresses } = stored;
+    if (user?.address && grant) {
+      stored.addresses = { ...addresses, [user.id]: `${grant.serverUrl} ${user.address}` };
+    }
     publish();
     return save();
   }
@@ -112,14 +122,26 @@ export function createAccount(platform: Platform): Account {
     return { grant: null, toRevoke: grant ? [...toRevoke, grant] : toRevoke };
   }
 
+  /** A deleted account's logs must not pass to a new account of the same address. */
+  function forgetAddress(): Partial<Stored> {
+    const { [stored.user?.id ?? '']: _forgotten, ...addresses } = stored.addresses;
+    return { addresses };
+  }
+
+  function formerIds(): string[] {
+    const { user, addresses } = stored;
+    const address = user && addresses[user.id];
+    return Object.keys(addresses).filter((id) => id !== user?.id && addresses[id] === address);
+  }
+
   async function revoke(grant: z.infer<typeof grantSchema>): Promise<void> {
-    const settled = await client
+    const ended = await client
       .callAs({ ...grant, deviceId: stored.deviceId })(api.signOut)
       .then(
         () => true,
-        (error: ApiError) => error.code === 'unauthorized',
+        (error: ApiError) => error.code === 'unauthorized' || error.code === 'forbidden',
       );
-    if (settled) {
+    if (ended) {
       await change({ toRevoke: stored.toRevoke.filter(({ token }) => token !== grant.token) });
     }
   }
@@ -151,8 +173,9 @@ export function createAccount(platform: Platform): Account {
     await change({ chosenServerUrl: serverUrl });
   }
 
-  client.tokenRefused.listen(({ token }) => {
-    if (token === stored.grant?.token) void change({ grant: null });
+  client.tokenRefused.listen(({ token, accountDeleted }) => {
+    if (token !== stored.grant?.token) return;
+    void change({ grant: null, ...(accountDeleted && forgetAddress()) });
   });
 
   return {
@@ -160,6 +183,7 @@ export function createAccount(platform: Platform): Account {
     load,
     maintain,
     setServerAddress,
+    formerIds,
     ensureSaved: async () => (idIsOnDisk ? undefined : write()),
     signIn({ token, user }) {
       const { serverUrl } = store.getState();
@@ -169,8 +193,8 @@ export function createAccount(platform: Platform): Account {
     setUser(user) {
       if (user.id === stored.user?.id) void change({ user });
     },
-    async signOut() {
-      await change({ ...retireGrant(), user: null });
+    async signOut({ deleted }) {
+      await change({ ...retireGrant(), ...(deleted && forgetAddress()), user: null });
       void maintain();
     },
   };

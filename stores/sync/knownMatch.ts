@@ -1,9 +1,9 @@
 import { replay, type Match, type MatchState } from '@club-scoreboard/core';
 
-import { logPrefix, type MatchLog } from './log';
+import { logKey, type MatchLog } from './log';
 
 /** All that the device knows of one match, for one account. */
-export interface Entry {
+export interface KnownMatch {
   readonly id: string;
   readonly ownerId: string | null;
   readonly key: string;
@@ -11,43 +11,43 @@ export interface Entry {
   own: { log: MatchLog; state: MatchState } | null;
   /** The server's copy as last seen. */
   seen: { match: Match; state: MatchState } | null;
-  /** How many events are on disk, and so may be posted; -1 while not even the match is. */
+  /** How many events are on disk; -1 while not even the match is. */
   savedSeq: number;
   saveFailed: boolean;
   sendFailures: number;
-  refusal: string | null;
-  /** Rises when the log is replaced, lost or dropped: what was begun before is then out of date. */
+  /** The user has just changed it, so it is sent ahead of any backlog. */
+  urgent: boolean;
+  /** Rises when the log is replaced, lost or edited: what was begun before is then out of date. */
   generation: number;
 }
 
-export function newEntry(ownerId: string | null, id: string): Entry {
+export function newKnownMatch(ownerId: string | null, id: string): KnownMatch {
   return {
     id,
     ownerId,
-    key: logPrefix(ownerId) + id,
+    key: logKey(ownerId, id),
     own: null,
     seen: null,
     savedSeq: -1,
     saveFailed: false,
     sendFailures: 0,
-    refusal: null,
+    urgent: false,
     generation: 0,
   };
 }
 
-export function replaceLog(entry: Entry, log: MatchLog | null): void {
-  entry.own = log && { log, state: replay(log.setup, log.events) };
-  entry.savedSeq = -1;
-  entry.refusal = null;
-  entry.generation += 1;
+export function replaceLog(known: KnownMatch, log: MatchLog | null): void {
+  known.own = log && { log, state: replay(log.setup, log.events) };
+  known.savedSeq = -1;
+  known.generation += 1;
 }
 
 /** Changes anything but the events. */
-export function amendLog(entry: Entry, changes: Partial<Omit<MatchLog, 'events'>>): void {
-  if (entry.own) entry.own = { ...entry.own, log: { ...entry.own.log, ...changes } };
+export function amendLog(known: KnownMatch, changes: Partial<Omit<MatchLog, 'events'>>): void {
+  if (known.own) known.own = { ...known.own, log: { ...known.own.log, ...changes } };
 }
 
 /** The log, as long as this device is the scorer. */
-export function scoringLog({ own }: Entry): MatchLog | null {
+export function scoringLog({ own }: KnownMatch): MatchLog | null {
   return own?.log.lostAt === null ? own.log : null;
 }

@@ -1,37 +1,40 @@
 import { matchStatus } from '@club-scoreboard/core';
-import { z } from 'zod';
 
 import { createRetry, DAY_MS, pause } from '@/services/platform/clock';
 import { inTurnPer } from '@/services/platform/inTurn';
 import { createSignal, type Signal } from '@/services/platform/signal';
 
 import type { Account } from './account';
-import { replaceLog, type Entry } from './knownMatch';
+import { replaceLog, type KnownMatch } from './knownMatch';
+import { droppedAt, isUnsent, lastActiveAt, LOG_PREFIX, parseLogKey } from './log';
 import type { MatchStore } from './matchStore';
-import { isUnsent, lastActiveAt, LOG_PREFIX, logPrefix, matchIdOf, matchLogSchema } from './log';
 import type { Platform } from './platform';
+import { logUpgrades, storedLogSchema } from './storedLog';
 
-/** Staff may need a lost match's score for a correction, at the next club night. */
-const KEEP_LOST_MS = 8 * DAY_MS;
+/** Until then, a log can make good what a restored backup lacks. */
+const KEEP_MS = 30 * DAY_MS;
 const READS_AT_ONCE = 25;
+const DROPS_AT_ONCE = 5;
 
-/** Each write has a stamp of its own, so that a tab can tell that another has written. */
-const storedSchema = z.object({ stamp: z.string(), log: matchLogSchema });
-
-/** Keeps the matchStore's logs on disk. */
+/** Keeps the logs on disk. */
 export interface LogStorage {
-  /** Shows a change now, and brings the disk up to it. A failure is shown and retried. */
-  save: (entry: Entry) => Promise<void>;
+  /** Shows a change now, and writes it. A failure is shown and retried. */
+  save: (known: KnownMatch) => Promise<void>;
   /** Takes the stored log if this tab has neither written nor read it. */
-  load: (...entries: Entry[]) => Promise<void>;
-  /** Reads the account's and the device's logs which are not in memory yet. */
+  load: (...matches: KnownMatch[]) => Promise<void>;
+  /** Reads every log that is not in memory yet. */
   loadAll: () => Promise<void>;
-  /** Drops logs that the server has in full and that ended at least this long ago. */
-  prune: (ageMs?: number) => Promise<void>;
+  erase: (known: KnownMatch) => Promise<void>;
+  /** Of these matches, erases those that are over, fully sent and 30 days old. */
+  eraseOld: (matches: KnownMatch[]) => Promise<unknown>;
   /** Waits until all that has been recorded is on disk, or has failed to get there. */
-  settled: () => Promise<unknown>;
-  /** More of this entry is on disk. */
-  stored: Signal<Entry>;
+  flush: () => Promise<unknown>;
+  /** A write of this match has ended, in success or failure. */
+  written: Signal<KnownMatch>;
+}
+
+function activeAt({ own }: KnownMatch): number {
+  return own ? (own.log.lostAt ?? lastActiveAt(own.log)) : 0;
 }
 
 export function createLogStorage(
@@ -40,109 +43,123 @@ export function createLogStorage(
   matchStore: MatchStore,
   isOpen: (id: string) => boolean,
 ): LogStorage {
-  const stored = createSignal<Entry>();
+  const written = createSignal<KnownMatch>();
   const writer = newId();
   let writes = 0;
   const stampsRead = new Map<string, string>();
-  const retry = createRetry(clock, async () => {
-    await prune(0);
-    for (const entry of matchStore.all()) if (entry.saveFailed) void save(entry);
+  const retry = createRetry(clock, () => {
+    for (const known of matchStore.all()) if (known.saveFailed) void save(known);
   });
 
   /** Whether it took the log from the disk. */
-  async function read(entry: Entry): Promise<boolean> {
-    const { generation } = entry;
-    const found = await storage.read(entry.key, storedSchema);
-    if (!found || generation !== entry.generation) return false;
-    if (found.stamp.startsWith(writer) || found.stamp === stampsRead.get(entry.key)) return false;
-    stampsRead.set(entry.key, found.stamp);
-    replaceLog(entry, found.log);
-    entry.savedSeq = found.log.events.length;
-    entry.saveFailed = false;
+  async function read(known: KnownMatch): Promise<boolean> {
+    const { key, generation } = known;
+    const found = await storage.read(key, storedLogSchema, logUpgrades(matchStore.userId()));
+    if (!found || generation !== known.generation) return false;
+    if (found.stamp.startsWith(writer) || found.stamp === stampsRead.get(key)) return false;
+    stampsRead.set(key, found.stamp);
+    replaceLog(known, found.log);
+    known.savedSeq = found.log.events.length;
+    known.saveFailed = false;
     return true;
   }
 
-  async function write(entry: Entry): Promise<void> {
-    await account.ensureSaved();
-    const holder = tabLocks.holder(entry.key);
+  async function write(known: KnownMatch): Promise<void> {
+    if (known.own) await account.ensureSaved();
+    const holder = tabLocks.holder(known.key);
     // What this tab has in memory must never replace what another tab has scored.
-    if (holder === 'other' || (holder === 'none' && (await read(entry)))) return;
-    const { own, generation } = entry;
-    if (!own) return storage.remove(entry.key);
-    await storage.write(entry.key, { stamp: `${writer} ${++writes}`, log: own.log });
-    if (generation === entry.generation) entry.savedSeq = own.log.events.length;
+    if (holder === 'other' || (holder === 'none' && (await read(known)))) return;
+    const { own, generation } = known;
+    if (!own) return storage.remove(known.key);
+    await storage.write(known.key, { stamp: `${writer} ${++writes}`, log: own.log });
+    if (generation === known.generation) known.savedSeq = own.log.events.length;
   }
 
-  const writeInTurn = inTurnPer(async (entry: Entry) => {
+  function isDone({ own, id }: KnownMatch): boolean {
+    if (!own || isUnsent(own.log) || isOpen(id)) return false;
+    return own.log.lostAt !== null || matchStatus(own.state, own.log.marks) !== 'live';
+  }
+
+  /** Erases the oldest logs of which the server has every event. False if there are none. */
+  async function makeRoomFor(needy: KnownMatch): Promise<boolean> {
+    const oldest = matchStore
+      .all()
+      .filter((known) => known !== needy && known.savedSeq >= 0 && isDone(known))
+      .filter(({ own }) => own && droppedAt(own.log) === null)
+      .sort((first, second) => activeAt(first) - activeAt(second))
+      .slice(0, DROPS_AT_ONCE);
+    for (const known of oldest) replaceLog(known, null);
+    await Promise.allSettled(oldest.map(write));
+    matchStore.publish(...oldest);
+    return oldest.length > 0;
+  }
+
+  async function writeMakingRoom(known: KnownMatch): Promise<boolean> {
     try {
-      await write(entry);
-      entry.saveFailed = false;
-      stored.emit(entry);
+      await write(known);
+      return true;
     } catch {
-      entry.saveFailed = true;
-      retry.later();
+      return (await makeRoomFor(known)) && writeMakingRoom(known);
     }
-    matchStore.publish(entry);
+  }
+
+  const writeInTurn = inTurnPer(async (known: KnownMatch) => {
+    known.saveFailed = !(await writeMakingRoom(known));
+    if (known.saveFailed) retry.later();
+    written.emit(known);
+    matchStore.publish(known);
   });
 
-  function save(entry: Entry): Promise<void> {
-    matchStore.publish(entry);
-    return writeInTurn(entry);
+  function save(known: KnownMatch): Promise<void> {
+    matchStore.publish(known);
+    return writeInTurn(known);
   }
 
-  async function load(...entries: Entry[]): Promise<void> {
-    await Promise.all(entries.map(read));
-    matchStore.publish(...entries);
+  function erase(known: KnownMatch): Promise<void> {
+    replaceLog(known, null);
+    known.seen = null;
+    return save(known);
   }
 
-  /** The app may have been killed before it removed the device's copy of a game that had moved. */
-  async function dropMovedGames(keys: string[]): Promise<void> {
-    const isDevices = (key: string): boolean => key.startsWith(logPrefix(null));
-    const inAccounts = new Set(keys.filter((key) => !isDevices(key)).map(matchIdOf));
-    const moved = keys.filter((key) => isDevices(key) && inAccounts.has(matchIdOf(key)));
-    for (const key of moved) {
-      const entry = matchStore.entry(null, matchIdOf(key));
-      await read(entry);
-      replaceLog(entry, null);
-      await save(entry);
+  async function load(...matches: KnownMatch[]): Promise<void> {
+    await Promise.all(matches.map(read));
+    matchStore.publish(...matches);
+  }
+
+  /** The app may have been killed before it erased the device's copy of a game that had moved. */
+  async function eraseMovedGames(stored: KnownMatch[]): Promise<void> {
+    const inAccounts = new Set(stored.filter(({ ownerId }) => ownerId).map(({ id }) => id));
+    for (const known of stored.filter(({ ownerId, id }) => !ownerId && inAccounts.has(id))) {
+      await read(known);
+      await erase(known);
     }
   }
 
   async function loadAll(): Promise<void> {
-    const keys = await storage.keys(LOG_PREFIX);
-    await dropMovedGames(keys);
-    const unread = [...new Set([matchStore.userId(), null])]
-      .flatMap((ownerId) =>
-        keys
-          .filter((key) => key.startsWith(logPrefix(ownerId)))
-          .map((key) => matchStore.entry(ownerId, matchIdOf(key))),
-      )
-      .filter(({ own }) => !own);
+    const stored = (await storage.keys(LOG_PREFIX)).map((key) =>
+      matchStore.get(...parseLogKey(key)),
+    );
+    await eraseMovedGames(stored);
+    const unread = stored.filter(({ own }) => !own);
     for (let from = 0; from < unread.length; from += READS_AT_ONCE) {
-      // Pausing between slices keeps a board responsive while hundreds of matches are read.
+      // Pausing between slices keeps a scoreboard responsive while hundreds of matches are read.
       if (from > 0) await pause(clock);
       await load(...unread.slice(from, from + READS_AT_ONCE));
     }
   }
 
-  function isSpent({ own, id }: Entry, ageMs: number): boolean {
-    if (!own || isUnsent(own.log) || isOpen(id)) return false;
-    const { log, state } = own;
-    if (log.lostAt !== null) return clock.now() - log.lostAt > KEEP_LOST_MS;
-    if (matchStatus(state, log.marks) === 'live') return false;
-    return ageMs === 0 || clock.now() - lastActiveAt(log) > ageMs;
-  }
+  const isOld = (known: KnownMatch): boolean =>
+    isDone(known) && clock.now() - activeAt(known) > KEEP_MS;
+  const isUnwritten = ({ own, savedSeq }: KnownMatch): boolean =>
+    savedSeq < (own?.log.events.length ?? -1);
 
-  async function prune(ageMs = DAY_MS): Promise<void> {
-    const spent = matchStore.all().filter((entry) => isSpent(entry, ageMs));
-    for (const entry of spent) replaceLog(entry, null);
-    matchStore.publish(...spent);
-    await Promise.all(spent.map(writeInTurn));
-  }
-
-  const isBehind = ({ own, savedSeq }: Entry): boolean => savedSeq < (own?.log.events.length ?? -1);
-  const settled = (): Promise<unknown> =>
-    Promise.all(matchStore.all().filter(isBehind).map(writeInTurn));
-
-  return { save, load, loadAll, prune, settled, stored };
+  return {
+    save,
+    load,
+    loadAll,
+    erase,
+    written,
+    eraseOld: (matches) => Promise.all(matches.filter(isOld).map(erase)),
+    flush: () => Promise.all(matchStore.all().filter(isUnwritten).map(writeInTurn)),
+  };
 }

@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ApiError } from '@/services/client/ApiError';
 import type { StorageProblem } from '@/services/platform/storage';
@@ -7,8 +7,8 @@ import type { StorageProblem } from '@/services/platform/storage';
 import type { Account } from './account';
 import type { Connection } from './connection';
 import { present, type DeviceMatch } from './deviceMatch';
-import { newEntry, type Entry } from './knownMatch';
-import { logPrefix } from './log';
+import { newKnownMatch, type KnownMatch } from './knownMatch';
+import { logKey } from './log';
 import type { Platform } from './platform';
 
 export interface MatchesState {
@@ -23,12 +23,14 @@ export interface MatchesState {
 export interface MatchStore {
   store: StoreApi<MatchesState>;
   userId: () => string | null;
-  /** That owner's entry, which is made if need be. */
-  entry: (ownerId: string | null, id: string) => Entry;
-  /** The entry that the signed-in account means by this id. */
-  find: (id: string) => Entry;
-  all: () => Entry[];
-  publish: (...entries: Entry[]) => void;
+  /** What is known of that owner's match, which may be nothing yet. */
+  get: (ownerId: string | null, id: string) => KnownMatch;
+  /** The match that the signed-in account means by this id: its own, or else the device's. */
+  find: (id: string) => KnownMatch;
+  /** Of every owner. */
+  all: () => KnownMatch[];
+  ofAccount: () => KnownMatch[];
+  publish: (...changed: KnownMatch[]) => void;
   setFailure: (id: string, failure: ApiError | null) => void;
 }
 
@@ -37,27 +39,30 @@ export function createMatchStore(
   account: Account,
   connection: Connection,
 ): MatchStore {
-  const entries = new Map<string, Entry>();
+  const byKey = new Map<string, KnownMatch>();
   const store = createStore<MatchesState>(() => ({
     matches: new Map(),
     failures: new Map(),
     storageProblem: null,
   }));
   const userId = (): string | null => account.store.getState().user?.id ?? null;
+  const all = (): KnownMatch[] => [...byKey.values()];
+  const ofAccount = (): KnownMatch[] =>
+    all().filter(({ ownerId }) => ownerId !== null && ownerId === userId());
 
-  function entry(ownerId: string | null, id: string): Entry {
-    const found = entries.get(logPrefix(ownerId) + id) ?? newEntry(ownerId, id);
-    entries.set(found.key, found);
-    return found;
+  function get(ownerId: string | null, id: string): KnownMatch {
+    const known = byKey.get(logKey(ownerId, id)) ?? newKnownMatch(ownerId, id);
+    byKey.set(known.key, known);
+    return known;
   }
 
-  function find(id: string): Entry {
-    const mine = entry(userId(), id);
-    const devices = entries.get(logPrefix(null) + id);
+  function find(id: string): KnownMatch {
+    const mine = get(userId(), id);
+    const devices = byKey.get(logKey(null, id));
     return !mine.own && devices?.own ? devices : mine;
   }
 
-  function publish(...changed: Entry[]): void {
+  function publish(...changed: KnownMatch[]): void {
     const shown = store.getState().matches;
     let matches: Map<string, DeviceMatch> | undefined;
     for (const { id } of changed) {
@@ -65,6 +70,7 @@ export function createMatchStore(
       const match = present(current, {
         online: connection.store.getState().online,
         signedIn: account.store.getState().status === 'signedIn',
+        userId: userId(),
         inOtherTab: platform.tabLocks.holder(current.key) === 'other',
       });
       if (shallow(match ?? undefined, shown.get(id))) continue;
@@ -82,10 +88,9 @@ export function createMatchStore(
     store.setState({ failures });
   }
 
-  const all = (): Entry[] => [...entries.values()];
   account.store.subscribe(() => publish(...all()));
-  connection.store.subscribe(() => publish(...all()));
+  connection.store.subscribe(({ online }, before) => online !== before.online && publish(...all()));
   platform.storage.problems.listen((storageProblem) => store.setState({ storageProblem }));
 
-  return { store, userId, entry, find, all, publish, setFailure };
+  return { store, userId, get, find, all, ofAccount, publish, setFailure };
 }

@@ -1,150 +1,77 @@
-import { api, LIMITS } from '@club-scoreboard/core';
+import { createRetry } from '@/services/platform/clock';
+import { atMost, inTurnPer } from '@/services/platform/inTurn';
 
-import type { ApiError } from '@/services/client/ApiError';
-import { createRetry, pause } from '@/services/platform/clock';
-import { inTurn, inTurnPer } from '@/services/platform/inTurn';
-
-import type { Account } from './account';
-import type { Connection } from './connection';
-import { amendLog, scoringLog, type Entry } from './knownMatch';
-import type { ServerUpdates } from './serverUpdates';
-import type { MatchStore } from './matchStore';
-import type { MatchLog } from './log';
+import { createDelivery } from './delivery';
+import { scoringLog, type KnownMatch } from './knownMatch';
+import type { DeviceParts } from './parts';
 import type { Platform } from './platform';
 import { createProbe } from './probe';
-import type { LogStorage } from './logStorage';
 
-const MATCHES_AT_ONCE = 4;
+/** Of club matches, and as many of casual games. A browser has six connections to a server. */
+const MATCHES_AT_ONCE = 2;
 
-/** Posts what the logs hold beyond the server's acknowledgement: in order, one match apart from another. */
+/** Decides when each match is sent: the one in play at once, and the others a few at a time. */
 export interface Outbox {
-  /** One attempt at everything that is queued. Never throws; what fails is tried again. */
-  sendAll: () => Promise<void>;
+  /** One attempt at these matches, refused or not. Never throws; what fails is tried again. */
+  send: (matches: KnownMatch[]) => Promise<void>;
 }
 
-export interface OutboxParts {
-  account: Account;
-  matchStore: MatchStore;
-  logStorage: LogStorage;
-  serverUpdates: ServerUpdates;
-}
+const isRefused = (known: KnownMatch): boolean => Boolean(scoringLog(known)?.refusal);
+const startOf = (known: KnownMatch): number => scoringLog(known)?.startedAt ?? 0;
 
 export function createOutbox(
-  { client, clock, postLive }: Platform,
-  parts: OutboxParts,
-  connection: Connection,
+  platform: Platform,
+  parts: DeviceParts,
+  isOpen: (id: string) => boolean,
 ): Outbox {
-  const { account, matchStore, logStorage, serverUpdates } = parts;
-  const retry = createRetry(clock, () => sendAll());
-  let outages = 0;
+  const { connection, matchStore, logStorage } = parts;
+  const { deliver, isDue } = createDelivery(platform, parts);
+  const worthRetrying = (): KnownMatch[] =>
+    matchStore.all().filter((known) => isDue(known) && !isRefused(known));
+  const retry = createRetry(platform.clock, () => send(worthRetrying()));
+  const probe = createProbe(platform.clock, connection, () => worthRetrying().length > 0);
+  // Apart, so that no pile of casual games holds up a club's night.
+  const clubSlots = atMost(MATCHES_AT_ONCE);
+  const casualSlots = atMost(MATCHES_AT_ONCE);
+  /** After a failure, the backlog waits for the next retry. */
+  let paused = false;
 
-  const probe = createProbe(clock, connection, () => matchStore.all().some(dueLog));
-
-  /** The log, if some of it is on disk, unacknowledged, and the signed-in account's to send. */
-  function dueLog(entry: Entry): MatchLog | null {
-    const log = scoringLog(entry);
-    const { status, user } = account.store.getState();
-    if (!log || status !== 'signedIn' || entry.ownerId !== user?.id) return null;
-    return entry.savedSeq > (log.created ? log.ackedSeq : -1) ? log : null;
-  }
-
-  async function create(
-    entry: Entry,
-    { setup, players, mySeat, startedAt }: MatchLog,
-  ): Promise<void> {
-    const { generation } = entry;
-    const seats = players.map(({ seat, name }) => ({ seat, name, isMe: seat === mySeat }));
-    const match = await client.call(api.createCasualMatch, {
-      params: { id: entry.id },
-      body: { setup, players: seats, startedAt },
-    });
-    if (generation === entry.generation) serverUpdates.receive(entry, match);
-  }
-
-  const postRequest: typeof postLive = (request) => client.call(api.postEvents, request);
-
-  /** Whether the server acknowledged the next batch. */
-  async function post(entry: Entry, log: MatchLog, deliver: typeof postLive): Promise<boolean> {
-    const { generation } = entry;
-    const { events, ackedSeq, scorerTurn } = log;
-    const upTo = Math.min(entry.savedSeq, ackedSeq + LIMITS.eventsPerBatch);
-    const answer = await deliver({
-      params: { id: entry.id },
-      body: { events: events.slice(ackedSeq, upTo), scorerTurn },
-    });
-    if (!answer || generation !== entry.generation) return false;
-    // Only what was sent is known to be the same on both sides.
-    amendLog(entry, { ackedSeq: Math.min(answer.ackedSeq, upTo) });
-    entry.refusal = null;
-    void logStorage.save(entry);
-    return true;
-  }
-
-  /** Whatever goes wrong here is left to a request, which finds out why. */
-  async function sendLive(entry: Entry): Promise<void> {
-    for (let log = dueLog(entry); log?.created; log = dueLog(entry)) {
-      if (!connection.store.getState().online || !(await post(entry, log, postLive))) return;
-      entry.sendFailures = 0;
-    }
-  }
-
-  function handleFailure(entry: Entry, log: MatchLog, error: ApiError): void {
-    if (error.code === 'scored_elsewhere') {
-      serverUpdates.lose(entry);
-      return void serverUpdates.refresh(entry);
-    }
-    const serverHas = error.code === 'seq_gap' ? (error.details.ackedSeq ?? 0) : log.ackedSeq;
-    if (serverHas < log.ackedSeq) amendLog(entry, { ackedSeq: serverHas });
-    else if (error.code === 'not_found' && log.created && !log.club) {
-      amendLog(entry, { created: false, ackedSeq: 0 });
-    } else if (!error.temporary) {
-      entry.refusal = error.message;
-      return matchStore.publish(entry);
-    }
-    entry.sendFailures += 1;
-    if (error.offline) {
-      outages += 1;
-      probe();
-    }
-    matchStore.publish(entry);
+  const sendNow = inTurnPer(async (known: KnownMatch) => {
+    const failure = await deliver(known);
+    known.sendFailures = failure ? known.sendFailures + 1 : 0;
+    if (!failure) return;
+    paused ||= failure.temporary;
+    if (failure.offline) probe();
     retry.later();
+  });
+
+  const sendInBacklog = inTurnPer((known: KnownMatch) =>
+    (known.own?.log.club ? clubSlots : casualSlots)(async () => {
+      if (!paused) await sendNow(known);
+    }),
+  );
+
+  async function send(matches: KnownMatch[]): Promise<void> {
+    paused = false;
+    // Those that failed least go first, so that one bad match never holds up the rest.
+    const due = matches
+      .filter(isDue)
+      .sort(
+        (first, second) =>
+          first.sendFailures - second.sendFailures || startOf(first) - startOf(second),
+      );
+    await Promise.all(due.map((known) => (isOpen(known.id) ? sendNow : sendInBacklog)(known)));
+    if (worthRetrying().length > 0) return retry.later();
+    paused = false;
+    retry.reset();
   }
 
-  const send = inTurnPer(async (entry: Entry) => {
-    await sendLive(entry);
-    // A request takes longer to make than a message, so the tap is drawn first.
-    if (dueLog(entry)) await pause(clock);
-    for (let log = dueLog(entry); log; log = dueLog(entry)) {
-      const { generation } = entry;
-      try {
-        await (log.created ? post(entry, log, postRequest) : create(entry, log));
-        entry.sendFailures = 0;
-      } catch (error) {
-        if (generation === entry.generation) return handleFailure(entry, log, error as ApiError);
-      }
-    }
+  logStorage.written.listen((known) => {
+    if (!isDue(known)) return;
+    if (known.urgent) void sendNow(known);
+    else if (!isRefused(known)) void sendInBacklog(known);
+    known.urgent = known.savedSeq < (known.own?.log.events.length ?? 0) && !known.saveFailed;
   });
 
-  const sendAll = inTurn(async () => {
-    const outagesBefore = outages;
-    // Those that failed least go first, so that one bad match never holds up the rest.
-    const due = matchStore.all().filter(dueLog);
-    due.sort((first, second) => second.sendFailures - first.sendFailures);
-    const work = async (): Promise<void> => {
-      for (
-        let entry = due.pop();
-        entry;
-        entry = outages === outagesBefore ? due.pop() : undefined
-      ) {
-        await send(entry);
-      }
-    };
-    await Promise.all(Array.from({ length: MATCHES_AT_ONCE }, work));
-    if (!matchStore.all().some((entry) => dueLog(entry) && !entry.refusal)) retry.reset();
-    else retry.later();
-  });
-
-  logStorage.stored.listen((entry) => dueLog(entry) && void send(entry));
-
-  return { sendAll };
+  return { send };
 }

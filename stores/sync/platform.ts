@@ -5,7 +5,7 @@ import type { Clock } from '@/services/platform/clock';
 import type { DeviceStorage } from '@/services/platform/storage';
 import type { TabLocks } from '@/services/platform/tabLocks';
 
-/** All that a device takes from its surroundings, so that tests can run several in one process. */
+/** The network, disk and clock of a device. Tests pass their own, to run several in one process. */
 export interface Platform {
   client: Client;
   /** Posts over the open socket. Null unless the server acknowledged. */

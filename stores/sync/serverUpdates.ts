@@ -2,35 +2,42 @@ import {
   api,
   applyAction,
   idSchema,
+  knownEventsSchema,
   replay,
   type Match,
   type MatchScored,
 } from '@club-scoreboard/core';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { ApiError } from '@/services/client/ApiError';
 import { inTurnPer } from '@/services/platform/inTurn';
 
-import { amendLog, replaceLog, scoringLog, type Entry } from './knownMatch';
-import type { MatchStore } from './matchStore';
-import { isUnsent, lastActiveAt, marksOf, startsWith, type MatchLog } from './log';
-import type { Platform } from './platform';
+import { seatOf } from './deviceMatch';
+import { amendLog, replaceLog, scoringLog, type KnownMatch } from './knownMatch';
+import { lastActiveAt, marksOf, NEW_LOG, sharedLength, type MatchLog, type Refusal } from './log';
 import type { LogStorage } from './logStorage';
+import type { MatchStore } from './matchStore';
+import type { Platform } from './platform';
 
-/** Brings what the server says about a match into the matchStore. */
+/** Applies what the server says about a match to what the device knows of it. */
 export interface ServerUpdates {
-  /** Never replaces events that the server has not acknowledged. */
-  receive: (entry: Entry, match: Match) => void;
-  /** Never throws: a failure goes to the matchStore. */
-  refresh: (entry: Entry) => Promise<void>;
-  hearScored: (entry: Entry, message: MatchScored) => void;
-  /** Another scorer has the match: its events leave the outbox, and its score stays. */
-  lose: (entry: Entry) => void;
+  /** Never replaces events that the server lacks. */
+  receive: (known: KnownMatch, match: Match) => void;
+  /** Fetches the match. Never throws: a failure goes to the store's `failures`. */
+  refresh: (known: KnownMatch) => Promise<void>;
+  hearScored: (known: KnownMatch, message: MatchScored) => void;
+  /** The server has no such match, so all of it is to be sent again. */
+  markMissing: (known: KnownMatch) => void;
+  /** The match was cancelled or deleted. Only points that the server never had are kept. */
+  markRemoved: (known: KnownMatch) => void;
+  markRefused: (known: KnownMatch, refusal: Refusal) => void;
 }
 
-/** Whether the server's log holds all of this one, and goes on from it. */
+/** Whether the server's log goes on from this one, or this device has taken the match anew. */
 function isOvertaken(log: MatchLog, match: Match): boolean {
-  if (match.scorerTurn !== log.scorerTurn) return !isUnsent(log);
-  return match.events.length > log.events.length && startsWith(match.events, log.events);
+  if (match.scorerTurn > log.scorerTurn) return true;
+  const { length } = log.events;
+  return match.events.length > length && sharedLength(log.events, match.events) === length;
 }
 
 export function createServerUpdates(
@@ -38,81 +45,125 @@ export function createServerUpdates(
   matchStore: MatchStore,
   logStorage: LogStorage,
 ): ServerUpdates {
-  function lose(entry: Entry): void {
-    amendLog(entry, { lostAt: clock.now() });
-    entry.refusal = null;
-    entry.generation += 1;
-    void logStorage.save(entry);
-  }
-
-  function receive(entry: Entry, match: Match): void {
-    const { setup, players, club, startedAt, scorer, scorerTurn, events } = match;
-    const state = replay(setup, events);
-    const log = scoringLog(entry);
-    entry.seen = { match, state };
-    matchStore.setFailure(entry.id, null);
-    if (!match.scoredHere) return log ? lose(entry) : matchStore.publish(entry);
-
-    const facts = { players, club, scorer, created: true, marks: marksOf(match, state) };
-    if (log && !isOvertaken(log, match)) {
-      // A server that was restored from a backup has less than it acknowledged: send that again.
-      amendLog(entry, { ...facts, ackedSeq: Math.min(log.ackedSeq, events.length) });
-    } else {
-      const mySeat = players.find((player) => player.userId === entry.ownerId)?.seat ?? null;
-      const outbox = { events, ackedSeq: events.length, lostAt: null };
-      replaceLog(entry, { ...facts, ...outbox, setup, startedAt, mySeat, scorerTurn });
+  function takeAsScorer(known: KnownMatch, seen: NonNullable<KnownMatch['seen']>): void {
+    const { match, state } = seen;
+    const { players, club, origin, nightDate, startedAt, scorer, scorerTurn, events } = match;
+    const log = scoringLog(known);
+    const facts = { club, origin, nightDate, startedAt, scorer, version: match.version };
+    const result = {
+      players,
+      mySeat: seatOf(match, known.ownerId),
+      correction: match.correction,
+      marks: marksOf(match, state),
+    };
+    if (!log || isOvertaken(log, match)) {
+      const played = { setup: match.logSetup ?? match.setup, events, scorerTurn };
+      const sent = { created: true, ackedSeq: events.length };
+      return replaceLog(known, { ...NEW_LOG, ...facts, ...result, ...played, ...sent });
     }
-    void logStorage.save(entry);
+    // A server that was restored from a backup has fewer events, and perhaps an earlier turn.
+    const ackedSeq = sharedLength(log.events, events);
+    amendLog(known, {
+      ...facts,
+      ...(log.unsentEdits.length === 0 && result),
+      created: true,
+      ackedSeq,
+      scorerTurn,
+      refusal: log.created && ackedSeq < log.events.length ? log.refusal : null,
+    });
   }
 
-  /** The match was cancelled, or this account may no longer see it, or the server has lost it. */
-  function miss(entry: Entry): void {
-    const log = scoringLog(entry);
-    entry.seen = null;
-    if (log && !log.club) amendLog(entry, { created: false, ackedSeq: 0 });
-    else if (log && !isUnsent(log)) replaceLog(entry, null);
-    void (log ? logStorage.save(entry) : matchStore.publish(entry));
+  function yieldToScorer(known: KnownMatch, log: MatchLog, match: Match): void {
+    const ackedSeq = sharedLength(log.events, match.events);
+    amendLog(known, { created: true, ackedSeq });
+    // An earlier turn means that a restore undid this device's take-over. The outbox repeats it.
+    if (match.scorerTurn < log.scorerTurn && ackedSeq < log.events.length) return;
+    amendLog(known, { lostAt: clock.now(), refusal: null, unsentEdits: [] });
+    known.generation += 1;
   }
 
-  async function fetchMatch(entry: Entry): Promise<void> {
-    if (!entry.own) await logStorage.load(entry);
-    const { id, ownerId, generation, seen } = entry;
+  function receive(known: KnownMatch, match: Match): void {
+    const log = scoringLog(known);
+    known.seen = { match, state: replay(match.logSetup ?? match.setup, match.events) };
+    matchStore.setFailure(known.id, null);
+    if (match.scoredHere) takeAsScorer(known, known.seen);
+    else if (log) yieldToScorer(known, log, match);
+    else return matchStore.publish(known);
+    void logStorage.save(known);
+  }
+
+  function markMissing(known: KnownMatch): void {
+    known.seen = null;
+    if (!scoringLog(known)) return matchStore.publish(known);
+    amendLog(known, { created: false, ackedSeq: 0, refusal: null });
+    known.generation += 1;
+    void logStorage.save(known);
+  }
+
+  function markRefused(known: KnownMatch, { code, message }: Refusal): void {
+    if (shallow(scoringLog(known)?.refusal, { code, message })) return;
+    amendLog(known, { refusal: { code, message } });
+    void logStorage.save(known);
+  }
+
+  function markRemoved(known: KnownMatch): void {
+    const log = scoringLog(known);
+    const isCasual = (known.own?.log ?? known.seen?.match)?.club === null;
+    const message = isCasual ? 'This game was deleted.' : 'This match was cancelled.';
+    const failure = new ApiError('not_found', message, 404, { removed: true });
+    matchStore.setFailure(known.id, failure);
+    if (log && log.ackedSeq < log.events.length) {
+      amendLog(known, { created: false });
+      markRefused(known, failure);
+    } else void logStorage.erase(known);
+  }
+
+  function takeFailure(known: KnownMatch, failure: ApiError): void {
+    if (failure.code === 'not_found' && failure.details.removed) return markRemoved(known);
+    if (failure.code === 'not_found') markMissing(known);
+    else if (!failure.temporary) {
+      known.seen = null;
+      matchStore.publish(known);
+    }
+    matchStore.setFailure(known.id, failure);
+  }
+
+  async function fetchMatch(known: KnownMatch): Promise<void> {
+    if (!known.own) await logStorage.load(known);
+    const { id, ownerId, generation, seen } = known;
     if (ownerId === null || !idSchema.safeParse(id).success) {
       return matchStore.setFailure(
         id,
         new ApiError('not_found', 'This match is not on this device.'),
       );
     }
-    if (ownerId !== matchStore.userId() || entry.own?.log.created === false) return;
+    if (ownerId !== matchStore.userId() || scoringLog(known)?.created === false) return;
     const answer = await client.call(api.getMatch, { params: { id } }).catch((e: ApiError) => e);
-    if (generation !== entry.generation) return void refresh(entry);
-    if (answer instanceof ApiError) {
-      if (answer.outOfReach) miss(entry);
-      return matchStore.setFailure(id, answer);
-    }
-    const heardLater = entry.seen !== seen && (entry.seen?.match.version ?? 0) > answer.version;
-    if (!heardLater) receive(entry, answer);
+    if (generation !== known.generation) return void refresh(known);
+    if (answer instanceof ApiError) return takeFailure(known, answer);
+    const heardLater = known.seen !== seen && (known.seen?.match.version ?? 0) > answer.version;
+    if (!heardLater) receive(known, answer);
   }
   const refresh = inTurnPer(fetchMatch);
 
-  function hearScored(entry: Entry, { version, events, score, status }: MatchScored): void {
-    if (scoringLog(entry)) return;
-    if (!entry.seen) return void refresh(entry);
-    const { match } = entry.seen;
+  function hearScored(known: KnownMatch, { version, events, score, status }: MatchScored): void {
+    if (scoringLog(known)) return;
+    if (!known.seen) return void refresh(known);
+    const { match } = known.seen;
     if (version <= match.version) return;
     const follows = version === match.version + 1 && events[0]?.seq === match.events.length + 1;
-    if (!follows) return void refresh(entry);
+    if (!follows || !knownEventsSchema.safeParse(events).success) return void refresh(known);
 
     const state = events.reduce(
-      (before, event) => applyAction(match.setup, before, event),
-      entry.seen.state,
+      (before, event) => applyAction(match.logSetup ?? match.setup, before, event),
+      known.seen.state,
     );
-    const games = status === 'corrected' ? match.games : [...state.games];
+    const games = match.correction ? match.games : [...state.games];
     const next = { ...match, version, score, status, games, events: [...match.events, ...events] };
     const endedAt = status === 'live' ? null : (match.endedAt ?? lastActiveAt(next));
-    entry.seen = { match: { ...next, endedAt }, state };
-    matchStore.publish(entry);
+    known.seen = { match: { ...next, endedAt }, state };
+    matchStore.publish(known);
   }
 
-  return { receive, refresh, hearScored, lose };
+  return { receive, refresh, hearScored, markMissing, markRemoved, markRefused };
 }

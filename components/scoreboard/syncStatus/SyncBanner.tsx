@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSpoken } from '@/components/shared';
+import { Pressable } from '@/components/ui';
 import { useMatch } from '@/hooks/device/useMatch';
-import { useConnection } from '@/stores/connection';
 
 import { ScoreboardText } from '../text/ScoreboardText';
 import type { ScoreboardProps } from '../Half';
 import { SyncDialog } from './SyncDialog';
-import { lostScore, syncLook, TONES } from './syncLooks';
+import { lostScore, TONES, useSyncLook } from './syncLooks';
 
 /** Floats over room kept for it, and lets taps through unless it needs an answer. */
 export function SyncBanner({ match, layout }: ScoreboardProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const online = useConnection((connection) => connection.online);
+  const lookOf = useSyncLook(match.id);
   const banner = useMatch(match.id, (held) => {
-    const { label, tone } = syncLook(held, online);
+    const { label, tone } = lookOf(held);
     return tone && { label, tone, lost: lostScore(held), refused: held.sync === 'refused' };
   });
   useSpoken(banner?.label);

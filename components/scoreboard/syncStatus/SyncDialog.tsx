@@ -3,28 +3,30 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useMatch } from '@/hooks/device/useMatch';
-import { useConnection } from '@/stores/connection';
 import { goOnFromServer } from '@/stores/matches';
 
-import type { MatchDialogProps } from '../carrom/EndGameDialog';
-import { lostScore, syncLook } from './syncLooks';
-import { useGuardOnClose } from '../touch/TapGuard';
+import { lostScore, useSyncLook } from './syncLooks';
 
-export function SyncDialog({ match, onClose }: MatchDialogProps): ReactElement | null {
-  const online = useConnection((connection) => connection.online);
+interface SyncDialogProps {
+  match: { id: string };
+  onClose: () => void;
+}
+
+export function SyncDialog({ match, onClose }: SyncDialogProps): ReactElement | null {
+  const lookOf = useSyncLook(match.id);
   const held = useMatch(match.id, (whole) => whole);
-  useGuardOnClose();
   if (!held) return null;
-  const { label, explanation } = syncLook(held, online);
+  const { label, explanation } = lookOf(held);
   if (held.sync === 'refused') {
     return (
       <ConfirmDialog
         open
         danger
+        needsConnection
         title={label}
         message={explanation}
         cancelLabel="Keep mine"
-        confirmLabel="Go on from the server's score"
+        confirmLabel={held.onServer ? "Go on from the server's score" : 'Erase this match'}
         onConfirm={() => goOnFromServer(match.id)}
         onClose={onClose}
       >

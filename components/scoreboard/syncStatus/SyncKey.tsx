@@ -1,14 +1,12 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
 import { useMatchLater } from '@/hooks/device/useMatch';
-import { useConnection } from '@/stores/connection';
-import type { DeviceMatch } from '@/stores/matches';
 
 import { BarIcon } from '../frame/BarKey';
 import { SyncDialog } from './SyncDialog';
-import { syncLook, TONES } from './syncLooks';
+import { TONES, useSyncLook } from './syncLooks';
 
 function SyncIcon({
   matchId,
@@ -17,9 +15,7 @@ function SyncIcon({
   matchId: string;
   onPress: () => void;
 }): ReactElement | null {
-  const online = useConnection((connection) => connection.online);
-  const lookOf = useCallback((match: DeviceMatch) => syncLook(match, online), [online]);
-  const look = useMatchLater(matchId, lookOf);
+  const look = useMatchLater(matchId, useSyncLook(matchId));
   if (!look) return null;
   const color = look.tone ? TONES[look.tone].ground : colors.surface;
   return <BarIcon icon={look.icon} label={look.label} color={color} onPress={onPress} />;

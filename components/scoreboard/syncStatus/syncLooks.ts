@@ -1,8 +1,13 @@
-import { boardScore, progressLabel } from '@club-scoreboard/core';
+import { boardScore, hasStarted, progressLabel } from '@club-scoreboard/core';
+import { useCallback } from 'react';
 
 import type { IconName } from '@/components/ui';
 import { colors } from '@/constants/theme';
+import { isReleased } from '@/hooks/device/useDeviceMatches';
+import { useMatch } from '@/hooks/device/useMatch';
+import { useConnection } from '@/stores/connection';
 import type { DeviceMatch } from '@/stores/matches';
+import { useTonight } from '@/stores/tonight';
 
 interface SyncLook {
   icon: IconName;
@@ -36,6 +41,19 @@ const SYNC_LOOKS: Record<DeviceMatch['sync'], SyncLook> = {
     explanation: 'Your sign-in has expired. Keep scoring: the points are sent once you sign in.',
     tone: 'warning',
   },
+  updateNeeded: {
+    icon: 'system-update',
+    label: 'Update the app – scores saved on this device',
+    explanation:
+      'The server is newer than this app. Keep scoring: the points are sent after the update.',
+    tone: 'warning',
+  },
+  waiting: {
+    icon: 'hourglass-empty',
+    label: 'Waiting for staff to accept this match',
+    explanation: 'It was not seated at a station, so it counts once club staff accept it.',
+    tone: 'warning',
+  },
   elsewhere: {
     icon: 'visibility',
     label: 'Scored elsewhere',
@@ -51,14 +69,14 @@ const SYNC_LOOKS: Record<DeviceMatch['sync'], SyncLook> = {
   refused: {
     icon: 'sync-problem',
     label: 'Not synced',
-    explanation: 'The server refused the latest points. They are still on this device.',
+    explanation: 'The server refused this score. It is still on this device.',
     tone: 'error',
   },
   storageFailed: {
     icon: 'error-outline',
     label: 'Not saved on this device – keep the app open',
     explanation:
-      'This device could not store the score; it may be full. Free some space and keep scoring. The app keeps trying.',
+      'The storage of this device is full or blocked. Keep scoring: while you are signed in and online, the points still reach the server.',
     tone: 'error',
   },
 };
@@ -77,9 +95,45 @@ const WATCHING_OFFLINE: SyncLook = {
   tone: 'warning',
 };
 
-export function syncLook({ role, sync }: DeviceMatch, online: boolean): SyncLook {
+const RESULT_FINAL: SyncLook = {
+  ...SYNC_LOOKS.refused,
+  label: 'Not synced – ask staff',
+  explanation: 'This result is final. Your score stays on this device: ask staff to enter it.',
+};
+
+/** `openNightId` is undefined where this device has no panel of the match's club. */
+function releaseOf({ club, state }: DeviceMatch, openNightId: string | null | undefined): string {
+  if (openNightId === undefined) return 'Stopped by staff';
+  if (openNightId !== club?.sessionId) return 'The night is closed';
+  return hasStarted(state)
+    ? `Staff freed ${club.stationLabel ?? 'its station'}`
+    : 'Cancelled by staff';
+}
+
+function syncLook(match: DeviceMatch, online: boolean, openNightId?: string | null): SyncLook {
+  const { role, sync, refusalCode } = match;
+  const look = SYNC_LOOKS[sync];
+  if (sync === 'refused' && refusalCode === 'result_final') return RESULT_FINAL;
   if (role === 'watcher' && !online) return WATCHING_OFFLINE;
-  return role === 'open' ? OPEN_TO_CLAIM : SYNC_LOOKS[sync];
+  if (role === 'open') return OPEN_TO_CLAIM;
+  if (look.tone || !isReleased(match)) return look;
+  return {
+    ...look,
+    label: `${releaseOf(match, openNightId)} – you can play on`,
+    explanation: 'This match has no station any more. It still counts if you finish it.',
+    tone: 'warning',
+  };
+}
+
+/** Gives the way to word a match's sync status. That keeps its identity while a match is scored. */
+export function useSyncLook(matchId: string): (match: DeviceMatch) => SyncLook {
+  const online = useConnection((connection) => connection.online);
+  const clubId = useMatch(matchId, ({ club }) => club?.id) ?? '';
+  const openNightId = useTonight(({ feeds }) => {
+    const tonight = feeds[clubId]?.tonight;
+    return tonight && (tonight.session?.id ?? null);
+  });
+  return useCallback((match) => syncLook(match, online, openNightId), [online, openNightId]);
 }
 
 export const TONES = {

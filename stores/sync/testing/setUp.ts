@@ -1,4 +1,4 @@
-import { api } from '@club-scoreboard/core';
+import { api, localDateOf } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 
@@ -35,7 +35,7 @@ export async function setUpClubMatch() {
   const basics = await setUp();
   const { owner, members, club, params } = await createTestClub(basics.world.server, ['Ben']);
   const [member] = members;
-  const localDate = '2030-01-01';
+  const localDate = localDateOf(basics.world.clock.now());
   const players = SINGLES.players.map(({ seat }) => ({ seat, checkInId: randomUUID() }));
   for (const { seat, checkInId } of players) {
     await owner.call(api.checkInGuest, { params, body: { localDate, checkInId, name: seat } });

@@ -1,0 +1,1 @@
+export { DeviceGamesScreen as default } from '@/components/home/DeviceGamesScreen';
