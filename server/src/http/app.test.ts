@@ -149,3 +149,15 @@ test.each(['/api/health', '/api/me', '/api/nothing'])(
     expect(headers.get('access-control-expose-headers')).toContain(API_VERSION_HEADER);
   },
 );
+
+test('an ended sign-in says whether its account was deleted', async () => {
+  const server = await testServer();
+  const [asha, ben] = [await server.signIn('Asha'), await server.signIn('Ben')];
+  await asha.call(api.signOut);
+  await ben.call(api.deleteMe);
+  expect((await asha.send(api.getMe)).body).toEqual({
+    code: 'unauthorized',
+    message: 'Sign in to go on',
+  });
+  expect((await ben.send(api.getMe)).body).toMatchObject({ code: 'unauthorized', removed: true });
+});

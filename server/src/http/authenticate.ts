@@ -20,15 +20,28 @@ export function signedOut(): Refusal {
   return new Refusal('unauthorized', 'Sign in to go on');
 }
 
+/** Says if the account was deleted, so that its other devices erase what they hold of it. */
+async function signInEnded({ db }: Context, userId: string): Promise<Refusal> {
+  const user = await db
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user?.deletedAt
+    ? new Refusal('unauthorized', 'This account was deleted', { removed: true })
+    : signedOut();
+}
+
 /** Asks the database every time, so a revocation holds at once in every process. */
-export async function requireSignIn(context: Context, { signInId }: SignIn): Promise<void> {
+export async function requireSignIn(context: Context, { userId, signInId }: SignIn): Promise<void> {
   const [found] = await findSignIn(context.db, { id: signInId, now: context.now() });
-  if (!found) throw signedOut();
+  if (!found) throw await signInEnded(context, userId);
 }
 
 export async function authenticate(context: Context, token: string): Promise<SignIn> {
   const claims = context.signer.readToken(token);
-  if (!claims || claims.expiresAt <= context.now()) throw signedOut();
+  if (!claims) throw signedOut();
+  if (claims.expiresAt <= context.now()) throw await signInEnded(context, claims.userId);
   await requireSignIn(context, claims);
   return { userId: claims.userId, signInId: claims.signInId };
 }

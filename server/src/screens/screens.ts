@@ -2,7 +2,7 @@ import { type ClubScreen, SCREENS_PER_CLUB, type SignedIn } from '@club-scoreboa
 import { randomUUID } from 'node:crypto';
 
 import { renewSignIn } from '../accounts/signIns';
-import { lockClub, tellClub, tellUser } from '../clubs/changes';
+import { lockClub, tellClub, tellUser } from '../live/changes';
 import type { Context, Transaction } from '../context';
 import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
