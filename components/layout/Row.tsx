@@ -16,6 +16,8 @@ interface RowProps {
   /** Buttons of its own, kept outside what is pressed. */
   actions?: ReactNode;
   chevron?: boolean;
+  /** Never cut short: for names, whose "(2)" tells people apart. */
+  whole?: boolean;
   onPress?: () => void;
   'aria-label'?: string;
   testID?: string;
@@ -31,6 +33,7 @@ export function Row({
   trailing,
   actions,
   chevron,
+  whole,
   onPress,
   testID,
   'aria-label': label,
@@ -40,11 +43,11 @@ export function Row({
       {icon && <Icon name={icon} color={colors.primary.DEFAULT} />}
       {leading}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={whole ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={whole ? undefined : 3}>
             {subtitle}
           </Text>
         ) : null}

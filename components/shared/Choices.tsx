@@ -58,6 +58,8 @@ export function Segmented<Value extends string | number>({
 
 interface ChipProps {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   checked: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
@@ -68,15 +70,19 @@ interface ChipProps {
 
 export function Chip({
   label,
+  detail,
   checked,
   onPress,
   role = 'checkbox',
   color = colors.primary.DEFAULT,
   disabled,
 }: ChipProps): ReactElement {
+  const ink = checked ? 'text-white' : 'text-chip-ink';
   return (
     <Pressable
       role={role}
+      aria-label={label}
+      accessibilityHint={detail}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
@@ -90,7 +96,10 @@ export function Chip({
           color={checked ? colors.surface : colors.chip.ink}
         />
       )}
-      <NameText name={label} variant="label" className={checked ? 'text-white' : 'text-chip-ink'} />
+      <View className="shrink">
+        <NameText name={label} variant="label" className={ink} />
+        {detail ? <Text className={`text-xs ${ink}`}>{detail}</Text> : null}
+      </View>
     </Pressable>
   );
 }

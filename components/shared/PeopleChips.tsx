@@ -9,6 +9,7 @@ import { Chip } from './Choices';
 export interface Candidate {
   id: string;
   name: string;
+  detail?: string;
 }
 
 interface PeopleChipsProps {
@@ -19,6 +20,8 @@ interface PeopleChipsProps {
   colorOf?: (id: string) => string | undefined;
   /** How many people it takes for a search field to show. */
   searchFrom?: number;
+  /** Shows them in the order given, and not by name. */
+  keepOrder?: boolean;
 }
 
 const MOST_SHOWN = 60;
@@ -32,18 +35,18 @@ export function toggled(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 }
 
-/** People to pick with one tap each, in alphabetical order. */
+/** People to pick with one tap each. */
 export function PeopleChips({
   candidates,
   picked,
   onToggle,
   colorOf,
   searchFrom = 30,
+  keepOrder = false,
 }: PeopleChipsProps): ReactElement {
   const [search, setSearch] = useState('');
-  const found = candidates
-    .filter(({ name }) => searchable(name).includes(searchable(search)))
-    .sort(byName);
+  const found = candidates.filter(({ name }) => searchable(name).includes(searchable(search)));
+  if (!keepOrder) found.sort(byName);
   const hidden = found.length - MOST_SHOWN;
 
   return (
@@ -58,10 +61,11 @@ export function PeopleChips({
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {found.slice(0, MOST_SHOWN).map(({ id, name }) => (
+        {found.slice(0, MOST_SHOWN).map(({ id, name, detail }) => (
           <Chip
             key={id}
             label={name}
+            detail={detail}
             checked={picked.includes(id)}
             color={colorOf?.(id)}
             onPress={() => onToggle(id)}
