@@ -4,7 +4,7 @@ import {
   type MatchSummary,
   type NightListing,
   type NightRecord,
-  type Stats,
+  type WaitingMatch,
 } from '@club-scoreboard/core';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
@@ -13,7 +13,7 @@ import type { ApiError } from '@/services/client/ApiError';
 
 export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, ApiError>;
 
-function nextPage({ nextCursor }: { nextCursor: string | null }): { cursor: string } | null {
+export function nextPage({ nextCursor }: { nextCursor: string | null }): { cursor: string } | null {
   return nextCursor ? { cursor: nextCursor } : null;
 }
 
@@ -32,10 +32,6 @@ export function useNightRecord(
   return useApiQuery(api.getNight, clubId ? { params: { clubId, sessionId } } : null);
 }
 
-export function useMyStats(): UseQueryResult<Stats, ApiError> {
-  return useApiQuery(api.getMyStats, {});
-}
-
-export function useClubStats(clubId: string): UseQueryResult<Stats, ApiError> {
-  return useApiQuery(api.getClubStats, { params: { clubId } });
+export function useWaitingMatches(clubId: string | null): UseQueryResult<WaitingMatch[], ApiError> {
+  return useApiQuery(api.listWaitingMatches, clubId ? { params: { clubId } } : null);
 }

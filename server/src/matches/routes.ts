@@ -1,6 +1,6 @@
 import { api } from '@club-scoreboard/core';
 
-import type { Caller } from '../accounts/signIns';
+import type { Caller } from '../http/authenticate';
 import { write } from '../context';
 import { deviceOf, type Feature, OK, serve } from '../http/serve';
 import { createCasualMatch, listLiveCasualMatches } from './casual';

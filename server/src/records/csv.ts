@@ -36,6 +36,8 @@ export interface ExportedMatch extends Pick<MatchRow, (typeof EXPORTED_COLUMNS)[
   scorer: string | null;
 }
 
+export type ExportedPlayers = Partial<Record<Seat, { id: string; name: string }>>;
+
 // Each side's score has a column of its own, since a spreadsheet reads "11-9" as a date.
 const COLUMNS = [
   'Night',
@@ -58,6 +60,7 @@ const COLUMNS = [
   'Set',
   'Ending',
   'Setup',
+  'Player ids',
 ];
 
 /** The byte order mark is what makes Excel read the file as UTF-8. */
@@ -89,7 +92,7 @@ function utc(time: number | null): string {
 }
 
 /** One row for each game. */
-export function csvRows(match: ExportedMatch, names: Partial<Record<Seat, string>>): string {
+export function csvRows(match: ExportedMatch, players: ExportedPlayers): string {
   const setup = setupOf(match);
   const games = gamesPlayed(JSON.parse(match.games) as Game[]);
   const ending = endingOf(games);
@@ -105,21 +108,23 @@ export function csvRows(match: ExportedMatch, names: Partial<Record<Seat, string
     SPORT_LABELS[setup.sport],
     text(formatLabel(setup)),
     MODE_LABELS[setup.mode],
-    ...SEATS.map((seat) => text(names[seat])),
+    ...SEATS.map((seat) => text(players[seat]?.name)),
     shownStatus(match),
     countsInStats(match.status) ? match.winner : '',
   ].join();
+  const playerIds = SEATS.flatMap((seat) => players[seat]?.id ?? []).join(' ');
   const rows = games.map(({ scoreA, scoreB, winner, queen }, index) => [
     start,
     index + 1,
     ...(ending === 'noScore' || ending === 'walkover' ? ['', ''] : [scoreA, scoreB]),
     winner,
-    queen === 'none' ? 'Not covered' : text(queen && names[queen]),
+    queen === 'none' ? 'Not covered' : text(queen && players[queen]?.name),
     text(match.scorer),
     match.id,
     addsUp ? setOf(index) : '',
     ending === 'retired' || ending === 'walkover' ? ending : '',
     text(match.setup),
+    playerIds,
   ]);
   return `${rows.join('\r\n')}\r\n`;
 }

@@ -2,9 +2,12 @@ import { api } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
+import { write } from '../context';
 import { createTestClub } from '../testing';
+import { readSession } from './nights';
 import { riverside } from './testing/riverside';
 import { board, final, PLAYER, QUICK, rallies, SIMPLE } from './testing/scoreNight';
+import { addUnseatedMatches } from './unseated';
 
 /** For files whose cells hold no comma. */
 function rowsOf(csv: string) {
@@ -30,7 +33,7 @@ describe('the CSV export', () => {
     expect(headers.get('content-disposition')).toContain('Riverside-results.csv');
     expect(body).toMatch(/^\uFEFFNight,/);
     expect(rowsOf(body)).toMatchObject([
-      { Night: '2027-01-05', 'Match id': long, Game: '1', 'Score A': '11', 'Score B': '9' },
+      { Night: '2025-01-05', 'Match id': long, Game: '1', 'Score A': '11', 'Score B': '9' },
       { 'Match id': long, Game: '2', 'Score A': '12', 'Match winner': 'A', Scorer: 'Olive' },
       { Station: 'Board 1', 'Player B2': 'சாம் 🎯', Queen: 'சாம் 🎯', 'Game winner': 'B' },
       { Status: 'abandoned', 'Match winner': '', 'Score A': '2', 'Player A2': '' },
@@ -49,6 +52,8 @@ describe('the CSV export', () => {
     ['1e5', "'1e5"],
     ['True', "'True"],
     ['Lee, "Ace"', '"Lee, ""Ace"""'],
+    ['x;=1+1;', `"x;'=1+1;"`],
+    ['Lee; Jr', '"Lee; Jr"'],
     ['May', 'May'],
     ['Mark 2', 'Mark 2'],
     ['2Pac', '2Pac'],
@@ -61,17 +66,65 @@ describe('the CSV export', () => {
   });
 
   it('gives every match once across its pages, or just one night', async () => {
-    const { night, nextNight, owner, params } = await riverside();
-    const ids = Array.from({ length: 120 }, () => randomUUID());
-    for (const id of ids) await night.add(QUICK, ['Asha', 'Ben'], [final(11, 0)], id);
+    const { night, nextNight, owner, params, server, members } = await riverside();
+    const ids = Array.from({ length: 510 }, () => randomUUID());
+    await write(server.context, async (tx) => {
+      const played = {
+        night: await readSession(tx.db, params.clubId, night.params.sessionId),
+        setup: QUICK,
+        players: ['A1', 'B1'].map((seat, index) => ({ seat, playerId: members[index].id })),
+        entries: [final(11, 0)],
+        startedAt: 1,
+      };
+      await addUnseatedMatches(
+        tx,
+        { ...params, origin: 'imported' },
+        ids.map((id) => ({ id, ...played })),
+      );
+    });
     await night.close();
-    const later = await nextNight('2027-01-12');
+    const later = await nextNight();
     const last = await later.play(QUICK, ['Asha', 'Ben'], [final(11, 0)]);
 
     const exported = async (query) =>
       rowsOf(await owner.call(api.exportResults, { params, query })).map((row) => row['Match id']);
     expect((await exported({})).sort()).toEqual([...ids, last].sort());
     expect(await exported({ sessionId: later.params.sessionId })).toEqual([last]);
+  });
+
+  it('tells sets, endings and added results', async () => {
+    const { night, owner, params } = await riverside();
+    const sets = { ...SIMPLE, format: 'points', target: 25, bestOf: 3 };
+    await night.play(QUICK, ['Asha', 'Ben'], [{ type: 'retire', side: 'B' }]);
+    await night.add(
+      sets,
+      ['Asha', 'Ben'],
+      [...board('A', 13), ...board('A', 12), ...board('B', 3), { type: 'retire', side: 'A' }],
+    );
+    expect(rowsOf(await owner.call(api.exportResults, { params, query: {} }))).toMatchObject([
+      { Status: 'finished', Set: '', Ending: 'walkover', 'Score A': '', 'Match winner': 'A' },
+      { Status: 'added', 'Started (UTC)': '', Set: '1', Ending: 'retired', 'Match winner': 'B' },
+      { Set: '1', 'Score A': '12' },
+      { Set: '2', 'Score B': '3' },
+      { Set: '2', 'Score A': '0', 'Game winner': '' },
+    ]);
+  });
+
+  it('follows the filter and the period', async () => {
+    const { night, nextNight, owner, params, members } = await riverside();
+    const first = await night.play(QUICK, ['Asha', 'Ben'], [final(11, 0)]);
+    const carrom = await night.play(SIMPLE, ['Chen', 'Ben'], board('A', 3));
+    await night.close();
+    const last = await (
+      await nextNight(members, '2025-02-01')
+    ).play(QUICK, ['Asha', 'Dev'], [final(11, 0)]);
+
+    const exported = async (query) =>
+      rowsOf(await owner.call(api.exportResults, { params, query })).map((row) => row['Match id']);
+    expect(await exported({ sport: 'carrom' })).toEqual([carrom]);
+    expect(await exported({ playerId: members[0].id })).toEqual([first, last]);
+    expect(await exported({ to: '2025-01-31' })).toEqual([first, carrom]);
+    expect(await exported({ from: '2025-02-01', sport: 'tt' })).toEqual([last]);
   });
 
   it("refuses another club's night", async () => {

@@ -8,7 +8,13 @@ import type { Database } from '../database/open';
 import type { Download } from '../http/serve';
 import { withKept } from '../players/find';
 import { nameInClub } from '../players/names';
-import { CSV_HEAD, csvRows, EXPORTED_COLUMNS, type ExportedMatch } from './csv';
+import {
+  CSV_HEAD,
+  csvRows,
+  EXPORTED_COLUMNS,
+  type ExportedMatch,
+  type ExportedPlayers,
+} from './csv';
 import { inPeriod, passesFilter } from './filter';
 import { readSession } from './nights';
 
@@ -42,12 +48,14 @@ function readPage(
     .execute();
 }
 
-/** Reads the club's names once, since joining them to every seat takes most of an export's time. */
-async function readNames(
+/** Reads the club's players once, since joining them to every seat takes most of an export's time. */
+async function readPlayers(
   db: Database,
   clubId: string,
-): Promise<(seats: string) => Partial<Record<Seat, string>>> {
-  const players = await withKept(db, clubId).select(['players.id', 'kept.shownName']).execute();
+): Promise<(seats: string) => ExportedPlayers> {
+  const players = await withKept(db, clubId)
+    .select(['players.id', 'players.keptId', 'kept.shownName', 'kept.kind'])
+    .execute();
   const visits = await db
     .selectFrom('sessions')
     .innerJoin('checkIns', 'checkIns.sessionId', 'sessions.id')
@@ -55,13 +63,15 @@ async function readNames(
     .where('clubId', '=', clubId)
     .where('alias', 'is not', null)
     .execute();
-  const names = new Map(players.map((player) => [player.id, player.shownName]));
+  const byId = new Map(players.map((player) => [player.id, player]));
   const aliases = new Map(visits.map(({ id, alias }) => [id, alias]));
   return (seats) => {
-    const named: Partial<Record<Seat, string>> = {};
+    const named: ExportedPlayers = {};
     for (const seated of seats.split(',')) {
       const [seat, playerId, checkInId] = seated.split(' ') as [Seat, string, string];
-      named[seat] = aliases.get(checkInId) ?? shownName(names.get(playerId) ?? '');
+      const { keptId = playerId, kind, shownName: name = '' } = byId.get(playerId) ?? {};
+      const id = kind === 'guest' ? `guest:${keptId}` : keptId;
+      named[seat] = { id, name: aliases.get(checkInId) ?? shownName(name) };
     }
     return named;
   };
@@ -69,10 +79,10 @@ async function readNames(
 
 async function* csvPages(db: Database, clubId: string, query: ExportQuery): AsyncGenerator<string> {
   yield CSV_HEAD;
-  const namesIn = await readNames(db, clubId);
+  const playersIn = await readPlayers(db, clubId);
   let page = await readPage(db, clubId, query, undefined);
   while (page.length > 0) {
-    yield page.map((match) => (match.seats ? csvRows(match, namesIn(match.seats)) : '')).join('');
+    yield page.map((match) => (match.seats ? csvRows(match, playersIn(match.seats)) : '')).join('');
     // SQLite answers without leaving the event loop's turn; this lets waiting requests in.
     await setImmediate();
     page = await readPage(db, clubId, query, page.at(-1));

@@ -1,4 +1,4 @@
-import { api, gameScores, HISTORY_PAGE_SIZE, matchTitle } from '@club-scoreboard/core';
+import { api, scoreLine, HISTORY_PAGE_SIZE, matchTitle } from '@club-scoreboard/core';
 import { describe, expect, it } from 'vitest';
 
 import { startCasualMatch } from '../testing/evening';
@@ -13,25 +13,52 @@ describe('history', () => {
     await night.play(QUICK, ['Chen', 'Ben'], [final(11, 2)]);
     await night.play(PLAYER, ['Asha', 'Ben'], rallies('AB'));
     await night.close();
-    const later = await nextNight('2027-01-12', [ben, chen]);
+    const later = await nextNight([ben, chen], '2025-01-12');
     await later.play(SIMPLE, ['Ben', 'Sam'], board('A', 4));
 
     const list = async (query) =>
       (await asha.call(api.listNights, { params, query })).items.map(
         ({ date, people, matches }) => `${date} ${people} ${matches.tt}+${matches.carrom}`,
       );
-    expect(await list({})).toEqual(['2027-01-12 3 0+1', '2027-01-05 5 2+0']);
-    expect(await list({ sport: 'carrom' })).toEqual(['2027-01-12 3 0+1']);
-    expect(await list({ playerId: asha.id })).toEqual(['2027-01-05 5 1+0']);
-    expect(await list({ playerId: ben.id, sport: 'tt' })).toEqual(['2027-01-05 5 2+0']);
+    expect(await list({})).toEqual(['2025-01-12 3 0+1', '2025-01-05 5 2+0']);
+    expect(await list({ sport: 'carrom' })).toEqual(['2025-01-12 3 0+1']);
+    expect(await list({ playerId: asha.id })).toEqual(['2025-01-05 5 1+0']);
+    expect(await list({ playerId: ben.id, sport: 'tt' })).toEqual(['2025-01-05 5 2+0']);
     expect(await list({ playerId: chen.id, sport: 'carrom' })).toEqual([]);
+  });
+
+  it('follows a merge in the filter, the seats and the lists of matches', async () => {
+    const { night, owner, params, members } = await riverside();
+    const id = await night.play(QUICK, ['Sam', 'Ben'], [final(11, 2)]);
+    await night.close();
+    const sam = (await night.read()).matches[0].players[0].playerId;
+    const ofOwner = async () => [
+      (await owner.call(api.listNights, { params, query: { playerId: owner.id } })).items,
+      (await owner.call(api.listMyMatches, { query: {} })).items,
+      (
+        await members[0].call(api.listPlayerMatches, {
+          params: { ...params, playerId: owner.id },
+          query: {},
+        })
+      ).items,
+    ];
+    expect(await ofOwner()).toEqual([[], [], []]);
+
+    await owner.call(api.mergePlayer, {
+      params: { ...params, playerId: sam },
+      body: { into: owner.id },
+    });
+    const match = {
+      id,
+      players: [{ playerId: owner.id, name: 'Olive', guest: false }, { name: 'Ben' }],
+    };
+    expect(await ofOwner()).toMatchObject([[{ matches: { tt: 1 } }], [match], [match]]);
   });
 
   it('pages nights that opened in the same instant without losing one', async () => {
     const { night, nextNight, owner, params } = await riverside([]);
     await night.close();
-    for (let count = 0; count < HISTORY_PAGE_SIZE; count++)
-      await (await nextNight('2027-01-05')).close();
+    for (let count = 0; count < HISTORY_PAGE_SIZE; count++) await (await nextNight()).close();
     const first = await owner.call(api.listNights, { params, query: {} });
     const second = await owner.call(api.listNights, {
       params,
@@ -87,7 +114,10 @@ describe('history', () => {
 
     const [match] = (await night.read()).matches;
     expect(matchTitle(match.players)).toBe('Aisha & Ben vs Unnamed player & Sam');
-    expect([match.club.stationLabel, gameScores(match)]).toEqual(['Board 1', '9–0']);
+    expect([match.club.stationLabel, scoreLine(match.setup, match.games)]).toEqual([
+      'Board 1',
+      '9–0',
+    ]);
     expect(await leaderboard('carrom')).toEqual(['Aisha 1-0']);
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { lockClub, tellClub } from '../clubs/changes';
+import { lockClub, tellClub } from '../live/changes';
 import type { Transaction } from '../context';
 import { batches } from '../database/batches';
 import type { SessionRow } from '../database/tables';

@@ -1,6 +1,6 @@
 import { api, type MatchRecord } from '@club-scoreboard/core';
 
-import type { Caller } from '../accounts/signIns';
+import type { Caller } from '../http/authenticate';
 import { write } from '../context';
 import type { Database } from '../database/open';
 import type { MatchRow } from '../database/tables';
@@ -34,7 +34,7 @@ async function presentRecord(db: Database, row: MatchRow, caller: Caller): Promi
     match,
     night: await readNightOf(db, row),
     changes: await readChanges(db, row),
-    headToHead: await readHeadToHead(db, row, match.players),
+    headToHead: await readHeadToHead(db, row),
   };
 }
 

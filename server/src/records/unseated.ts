@@ -1,6 +1,6 @@
 import type { Entry, MatchOrigin, Seat } from '@club-scoreboard/core';
 
-import { tellClub } from '../clubs/changes';
+import { tellClub } from '../live/changes';
 import type { Transaction } from '../context';
 import { batches } from '../database/batches';
 import { prepared } from '../database/prepared';

@@ -36,7 +36,7 @@ export interface Evening extends TestClub<['Asha', 'Ben']> {
 export async function playEvening(server: TestServer): Promise<Evening> {
   const made = await createTestClub(server, ['Asha', 'Ben']);
   const { owner, params, members, club } = made;
-  const localDate = '2027-01-06';
+  const localDate = new Date(server.clock.now()).toISOString().slice(0, 10);
   const userIds = members.map(({ id }) => id);
   const { people } = await owner.call(api.checkIn, { params, body: { localDate, userIds } });
   const players = (['A1', 'B1'] as const).map((seat, index) => ({

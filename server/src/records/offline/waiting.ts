@@ -1,6 +1,6 @@
 import { type Game, shownName, WAITING_MATCHES, type WaitingMatch } from '@club-scoreboard/core';
 
-import { tellClub } from '../../clubs/changes';
+import { tellClub } from '../../live/changes';
 import type { Transaction } from '../../context';
 import type { Database } from '../../database/open';
 import type { WaitingMatchRow } from '../../database/tables/matches';

@@ -12,13 +12,13 @@ export async function riverside(guests = ['Sam']) {
     server.clock.advance(1000);
     return server.clock.now();
   };
-  const nextNight = (localDate: string, present = members as readonly { id: string }[]) =>
-    scoreNight(owner, club, present, { guests, localDate, now });
+  const nextNight = (present = members as readonly { id: string }[], date?: string) =>
+    scoreNight(owner, club, present, { guests, date, now });
   return {
     ...made,
     server,
     nextNight,
-    night: await nextNight('2027-01-05'),
+    night: await nextNight(members, '2025-01-05'),
     /** Such as "Asha 2-1". */
     async leaderboard(sport: Sport = 'tt') {
       const { players } = (await owner.call(api.getClubStats, { params }))[sport];

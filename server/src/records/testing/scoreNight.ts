@@ -19,7 +19,8 @@ export const rallies = (sides: string) => [...sides].map((side) => ({ type: 'poi
 
 interface Guests {
   guests?: string[];
-  localDate?: string;
+  /** The night's date, where it is not today's. */
+  date?: string;
   now?: () => number;
 }
 
@@ -28,9 +29,10 @@ export async function scoreNight(
   staff: TestClient,
   club: Club,
   members: readonly { id: string }[],
-  { guests = [], localDate = '2027-01-05', now = Date.now }: Guests = {},
+  { guests = [], date, now = Date.now }: Guests = {},
 ) {
   const clubId = club.id;
+  const localDate = new Date(now()).toISOString().slice(0, 10);
   const userIds = members.map(({ id }) => id);
   let tonight = await staff.call(api.checkIn, { params: { clubId }, body: { localDate, userIds } });
   for (const name of guests) {
@@ -38,6 +40,8 @@ export async function scoreNight(
     tonight = await staff.call(api.checkInGuest, { params: { clubId }, body });
   }
   const params = { clubId, sessionId: tonight.session!.id };
+  const redate = (to: string) => staff.call(api.changeNightDate, { params, body: { date: to } });
+  if (date) await redate(date);
   const lastSeq = new Map<string, number>();
 
   function lineUp(setup: Setup, names: readonly string[]) {
@@ -80,6 +84,7 @@ export async function scoreNight(
     seat,
     score,
     free,
+    redate,
     /** Frees the station afterwards, which abandons a match that the actions did not finish. */
     async play(setup: Setup, names: readonly string[], actions: readonly object[]) {
       const matchId = await seat(setup, names);
@@ -87,8 +92,11 @@ export async function scoreNight(
       await free(matchId);
       return matchId;
     },
-    correct: (matchId: string, entries: readonly object[]) =>
-      staff.call(api.correctResult, { params: { clubId, matchId }, body: { entries } as never }),
+    correct: (matchId: string, entries: readonly object[], rest = {}) =>
+      staff.call(api.correctResult, {
+        params: { clubId, matchId },
+        body: { entries, ...rest } as never,
+      }),
     setVoided: (matchId: string, voided: boolean) =>
       staff.call(api.setVoided, { params: { clubId, matchId }, body: { voided } }),
     add: (setup: Setup, names: readonly string[], entries: readonly object[], id = randomUUID()) =>
