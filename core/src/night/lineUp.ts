@@ -1,9 +1,11 @@
+import { usualGame, type NightRules } from '../api/clubs';
 import type { MatchSummary } from '../api/matches';
 import type { Seating } from '../api/nights';
-import type { SeatedPerson, Tonight } from '../api/tonight';
+import type { SeatedPerson, Tonight, TonightStation } from '../api/tonight';
 import { startState } from '../match/replay';
 import { seatsOfSide, SIDES, type Seat, type Side } from '../match/seats';
 import type { Setup } from '../match/setup';
+import { usualGameOf } from '../match/setupChoices';
 import { checkInIdsOf, freePeople, queueFor } from './availability';
 import { nextTeam } from './nextTeam';
 
@@ -17,6 +19,14 @@ export interface LineUp {
 
 /** As much of tonight's panel as it takes to call people from the queue. */
 export type Crowd = Pick<Tonight, 'people' | 'queue'> & Partial<Pick<Tonight, 'played'>>;
+
+/** What a new seating starts from: the station's last game, or else the club's usual one. */
+export function stationSetup(
+  rules: Pick<NightRules, 'usualGames'>,
+  { sport, lastSetup }: TonightStation,
+): Setup {
+  return usualGameOf(lastSetup ?? usualGame(rules, sport));
+}
 
 export function seatInOrder(seats: readonly Seat[], checkInIds: readonly string[]): SeatedPerson[] {
   return seats.flatMap((seat, index) => {

@@ -1,4 +1,4 @@
-import { lockClub } from '../clubs/changes';
+import { lockClub } from '../live/changes';
 import type { Transaction } from '../context';
 import { lockMatch } from '../matches/rows';
 import { updateMatch } from '../matches/update';

@@ -1,6 +1,6 @@
 import { closingTime, isHere, SESSION_HOURS, type Tonight } from '@club-scoreboard/core';
 
-import { tellClub } from '../clubs/changes';
+import { tellClub } from '../live/changes';
 import type { Transaction } from '../context';
 import type { SessionRow } from '../database/tables';
 import { lockMatch } from '../matches/rows';

@@ -1,7 +1,7 @@
 import { closingTime, isWithinADay, SPORTS, type Tonight } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
-import { lockClub, tellClub } from '../clubs/changes';
+import { lockClub, tellClub } from '../live/changes';
 import { readNightRules } from '../clubs/nightRules';
 import { findOpenSession } from '../clubs/openSession';
 import { type Context, type Transaction, write } from '../context';

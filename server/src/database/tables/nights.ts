@@ -19,10 +19,6 @@ export interface CheckInRow {
   playerId: string;
   /** Their name for this night only, where another had theirs. */
   alias: string | null;
-  userId: string | null;
-  guestName: string | null;
-  /** 1, or 2 and up for a later arrival with the same name. */
-  namesake: number;
   checkedInAt: Time;
   checkedOutAt: Time | null;
 }

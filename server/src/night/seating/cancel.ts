@@ -1,6 +1,6 @@
 import { hasStarted, isStaff } from '@club-scoreboard/core';
 
-import { tellClub } from '../../clubs/changes';
+import { tellClub } from '../../live/changes';
 import type { Transaction } from '../../context';
 import type { MatchRow, SeatingRow } from '../../database/tables';
 import type { Membership } from '../../http/access';
