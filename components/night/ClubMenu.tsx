@@ -5,8 +5,15 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Banner, ConfirmDialog, Menu } from '@/components/shared';
 import type { Night } from '@/hooks/night/useNight';
-import { closeNight } from '@/stores/nightActions';
+import { useReopenable } from '@/hooks/night/useReopenable';
+import { closeNight, reopenNight } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
+
+import { toastFailure } from './toastFailure';
+
+function openNightPage(clubId: string, sessionId: string): void {
+  router.push(`/night/${sessionId}?clubId=${clubId}`);
+}
 
 interface ClubMenuProps {
   night: Night;
@@ -17,6 +24,7 @@ interface ClubMenuProps {
 export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement {
   const { club, session, staff } = night;
   const [closingId, setClosingId] = useState<string | null>(null);
+  const closed = useReopenable(night);
   const page = (name: string) => (): void => router.push(`/clubs/${club.id}/${name}`);
 
   return (
@@ -29,19 +37,27 @@ export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement 
           session && {
             label: "Tonight's results",
             icon: 'format-list-numbered',
-            onPress: () => router.push(`/night/${session.id}`),
+            onPress: () => openNightPage(club.id, session.id),
           },
           { label: 'Wall view', icon: 'tv', hint: 'For a tablet or TV', onPress: page('wall') },
           { label: 'Announcements', icon: 'campaign', onPress: page('announcements') },
-          { label: 'Members', icon: 'groups', onPress: page('members') },
+          { label: 'Players', icon: 'groups', onPress: page('players') },
+          { label: 'Members', icon: 'badge', onPress: page('members') },
           staff && { label: 'Club settings', icon: 'settings', onPress: page('settings') },
           staff &&
             session && {
               label: 'Close the night',
               icon: 'nightlight',
               danger: true,
+              needsConnection: true,
               onPress: () => setClosingId(session.id),
             },
+          closed && {
+            label: 'Reopen the night',
+            icon: 'restore',
+            needsConnection: true,
+            onPress: () => toastFailure(reopenNight(club.id, closed.id)),
+          },
         ]}
       />
       {closingId && (
@@ -81,10 +97,11 @@ function CloseNightDialog({ clubId, sessionId, onClose }: CloseNightDialogProps)
     <ConfirmDialog
       open
       danger
+      needsConnection
       title="Close the night?"
-      message="Everyone is checked out and Up Next is cleared. A closed night cannot be reopened."
+      message="Check-in, seating and Up Next end, and you see the night's results."
       confirmLabel="Close the night"
-      onConfirm={() => closeNight(clubId, sessionId)}
+      onConfirm={() => closeNight(clubId, sessionId).then(() => openNightPage(clubId, sessionId))}
       onClose={onClose}
     >
       {stillPlaying.length > 0 && <Banner tone="warning" text={warning} />}

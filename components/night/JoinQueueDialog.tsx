@@ -1,4 +1,4 @@
-import { isHere, queueFor, SPORT_LABELS, type Sport } from '@club-scoreboard/core';
+import { isHere, queuedIds, SPORT_LABELS, type Sport } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
 import { DialogFailure, PeopleChips, Segmented, toggled } from '@/components/shared';
@@ -31,7 +31,7 @@ export function JoinQueueDialog({ night, sport, onClose }: JoinQueueDialogProps)
   const [teamSize, setTeamSize] = useState<1 | 2>(1);
   const [tapped, setTapped] = useState<string[]>([]);
   const myId = night.staff ? undefined : night.me?.checkInId;
-  const waiting = queueFor(night, sport).flatMap((entry) => entry.checkInIds);
+  const waiting = queuedIds(night, sport);
   const candidates = night.people
     .filter((person) => isHere(person) && ![myId, ...waiting].includes(person.checkInId))
     .map(({ checkInId, name }) => ({ id: checkInId, name }));
@@ -54,12 +54,13 @@ export function JoinQueueDialog({ night, sport, onClose }: JoinQueueDialogProps)
       onClose={onClose}
       footer={
         <>
-          <Text variant="caption" numberOfLines={1} className="w-full">
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="head" className="w-full">
             {order || 'Tap people in the order that they should play.'}
           </Text>
           <DialogFailure text={error} />
           <Button variant="outline" label="Cancel" onPress={onClose} />
           <Button
+            needsConnection
             label={myId ? joinLabel : 'Add to Up Next'}
             disabled={teams.length === 0 && !busy}
             busy={busy}

@@ -1,4 +1,4 @@
-import { matchTitle } from '@club-scoreboard/core';
+import { liveProgress, matchTitle, shownScore } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +11,6 @@ import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
 import type { Night } from '@/hooks/night/useNight';
 
 import { useReleaseActions } from './useReleaseActions';
-import { progress, shownScore } from './wording';
 
 function pillOf(match: LiveMatch): { label: string; tone: PillTone } {
   if (match.status === 'abandoned') return { label: 'Abandoned', tone: 'neutral' };
@@ -30,10 +29,11 @@ export function LiveMatchRow({ night, matchId, label }: LiveMatchRowProps): Reac
   const match = useLiveMatch(night.club.id, matchId);
   if (!match) return null;
   const { A, B } = shownScore(match.setup, match.score);
-  const stage = progress(match.setup, match.score);
+  const stage = liveProgress(match.setup, match.score);
 
   return (
     <Row
+      whole
       testID={`station-${label}`}
       title={label}
       subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
@@ -82,7 +82,7 @@ function StationMenu({ night, match, label }: StationMenuProps): ReactElement {
         items={[
           ...items,
           {
-            label: 'Open the board',
+            label: 'Open the scoreboard',
             icon: 'scoreboard',
             hint: match.scorer ? `${match.scorer.name} keeps the score` : undefined,
             onPress: () => openBoard(match.id),

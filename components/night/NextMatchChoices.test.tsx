@@ -34,7 +34,7 @@ async function showResult({
   synced = WON,
   scoredHere = true,
 } = {}) {
-  const club = fakeClub(tonightWith(matchAt(synced), waiting), settings);
+  const club = fakeClub({ ...tonightWith(matchAt(synced), waiting), ...settings });
   club.answer(api.seatPlayers, ({ params }) => ({
     ...matchAt(''),
     id: params.matchId,

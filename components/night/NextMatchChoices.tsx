@@ -1,24 +1,30 @@
 import {
   fillsEverySeat,
   matchTitle,
+  matchWinner,
+  reachedCap,
+  teamOn,
   type LineUp,
   type TonightStation,
 } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { OfflineNextMatch } from '@/components/offline/OfflineNextMatch';
 import { Button, Text } from '@/components/ui';
 import { sizes } from '@/constants/theme';
-import { loserIds } from '@/hooks/night/afterMatch';
 import { openBoard, returnToClub } from '@/hooks/night/navigation';
 import { useNextMatch } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
 import { useRejoin } from '@/hooks/night/useRejoin';
 import { useStationState } from '@/hooks/night/useStationState';
 import { useMatch } from '@/hooks/device/useMatch';
+import { isClubScreen } from '@/stores/clubScreen';
 import type { DeviceMatch } from '@/stores/matches';
 
+import { CalledTeams } from './CalledTeams';
 import { Countdown } from './Countdown';
+import { OfflineOffer } from './OfflineOffer';
 import { teamName, withNames } from './wording';
 
 /** The foot of a club match's result screen. */
@@ -26,6 +32,7 @@ export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement
   const match = useMatch(matchId, (whole) => whole);
   const night = useNight(match?.club?.id ?? null).data;
   if (!match?.club) return null;
+  if (match.origin === 'offline') return <OfflineNextMatch match={match} />;
   const { sessionId, stationId } = match.club;
   const station = night?.stations.find(({ id }) => id === stationId);
 
@@ -48,9 +55,15 @@ function WayBack({ note }: { note?: string }): ReactElement {
   );
 }
 
-function winnerStaysLabel(night: Night, { setup, players }: LineUp): string {
+function winnerStaysLabel(night: Night, match: DeviceMatch, { setup, players }: LineUp): string {
   if (!fillsEverySeat(players, setup.teamSize)) return 'Winner Stays: choose who is next';
-  return `Winner Stays: ${matchTitle(withNames(night.people, players))}`;
+  const winner = matchWinner(match.setup, match.games);
+  const comesOff =
+    winner &&
+    reachedCap(night, match, winner) &&
+    !players.some(({ checkInId }) => teamOn(winner, match).includes(checkInId));
+  const rule = comesOff ? `Winner Stays, off after ${night.winnerStaysCap} wins` : 'Winner Stays';
+  return `${rule}: ${matchTitle(withNames(night.people, players))}`;
 }
 
 interface ChoicesProps {
@@ -60,11 +73,8 @@ interface ChoicesProps {
 }
 
 function Choices({ night, match, station }: ChoicesProps): ReactElement {
-  const { lineUp, secondsLeft, pending, choose, stopCountdown } = useNextMatch(
-    night,
-    match,
-    station,
-  );
+  const next = useNextMatch(night, match, station);
+  const { lineUp, secondsLeft, pending, choose } = next;
   const { width, height } = useWindowDimensions();
   const taken = useStationState(station) !== 'free' && station.matchId !== match.id;
   const successorId = taken ? station.matchId : null;
@@ -82,44 +92,63 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
     );
   }
 
-  const countdown = secondsLeft !== null && (
-    <Countdown secondsLeft={secondsLeft} onStop={stopCountdown} />
+  const notices = (
+    <>
+      <OfflineOffer
+        error={next.error}
+        note="Seating the next match needs a connection."
+        clubId={night.club.id}
+        {...next.offlineLineUp}
+      />
+      {secondsLeft !== null && <Countdown secondsLeft={secondsLeft} onStop={next.stopCountdown} />}
+    </>
   );
   const winnerStays = lineUp && (
-    <Button
-      label={winnerStaysLabel(night, lineUp)}
-      busy={pending === 'winnerStays'}
-      onPress={() => choose('winnerStays')}
-    />
+    <>
+      {!pending && <CalledTeams night={night} lineUp={lineUp} afterMatchId={match.id} />}
+      <Button
+        needsConnection
+        label={winnerStaysLabel(night, match, lineUp)}
+        busy={pending === 'winnerStays'}
+        onPress={() => choose('winnerStays')}
+      />
+    </>
   );
   const others = (
     <View className="flex-row gap-2">
       <Button
+        needsConnection
         variant="outline"
         label="Rematch"
-        className="flex-1"
+        className="flex-1 px-2"
         busy={pending === 'rematch'}
         onPress={() => choose('rematch')}
       />
+      {match.setup.teamSize === 2 && !isClubScreen() && (
+        <Button
+          variant="outline"
+          label="Random doubles"
+          className="flex-1 px-2"
+          onPress={() => choose('draw')}
+        />
+      )}
       <Button
         variant="outline"
         label="Free board"
-        className="flex-1"
+        className="flex-1 px-2"
         onPress={() => choose('free')}
       />
     </View>
   );
   const rejoin = <RejoinButton night={night} match={match} />;
 
-  // The foot of the screen is fixed and the countdown comes in above, so no button moves.
+  // The foot of the screen is fixed and whatever appears comes in above, so no button moves.
   if (height < sizes.short && width > height) {
     return (
       <View className="flex-row items-end gap-2">
+        <View className="flex-1 gap-2">{winnerStays}</View>
         <View className="flex-1 gap-2">
-          {countdown}
-          {winnerStays}
-        </View>
-        <View className="flex-1 gap-2">
+          {notices}
           {rejoin}
           {others}
         </View>
@@ -128,7 +157,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
   }
   return (
     <View className="gap-2">
-      {countdown}
+      {notices}
       {winnerStays}
       {others}
       {rejoin}
@@ -137,17 +166,26 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
 }
 
 function RejoinButton({ night, match }: Omit<ChoicesProps, 'station'>): ReactElement | null {
-  const { allowed, waiting, busy, run } = useRejoin(night, match);
-  if (!allowed) return null;
-  const losers = teamName(night.people, loserIds(match));
+  const { queued, unqueued, busy, run } = useRejoin(night, match);
+  if (unqueued.length > 0) {
+    const label = `Add ${teamName(night.people, unqueued)} to Up Next`;
+    return (
+      <Button
+        needsConnection
+        variant="text"
+        icon="playlist-add"
+        label={label}
+        busy={busy}
+        onPress={run}
+      />
+    );
+  }
+  if (queued.length === 0) return null;
   return (
-    <Button
-      variant="text"
-      icon={waiting ? 'check' : 'playlist-add'}
-      label={waiting ? `In Up Next: ${losers}` : `Add ${losers} to Up Next`}
-      disabled={waiting}
-      busy={busy}
-      onPress={run}
-    />
+    <View className="min-h-12 justify-center">
+      <Text variant="caption" className="text-center">
+        In Up Next: {teamName(night.people, queued)}
+      </Text>
+    </View>
   );
 }

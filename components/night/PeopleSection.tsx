@@ -1,4 +1,4 @@
-import { isHere, queueFor, SPORT_LABELS, type Person } from '@club-scoreboard/core';
+import { isHere, queuedIds, SPORT_LABELS, unnumbered, type Person } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +7,10 @@ import { Avatar, byName, Menu, type MenuItem } from '@/components/shared';
 import { Pressable, Text } from '@/components/ui';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
+import { openPlayer, savePlayer } from '@/hooks/players/actions';
 import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { checkOut, joinQueue } from '@/stores/nightActions';
 
-import { AddPeople } from './AddPeople';
 import { toastFailure } from './toastFailure';
 import { whereabouts } from './wording';
 
@@ -27,15 +27,16 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
           {night.session ? 'Everyone has left.' : 'Nobody yet. The first check-in opens the night.'}
         </Text>
       )}
-      {night.staff && <AddPeople night={night} />}
       <View className="flex-row flex-wrap">
         {shown.map((person) => (
           <PersonTile
             key={person.checkInId}
             person={person}
             place={whereabouts(person, night.stations)}
-            onPress={
-              night.staff || person === night.me ? () => setMenuId(person.checkInId) : undefined
+            onPress={() =>
+              night.staff || person === night.me
+                ? setMenuId(person.checkInId)
+                : openPlayer(night.club.id, person.playerId)
             }
           />
         ))}
@@ -50,31 +51,25 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
 interface PersonTileProps {
   person: Person;
   place: string;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-const TILE = 'w-1/4 items-center rounded-xl px-0.5 py-2';
-
 function PersonTile({ person, place, onPress }: PersonTileProps): ReactElement {
-  const content = (
-    <>
+  return (
+    <Pressable
+      testID="person"
+      role="button"
+      onPress={onPress}
+      className="w-1/4 items-center rounded-xl px-0.5 py-2 active:bg-chip"
+    >
       <Avatar name={person.name} url={person.avatarUrl} size={44} muted={person.matchId !== null} />
-      <Text variant="label" numberOfLines={2} className="mt-1 max-w-full text-center">
+      <Text variant="label" className="mt-1 max-w-full text-center">
         {person.name}
       </Text>
       <Text variant="caption" numberOfLines={2} className="max-w-full text-center text-xs">
-        {person.userId ? place : `Guest · ${place}`}
+        {person.guest ? `Guest · ${place}` : place}
       </Text>
-    </>
-  );
-  return onPress ? (
-    <Pressable testID="person" role="button" onPress={onPress} className={`${TILE} active:bg-chip`}>
-      {content}
     </Pressable>
-  ) : (
-    <View testID="person" accessible className={TILE}>
-      {content}
-    </View>
   );
 }
 
@@ -87,21 +82,38 @@ interface PersonMenuProps {
 function PersonMenu({ night, person, onClose }: PersonMenuProps): ReactElement {
   const idFor = useAttemptId();
   const { id: clubId, sports } = night.club;
-  const { checkInId } = person;
+  const { checkInId, playerId, name } = person;
   const joins = sports
-    .filter(
-      (sport) => !queueFor(night, sport).some((entry) => entry.checkInIds.includes(checkInId)),
-    )
+    .filter((sport) => !queuedIds(night, sport).includes(checkInId))
     .map((sport): MenuItem => ({
       label: `Wait for ${SPORT_LABELS[sport].toLowerCase()}`,
       icon: 'playlist-add',
+      needsConnection: true,
       onPress: () =>
         toastFailure(joinQueue(clubId, { id: idFor(sport), sport, checkInIds: [checkInId] })),
     }));
-  const leave: MenuItem = {
-    label: 'Check out',
-    icon: 'logout',
-    onPress: () => toastFailure(checkOut(clubId, checkInId)),
-  };
-  return <Menu open title={person.name} items={[...joins, leave]} onClose={onClose} />;
+  return (
+    <Menu
+      open
+      title={name}
+      onClose={onClose}
+      items={[
+        ...joins,
+        person.guest && {
+          label: 'Keep as a regular',
+          icon: 'how-to-reg',
+          hint: 'Their results then count on the leaderboard',
+          needsConnection: true,
+          onPress: () => toastFailure(savePlayer(clubId, playerId, unnumbered(name))),
+        },
+        { label: "Player's page", icon: 'person', onPress: () => openPlayer(clubId, playerId) },
+        {
+          label: 'Check out',
+          icon: 'logout',
+          needsConnection: true,
+          onPress: () => toastFailure(checkOut(clubId, checkInId)),
+        },
+      ]}
+    />
+  );
 }

@@ -24,12 +24,16 @@ export function QueueRow({ night, entry, place, handle, onPress }: QueueRowProps
   const busy = night.people.find(
     (person) => person.matchId !== null && entry.checkInIds.includes(person.checkInId),
   );
+  const mine = entry.checkInIds.some((id) => id === night.me?.checkInId);
   return (
     <Row
+      whole
       testID="queue-entry"
       leading={<Text variant="score">{place}</Text>}
       title={teamName(night.people, entry.checkInIds)}
-      subtitle={busy && `Busy: ${whereabouts(busy, night.stations)}`}
+      subtitle={
+        busy ? `Busy: ${whereabouts(busy, night.stations)}` : mine ? 'Your place' : undefined
+      }
       trailing={<Text variant="caption">{waitingTime(entry.joinedAt, now)}</Text>}
       onPress={onPress}
       actions={handle}

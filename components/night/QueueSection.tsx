@@ -32,12 +32,14 @@ function entryActions(night: Night, entries: QueueEntry[], entry: QueueEntry): M
       .map(({ label, icon, to }) => ({
         label,
         icon,
+        needsConnection: true,
         onPress: () => toastFailure(moveInQueue(clubId, entry.id, to)),
       })),
     {
       label: night.staff ? 'Remove from Up Next' : 'Leave Up Next',
       icon: 'playlist-remove',
       danger: true,
+      needsConnection: true,
       onPress: () => toastFailure(leaveQueue(clubId, entry.id)),
     },
   ];

@@ -68,6 +68,7 @@ function StationRow({ night, station }: { night: Night; station: TonightStation 
       {offersCheckIn && (
         <ConfirmDialog
           open
+          needsConnection
           title="Check in first"
           message={`Then you can seat players at ${station.label}.`}
           confirmLabel="Check in"

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ExpiredBanner } from '@/components/account/ExpiredBanner';
+import { CheckInSection } from '@/components/checkIn/CheckIn';
 import { TwoColumns } from '@/components/layout';
+import { useClub } from '@/hooks/club/useClubs';
 import type { Night } from '@/hooks/night/useNight';
 
 import { Notices } from './Notices';
@@ -10,9 +13,12 @@ import { QueueSection } from './QueueSection';
 import { StationsSection } from './StationsSection';
 
 export function TonightPanel({ night }: { night: Night }): ReactElement {
+  const club = useClub(night.club.id).data;
   return (
     <View className="gap-1">
-      <Notices club={night.club} />
+      <ExpiredBanner />
+      {night.staff && <CheckInSection night={night} />}
+      {club && <Notices club={club} />}
       <TwoColumns>
         <StationsSection night={night} />
         <>

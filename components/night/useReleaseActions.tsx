@@ -45,6 +45,7 @@ export function useReleaseActions(release: Release): StationActions {
     ? {
         label: freeLabel,
         icon: 'lock-open',
+        needsConnection: true,
         hint: live ? 'When its scorer has gone quiet' : undefined,
         onPress: () => (live ? setAsking('free') : toastFailure(freeNow())),
       }
@@ -54,6 +55,7 @@ export function useReleaseActions(release: Release): StationActions {
       ? {
           label: 'Cancel seating',
           icon: 'event-seat',
+          needsConnection: true,
           hint: 'Frees the players and gives back their places in Up Next',
           onPress: () =>
             match.scorer && !scoredHere ? setAsking('cancel') : toastFailure(cancel()),
@@ -67,6 +69,7 @@ export function useReleaseActions(release: Release): StationActions {
       <ConfirmDialog
         open={asking === 'free'}
         danger
+        needsConnection
         title={`${freeLabel}?`}
         message={`${matchTitle(match.players)} becomes abandoned, and its players are free again. If its scorer finishes it later, the result still counts.`}
         confirmLabel={freeLabel}
@@ -76,6 +79,7 @@ export function useReleaseActions(release: Release): StationActions {
       <ConfirmDialog
         open={asking === 'cancel'}
         danger
+        needsConnection
         title="Cancel this seating?"
         message={`Its players get their places in Up Next back. It stays in the record as abandoned, so if ${match.scorer?.name} is scoring it offline, the result still counts.`}
         confirmLabel="Cancel seating"

@@ -8,6 +8,7 @@ import {
   type SeatedPerson,
   type Setup,
   type Tonight,
+  type Turns,
 } from '@club-scoreboard/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
@@ -35,6 +36,11 @@ export function waitingTime(joinedAt: number, now: number): string {
   const minutes = differenceInMinutes(now, joinedAt);
   if (minutes < 1) return 'Just now';
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/** Such as "2 games · 6 min". */
+export function turnsLine({ games, waitingSince }: Turns, now: number): string {
+  return `${games} ${games === 1 ? 'game' : 'games'} · ${waitingTime(waitingSince, now).toLowerCase()}`;
 }
 
 /** Where a person is: "Free", or the station that they play at. */

@@ -6,7 +6,8 @@ import { SetupPickers } from '@/components/setup';
 import { Button, Dialog, Text } from '@/components/ui';
 
 /** The format in one line, since it seldom changes. A tap opens the choices. */
-export function FormatRow({ value, onChange }: ComponentProps<typeof SetupPickers>): ReactElement {
+export function FormatRow(props: ComponentProps<typeof SetupPickers>): ReactElement {
+  const { value } = props;
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   return (
@@ -28,7 +29,7 @@ export function FormatRow({ value, onChange }: ComponentProps<typeof SetupPicker
         onClose={close}
         footer={<Button label="Done" onPress={close} />}
       >
-        <SetupPickers value={value} onChange={onChange} />
+        <SetupPickers {...props} />
       </Dialog>
     </>
   );

@@ -1,25 +1,26 @@
-import { seatsFor, stationState, type LineUp, type TonightStation } from '@club-scoreboard/core';
-import { router } from 'expo-router';
+import { seatsFor, type TonightStation } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen, TwoColumns, useStaleMark } from '@/components/layout';
-import { Banner } from '@/components/shared';
+import { OfflineOffer } from '@/components/night/OfflineOffer';
+import { withNames } from '@/components/night/wording';
 import { Button, Switch } from '@/components/ui';
 import type { Night } from '@/hooks/night/useNight';
-import { useSeatDraft } from '@/hooks/night/useSeatDraft';
+import { useSeatDraft, type DraftStart } from '@/hooks/night/useSeatDraft';
 import { useSeating } from '@/hooks/night/useSeating';
-import { useServerNow } from '@/hooks/night/useServerNow';
+import { usePassing } from '@/stores/passes';
 
 import { FormatRow } from './FormatRow';
 import { FreePeople, QuickFills } from './SeatFillers';
+import { SeatingNotice } from './SeatingNotice';
 import { Seats } from './Seats';
 import { ServeButton } from './ServeButton';
 
 interface SeatingFormProps {
   night: Night;
   station: TonightStation;
-  start: Omit<LineUp, 'queueEntryIds'>;
+  start: () => DraftStart;
   afterMatchId?: string;
   stale: boolean;
 }
@@ -36,12 +37,14 @@ export function SeatingForm({
   const night = seating.busy ? nightAtStart : props.night;
   const draft = useSeatDraft(night, start);
   const [openScoring, setOpenScoring] = useState(false);
-  const { setup, players } = draft;
+  const passing = usePassing(afterMatchId);
+  const { setup, players, queueEntryIds } = draft;
   const missing = seatsFor(setup.teamSize).length - players.length;
 
   const begin = (): void => {
     setNightAtStart(night);
-    void seating.run({ setup, players, stationId: station.id, afterMatchId, openScoring });
+    const place = { stationId: station.id, afterMatchId };
+    void seating.run({ setup, players, queueEntryIds, passing, ...place, openScoring });
   };
 
   return (
@@ -54,12 +57,24 @@ export function SeatingForm({
       footer={
         <>
           {!seating.busy && (
-            <TakenNotice night={night} station={station} afterMatchId={afterMatchId} />
+            <SeatingNotice
+              night={night}
+              draft={draft}
+              station={station}
+              afterMatchId={afterMatchId}
+            />
           )}
-          <Banner tone="error" text={seating.error} />
+          <OfflineOffer
+            error={seating.error}
+            note="Seating needs a connection."
+            clubId={night.club.id}
+            setup={setup}
+            players={players}
+          />
           <View className="flex-row gap-2">
-            {setup.mode === 'player' && <ServeButton night={night} draft={draft} />}
+            {setup.mode !== 'quick' && <ServeButton night={night} draft={draft} />}
             <Button
+              needsConnection
               label="Start"
               className="flex-1"
               disabled={missing > 0}
@@ -73,7 +88,11 @@ export function SeatingForm({
       <StaleWhen stale={props.stale} />
       <TwoColumns>
         <View className="gap-3">
-          <FormatRow value={setup} onChange={draft.setSetup} />
+          <FormatRow
+            value={setup}
+            onChange={draft.setSetup}
+            players={withNames(night.people, players)}
+          />
           <Seats night={night} draft={draft} />
           <QuickFills night={night} draft={draft} />
         </View>
@@ -96,22 +115,4 @@ export function SeatingForm({
 function StaleWhen({ stale }: { stale: boolean }): null {
   useStaleMark(stale);
   return null;
-}
-
-/** Someone else got there first: the same players can move to another station. */
-function TakenNotice({
-  night,
-  station,
-  afterMatchId,
-}: Pick<SeatingFormProps, 'night' | 'station' | 'afterMatchId'>): ReactElement | null {
-  const now = useServerNow(1000);
-  if (stationState(station, now) === 'free' || station.matchId === afterMatchId) return null;
-  const spare = night.stations.find(
-    (other) => other.sport === station.sport && stationState(other, now) === 'free',
-  );
-  const action = spare && {
-    label: `Use ${spare.label}`,
-    onPress: () => router.setParams({ stationId: spare.id, afterMatchId: undefined }),
-  };
-  return <Banner tone="warning" text={`${station.label} is in use.`} action={action} />;
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { teamName } from '@/components/night/wording';
 import { SeatsLayout } from '@/components/setup';
-import { Icon, Pressable, Text } from '@/components/ui';
+import { NameText } from '@/components/shared';
+import { Icon, Pressable } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { Night } from '@/hooks/night/useNight';
 import type { SeatDraft } from '@/hooks/night/useSeatDraft';
@@ -31,13 +32,7 @@ export function Seats({ night, draft }: DraftProps): ReactElement {
         onPress={() => draft.chooseSeat(seat)}
         className={`min-h-12 flex-row items-center justify-center gap-1 rounded-lg border-2 px-2 active:opacity-70 ${player ? 'border-white bg-surface' : border}`}
       >
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          className={`shrink ${player ? 'text-ink' : 'text-white'}`}
-        >
-          {text}
-        </Text>
+        <NameText name={text} variant="strong" className={player ? 'text-ink' : 'text-white'} />
         {player && <Icon name="close" size={18} color={colors.muted} />}
       </Pressable>
     );

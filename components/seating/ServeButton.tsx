@@ -7,26 +7,32 @@ import { Button, Dialog } from '@/components/ui';
 
 import type { DraftProps } from './Seats';
 
-/** Says who serves first, beside Start, and opens the choice and the toss. */
+const WORDING = {
+  tt: { title: 'First serve', verb: 'serves', icon: 'sports-tennis' },
+  carrom: { title: 'First break', verb: 'breaks', icon: 'adjust' },
+} as const;
+
+/** Says who serves or breaks first, beside Start, and opens the choice and the toss. */
 export function ServeButton({ night, draft }: DraftProps): ReactElement {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const { setup, players } = draft;
   const full = players.length === seatsFor(setup.teamSize).length;
+  const { title, verb, icon } = WORDING[setup.sport];
   const named = withNames(night.people, players);
   return (
     <>
       <Button
         variant="outline"
-        icon="sports-tennis"
-        label={full ? `${nameAt(named, startState(setup).server)} serves` : 'First serve'}
+        icon={icon}
+        label={full ? `${nameAt(named, startState(setup).server)} ${verb}` : title}
         className="flex-1 px-2"
         disabled={!full}
         onPress={() => setOpen(true)}
       />
       <Dialog
         open={open}
-        title="First serve"
+        title={title}
         onClose={close}
         footer={<Button label="Done" onPress={close} />}
       >

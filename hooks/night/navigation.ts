@@ -5,6 +5,11 @@ export function seatingHref(clubId: string, stationId: string, afterMatchId?: st
   return `/clubs/${clubId}/seat?stationId=${stationId}${after}`;
 }
 
+/** Seating with the next random doubles already drawn. */
+export function drawHref(clubId: string, stationId: string, afterMatchId: string): Href {
+  return `/clubs/${clubId}/seat?stationId=${stationId}&afterMatchId=${afterMatchId}&draw=doubles`;
+}
+
 export function openBoard(matchId: string, how: 'navigate' | 'replace' = 'navigate'): void {
   router[how](`/match/${matchId}`);
 }

@@ -1,5 +1,8 @@
 import {
+  checkInIdsOf,
   fillsEverySeat,
+  freePeople,
+  queuedIds,
   rematchLineUp,
   WINNER_STAYS_SECONDS,
   type LineUp,
@@ -12,17 +15,17 @@ import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
 import { freeStation } from '@/stores/nightActions';
-import { showFailure } from '@/stores/toast';
+import { usePassing } from '@/stores/passes';
 
-import { loserIds, nextLineUp } from './afterMatch';
-import { returnToClub, seatingHref } from './navigation';
+import { nextLineUp } from './afterMatch';
+import { drawHref, returnToClub, seatingHref } from './navigation';
 import { useCountdown } from './useCountdown';
 import { useInForeground } from './useInForeground';
 import type { Night } from './useNight';
 import { useSeating } from './useSeating';
 import { useStationState } from './useStationState';
 
-type Choice = 'winnerStays' | 'rematch' | 'free';
+type Choice = 'winnerStays' | 'rematch' | 'draw' | 'free';
 
 export interface NextMatch {
   lineUp: LineUp | null;
@@ -30,6 +33,10 @@ export interface NextMatch {
   secondsLeft: number | null;
   /** The choice that is on its way to the server. */
   pending: Choice | null;
+  /** Why the last choice failed. */
+  error: string | null;
+  /** Whom to offer with no connection: the same players after Rematch, and otherwise `lineUp`. */
+  offlineLineUp: LineUp;
   choose: (choice: Choice) => void;
   stopCountdown: () => void;
 }
@@ -37,10 +44,11 @@ export interface NextMatch {
 /** What may follow a finished match on its station. */
 export function useNextMatch(night: Night, match: DeviceMatch, station: TonightStation): NextMatch {
   const clubId = night.club.id;
-  const seating = useSeating(clubId, showFailure);
+  const seating = useSeating(clubId);
+  const passing = usePassing(match.id);
   const [chosen, setChosen] = useState<{ choice: Choice; lineUp: LineUp | null }>();
   // Once seated, the players are busy: the button keeps the names that it was pressed with.
-  const lineUp = seating.busy && chosen ? chosen.lineUp : nextLineUp(night, match);
+  const lineUp = seating.busy && chosen ? chosen.lineUp : nextLineUp(night, match, passing);
   const full = lineUp !== null && fillsEverySeat(lineUp.players, lineUp.setup.teamSize);
   const stop = (): void => stopCountdown(match.id, match.events.length);
 
@@ -54,18 +62,28 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
       freeStation(clubId, match.id).catch(() => undefined);
       returnToClub();
     } else if (choice === 'rematch') void seating.run({ ...rematchLineUp(match), ...place });
-    else if (full) void seating.run({ ...lineUp, ...place });
+    else if (choice === 'draw') router.replace(drawHref(clubId, station.id, match.id));
+    else if (full) void seating.run({ ...lineUp, ...place, passing });
     else router.replace(seatingHref(clubId, station.id, match.id));
   };
 
-  const losers = loserIds(match);
-  const newOpponents = full && !lineUp.players.some(({ checkInId }) => losers.includes(checkInId));
-  const due = useCountdownDue(night, match, station) && newOpponents;
-  const subject = due ? lineUp.queueEntryIds.join() : null;
+  const due = useCountdownDue(night, match, station) && full && othersWait(night, match, passing);
+  const subject = due ? checkInIdsOf(lineUp.players).join() : null;
   const secondsLeft = useCountdown(WINNER_STAYS_SECONDS, subject, () => choose('winnerStays'));
 
   const pending = seating.busy && chosen ? chosen.choice : null;
-  return { lineUp, secondsLeft, pending, choose, stopCountdown: stop };
+  const offlineLineUp = lineUp && chosen?.choice !== 'rematch' ? lineUp : rematchLineUp(match);
+  const { error } = seating;
+  return { lineUp, secondsLeft, pending, error, offlineLineUp, choose, stopCountdown: stop };
+}
+
+/** Nothing starts by itself while the only ones waiting are those who have just played. */
+function othersWait(night: Night, match: DeviceMatch, passing: string[]): boolean {
+  const waiting = queuedIds(night, match.setup.sport);
+  const leftOut = [...checkInIdsOf(match.players), ...passing];
+  return checkInIdsOf(freePeople(night)).some(
+    (id) => waiting.includes(id) && !leftOut.includes(id),
+  );
 }
 
 function useCountdownDue(night: Night, match: DeviceMatch, station: TonightStation): boolean {
@@ -74,5 +92,5 @@ function useCountdownDue(night: Night, match: DeviceMatch, station: TonightStati
   const inForeground = useInForeground();
   const held = useStationState(station) === 'held' && station.matchId === match.id;
   const syncedHere = match.role === 'scorer' && match.sync === 'synced';
-  return night.club.winnerStays && syncedHere && held && online && inForeground && !stopped;
+  return night.winnerStays && syncedHere && held && online && inForeground && !stopped;
 }

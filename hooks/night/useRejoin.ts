@@ -1,4 +1,4 @@
-import { queueFor } from '@club-scoreboard/core';
+import { checkInIdsOf, isHere, queuedIds } from '@club-scoreboard/core';
 
 import { useTask, type Task } from '@/hooks/shared/useTask';
 import type { DeviceMatch } from '@/stores/matches';
@@ -10,23 +10,21 @@ import { useAttemptId } from './useAttemptId';
 import type { Night } from './useNight';
 
 export interface Rejoin extends Task<[]> {
-  allowed: boolean;
-  waiting: boolean;
+  /** The losers who are in the queue. */
+  queued: string[];
+  /** Those who are still here and are not: `run` queues them. */
+  unqueued: string[];
 }
 
 /** Puts the losers of a match at the back of the queue. */
 export function useRejoin(night: Night, match: DeviceMatch): Rejoin {
   const idFor = useAttemptId();
   const { sport } = match.setup;
-  const checkInIds = loserIds(match);
-  const team = { sport, checkInIds };
+  const here = checkInIdsOf(night.people.filter(isHere));
+  const losers = loserIds(match).filter((id) => here.includes(id));
+  const queued = losers.filter((id) => queuedIds(night, sport).includes(id));
+  const unqueued = losers.filter((id) => !queued.includes(id));
+  const team = { sport, checkInIds: unqueued, afterMatchId: match.id };
   const task = useTask(() => joinQueue(night.club.id, { ...team, id: idFor(team) }), showFailure);
-  const mine = checkInIds.some((id) => id === night.me?.checkInId);
-  return {
-    ...task,
-    allowed: checkInIds.length > 0 && (night.staff || mine),
-    waiting: queueFor(night, sport).some((entry) =>
-      entry.checkInIds.some((id) => checkInIds.includes(id)),
-    ),
-  };
+  return { ...task, queued, unqueued };
 }

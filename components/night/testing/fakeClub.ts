@@ -8,10 +8,11 @@ import * as apiService from '@/services/client/api';
 import { queryClient } from '@/services/client/queries';
 import { useStoppedCountdowns } from '@/stores/countdowns';
 import { device } from '@/stores/device';
+import { usePassStore } from '@/stores/passes';
 import { useTonight } from '@/stores/tonight';
 
 jest.mock('expo-router', () => ({
-  router: { navigate: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
+  router: { navigate: jest.fn(), push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
 }));
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -32,6 +33,9 @@ export function fakeClub(tonight, settings = {}) {
     name: 'Riverside',
     sports: ['tt'],
     winnerStays: true,
+    winnerStaysCap: null,
+    rejoinQueue: false,
+    usualGames: {},
     rulesText: '',
     myRole: 'owner',
     pendingRequests: 0,
@@ -40,6 +44,7 @@ export function fakeClub(tonight, settings = {}) {
   const answers = new Map([
     [api.getClub, () => club],
     [api.getTonight, () => tonight],
+    [api.listPlayers, () => []],
     [api.listAnnouncements, () => [{ body: 'Ladder starts at 8.', pinned: true }]],
   ]);
   const call = jest.mocked(apiService.call);
@@ -53,6 +58,8 @@ export function fakeClub(tonight, settings = {}) {
   queryClient.clear();
   useTonight.setState({ feeds: {} });
   useStoppedCountdowns.setState({}, true);
+  usePassStore.setState({}, true);
+  device.connection.store.setState({ online: true });
   device.account.store.setState({
     status: 'signedIn',
     token: 'token',
