@@ -8,6 +8,8 @@ export function nameKey(name: string): string {
 /** The names on show in one place, such as a club or a night. */
 export class TakenNames {
   private readonly keys: Set<string>;
+  /** So that a long list of one name takes linear time. */
+  private readonly lastNumbers = new Map<string, number>();
 
   constructor(names: readonly string[]) {
     this.keys = new Set(names.map(nameKey));
@@ -21,7 +23,9 @@ export class TakenNames {
   take(name: string): string {
     const plain = shownName(name);
     let free = plain;
-    for (let number = 2; this.has(free); number += 1) free = `${plain} (${number})`;
+    let number = this.lastNumbers.get(nameKey(plain)) ?? 1;
+    while (this.has(free)) free = `${plain} (${++number})`;
+    this.lastNumbers.set(nameKey(plain), number);
     this.keys.add(nameKey(free));
     return free;
   }

@@ -2,7 +2,7 @@ import { api, checkAction, applyAction, startState, stationState } from '@club-s
 import { expect, it } from 'vitest';
 
 import { TestUser, testServer } from '../testing';
-import { PROGRAMME } from './cast';
+import { PROGRAMME, REGULARS } from './cast';
 import { playOut } from './play';
 import { seededRandom } from './random';
 import { demoGuide, seedDemo } from './seed';
@@ -46,6 +46,8 @@ it('seeds a club in mid-evening, for the people that its guide names', async () 
   ]);
   expect(tonight.matches.filter((match) => match.scorer === null)).toHaveLength(1);
   expect(tonight.queue).toHaveLength(4);
+  const { tt } = await users[0]!.call(api.getClubStats, { params: { clubId: clubs[0]!.id } });
+  expect(tt.players.filter(({ userId }) => userId === null)).toHaveLength(REGULARS.length);
   const statuses = await context.db.selectFrom('matches').select('status').execute();
   expect(statuses.filter(({ status }) => status === 'finished')).toHaveLength(130);
 }, 120_000);

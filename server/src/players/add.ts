@@ -22,7 +22,7 @@ async function refuseAccountIds(db: Database, ids: string[]): Promise<void> {
   if (account) throw new Refusal('not_found', 'Player not found');
 }
 
-async function checkRegularCount(db: Database, clubId: string): Promise<void> {
+export async function checkRegularCount(db: Database, clubId: string): Promise<void> {
   const { count } = await db
     .selectFrom('players')
     .select((eb) => eb.fn.countAll<number>().as('count'))
@@ -63,7 +63,7 @@ export async function addPlayers(
   }
 }
 
-/** Deletes those of these regulars who have no check-in, and no part in a merge. */
+/** Deletes those of these regulars who have no check-in, no seat and no part in a merge. */
 export async function removeUnusedRegulars(
   db: Database,
   clubId: string,
@@ -76,6 +76,11 @@ export async function removeUnusedRegulars(
       .where('id', 'in', ids)
       .where('mergedInto', 'is', null)
       .where((eb) => eb.not(hasRecord('players')))
+      .where(
+        'id',
+        'not in',
+        db.selectFrom('matchPlayers').select('playerId').where('playerId', 'in', ids),
+      )
       .execute();
   }
 }

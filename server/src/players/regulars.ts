@@ -1,7 +1,7 @@
 import type { Transaction } from '../context';
 import type { Database } from '../database/open';
 import { Refusal } from '../Refusal';
-import { addPlayers, type NewPlayer } from './add';
+import { addPlayers, checkRegularCount, type NewPlayer } from './add';
 import { findPlayers, requireKept } from './find';
 import { giveName } from './names';
 
@@ -20,6 +20,7 @@ export async function saveRegular(db: Database, clubId: string, saved: NewPlayer
     .set({ kind: 'regular' })
     .where((eb) => eb.and({ clubId, id }))
     .execute();
+  await checkRegularCount(db, clubId);
   await giveName(db, { clubId, id, name });
 }
 
