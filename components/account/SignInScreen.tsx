@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { UseAsScreenButton } from '@/components/clubScreens/UseAsScreenButton';
 import { CasualGameCard } from '@/components/home/CasualGameCard';
+import { DeviceGames } from '@/components/home/DeviceGames';
 import { UnfinishedGames } from '@/components/home/UnfinishedGames';
 import { Screen, Section } from '@/components/layout';
 import { Text } from '@/components/ui';
@@ -24,6 +25,7 @@ export function SignInScreen(): ReactElement {
           New here? Signing in makes your account. There is no password.
         </Text>
       </Section>
+      <DeviceGames />
       {!expired && !needsServer && <UseAsScreenButton />}
     </Screen>
   );

@@ -99,6 +99,7 @@ export function StationFields({
               render={({ field }) => (
                 <Labelled label="Usual game" hint={`Every ${noun.toLowerCase()} starts from it.`}>
                   <FormatRow
+                    usual
                     value={field.value ?? defaultSetup(sport)}
                     onChange={(setup) => field.onChange(usualGameOf(setup))}
                   />

@@ -1,1 +1,4 @@
-export {};
+export * from './fixtures';
+export * from './nextFixture';
+export * from './table';
+export * from './wording';

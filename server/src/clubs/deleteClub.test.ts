@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { TestClient } from '../testing';
-import { openNight, WIN_FOR_A } from '../testing/night';
+import { NAMES, openNight, WIN_FOR_A } from '../testing/night';
 
 /** The names of the tables that have a row. */
 async function tablesInUse({ context: { db } }) {
@@ -25,6 +25,10 @@ test('a club with a counted match is kept; without one, its owner can delete all
   await owner.call(api.setVoided, { ...night.onMatch(match), body: { voided: true } });
   const live = await night.seat(1, ['Chen', 'Dev']);
   await night.queue(['Elif']);
+  await owner.call(api.startGroup, {
+    params: { ...params, groupId: randomUUID() },
+    body: { setup: live.setup, entrants: NAMES.map((name) => [night.checkInOf(name)]) },
+  });
   await owner.call(api.postAnnouncement, {
     params,
     body: { id: randomUUID(), body: 'Welcome', pinned: true },

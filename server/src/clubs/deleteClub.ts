@@ -27,8 +27,7 @@ const OWNERSHIP: Record<keyof Tables, 'clubId' | 'sessionId' | 'id' | 'cascade' 
   memberships: 'clubId',
   clubs: 'id',
 
-  appearances: 'cascade',
-  tallies: 'none',
+  groups: 'cascade',
   matchChanges: 'cascade',
   matchEvents: 'cascade',
   matchPlayers: 'cascade',

@@ -14,6 +14,7 @@ import type { Database } from '../database/open';
 import type { ClubRow } from '../database/tables';
 import type { Membership } from '../http/access';
 import { nameInClub } from '../players/names';
+import { selectPeople } from '../players/people';
 import { Refusal } from '../Refusal';
 import { NIGHT_RULE_COLUMNS, nightRulesOf } from './nightRules';
 import { findOpenSession } from './openSession';
@@ -78,13 +79,11 @@ export async function readClub(context: Context, { clubId, role }: Membership): 
   };
 }
 
-/** The user ids of the people at tonight's session, null for guests; or null with none open. */
+/** The user ids of the people here tonight, null for those with no account; or null with no night open. */
 async function whoIsHere({ db, now }: Context, clubId: string): Promise<(string | null)[] | null> {
   const session = await findOpenSession(db, clubId);
   if (!session || closingTime(session.openedAt) <= now()) return null;
-  const people = await db
-    .selectFrom('checkIns')
-    .select('userId')
+  const people = await selectPeople(db)
     .where('sessionId', '=', session.id)
     .where('checkedOutAt', 'is', null)
     .execute();

@@ -1,3 +1,27 @@
-import type { Feature } from '../http/serve';
+import { api } from '@club-scoreboard/core';
 
-export const groups: Feature = { routes: [] };
+import { write } from '../context';
+import { type Feature, OK, serve } from '../http/serve';
+import { addEntrant, deleteGroup, setWithdrawn, startGroup } from './changes';
+import { listGroups } from './read';
+
+export const groups: Feature = {
+  routes: [
+    serve(api.listGroups, ({ context, params, query }) =>
+      listGroups(context.db, params.clubId, query.sessionId),
+    ),
+    serve(api.startGroup, ({ context, params, body }) =>
+      write(context, (tx) => startGroup(tx, params, body)),
+    ),
+    serve(api.deleteGroup, async ({ context, params }) => {
+      await write(context, (tx) => deleteGroup(tx, params));
+      return OK;
+    }),
+    serve(api.addEntrant, ({ context, params, body }) =>
+      write(context, (tx) => addEntrant(tx, params, body.checkInIds)),
+    ),
+    serve(api.setWithdrawn, ({ context, params, body }) =>
+      write(context, (tx) => setWithdrawn(tx, params, body.withdrawn)),
+    ),
+  ],
+};

@@ -1,0 +1,41 @@
+import { fixtureLineUp, matchTitle, type NextFixture, type Station } from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui';
+import { useNextFixture } from '@/hooks/groups/useGroups';
+import { openBoard } from '@/hooks/night/navigation';
+import { useAttemptId } from '@/hooks/night/useAttemptId';
+import { useTask } from '@/hooks/shared/useTask';
+import { seatPlayers } from '@/stores/nightActions';
+import { showFailure } from '@/stores/toast';
+
+interface NextFixtureButtonProps {
+  clubId: string;
+  station: Station;
+}
+
+/** Seats the next fixture on a free station and opens its scoreboard. With none, draws nothing. */
+export function NextFixtureButton({
+  clubId,
+  station,
+}: NextFixtureButtonProps): ReactElement | null {
+  const next = useNextFixture(clubId, station.sport);
+  const idFor = useAttemptId();
+  const start = useTask(async (fixture: NextFixture) => {
+    const seating = { ...fixtureLineUp(fixture), stationId: station.id };
+    const id = idFor(seating);
+    await seatPlayers(clubId, id, seating);
+    openBoard(id);
+  }, showFailure);
+  if (!next) return null;
+  return (
+    <Button
+      testID={`fixture-${station.label}`}
+      icon="play-arrow"
+      label={`Next fixture: ${matchTitle(next.players)}`}
+      needsConnection
+      busy={start.busy}
+      onPress={() => start.run(next)}
+    />
+  );
+}
