@@ -1,26 +1,42 @@
 import { api } from '@club-scoreboard/core';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { rmSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
 
 import { testFolder } from '@/server/src/testing';
 
 import { Evening, type Tally } from './testing/Evening';
 import { FAULTS } from './testing/network';
+import { playOfflineEvening } from './testing/offlineEvening';
 import { World } from './testing/World';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 200);
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const NO_TIME_LIMIT = 0;
 
-async function simulate(firstSeed, runs, adapt?): Promise<Tally> {
-  const world = await new World(testFolder()).start();
-  onTestFinished(() => world.server.close());
-  const tally = {};
-  for (let seed = firstSeed; seed < firstSeed + runs; seed++) {
-    await new Evening(world, seed, tally, adapt).play().catch((error) => {
+/** A new database keeps backups small. */
+const RUNS_PER_SERVER = 10;
+
+async function forSeeds(firstSeed, runs, play) {
+  for (let from = firstSeed; from < firstSeed + runs; from += RUNS_PER_SERVER) {
+    const folder = testFolder();
+    const world = await new World(folder).start();
+    let seed = from;
+    try {
+      for (; seed < Math.min(from + RUNS_PER_SERVER, firstSeed + runs); seed++)
+        await play(world, seed);
+    } catch (error) {
       error.message = `Seed ${seed}: ${error.message}`;
       throw error;
-    });
+    } finally {
+      await world.server.close();
+      rmSync(folder, { recursive: true });
+    }
   }
+}
+
+async function simulate(firstSeed, runs, adapt?): Promise<Tally> {
+  const tally = {};
+  await forSeeds(firstSeed, runs, (world, seed) => new Evening(world, seed, tally, adapt).play());
   return tally;
 }
 
@@ -30,9 +46,23 @@ test(
     const tally = await simulate(FIRST_SEED, RUNS);
     if (process.env.SIMULATION_RUNS) console.log(tally);
     if (RUNS < 200) return;
-    const mix = ['undos', 'seatings', 'takeOvers', 'finishedMatches', 'serverRestarts', ...FAULTS];
+    const mix = [
+      'undos',
+      'seatings',
+      'takeOvers',
+      'finishedMatches',
+      'serverRestarts',
+      'restores',
+      ...FAULTS,
+    ];
     expect(Object.keys(tally)).toEqual(expect.arrayContaining(mix));
   },
+  NO_TIME_LIMIT,
+);
+
+test(
+  'one phone scores 30 matches with no signal, and the standings are right next morning',
+  () => forSeeds(FIRST_SEED, Math.ceil(RUNS / 25), playOfflineEvening),
   NO_TIME_LIMIT,
 );
 
@@ -40,7 +70,7 @@ test('a seed always plays the same evening', async () => {
   expect(await simulate(7, 2)).toEqual(await simulate(7, 2));
 });
 
-describe('the simulation catches a outbox that', () => {
+describe('the simulation catches an outbox that', () => {
   const withPost = (post) => (platform) => {
     const { call } = platform.client;
     const broken = (endpoint, request) =>
@@ -65,6 +95,16 @@ describe('the simulation catches a outbox that', () => {
     'hides a failed write': ({ storage, ...platform }) => ({
       ...platform,
       storage: { ...storage, write: (key, value) => storage.write(key, value).catch(() => {}) },
+    }),
+    'never looks for a restore': ({ client, ...platform }) => ({
+      ...platform,
+      client: {
+        ...client,
+        call: (endpoint, request) =>
+          endpoint === api.checkMatches
+            ? Promise.reject(new Error())
+            : client.call(endpoint, request),
+      },
     }),
     'never retries': ({ clock, ...platform }) => ({
       ...platform,

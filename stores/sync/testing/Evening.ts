@@ -1,6 +1,7 @@
 import {
   api,
   freePeople,
+  localDateOf,
   seatsFor,
   stationState,
   STATION_HOLD_MS,
@@ -8,21 +9,23 @@ import {
   type Setup,
   type User,
 } from '@club-scoreboard/core';
-import { deepStrictEqual } from 'node:assert';
-import { createHash, randomUUID } from 'node:crypto';
+import { deepStrictEqual, ok } from 'node:assert';
+import { randomUUID } from 'node:crypto';
 
 import { createTestClub } from '@/server/src/testing/club';
 import type { ApiError } from '@/services/client/ApiError';
 import type { Call } from '@/services/client/createClient';
 import { DAY_MS } from '@/services/platform/clock';
 
-import { FAULTS, LATE_MS, type Fate } from './network';
+import { Chance } from './Chance';
+import { FAULTS, HOP_MS, LATE_MS, type Fate } from './network';
 import { Phone, type PhoneOptions } from './Phone';
 import { Referee } from './Referee';
 import type { World } from './World';
 
 const STEPS = 50;
-const LOCAL_DATE = '2030-01-01';
+/** Longer than a request can hang, and a retry then wait. */
+const CALM_MS = 15_000;
 
 const SETUPS: Setup[] = [
   { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 },
@@ -30,6 +33,7 @@ const SETUPS: Setup[] = [
   { sport: 'tt', format: 'tt10', mode: 'quick', teamSize: 1 },
   { sport: 'carrom', format: 'bo3', mode: 'simple', teamSize: 1 },
   { sport: 'carrom', format: 'bo1', mode: 'advance', teamSize: 1 },
+  { sport: 'carrom', format: 'points', mode: 'simple', teamSize: 1, target: 25, queenPoints: 3 },
 ];
 
 /** Whatever a thumb might do. The rules refuse what does not fit the match. */
@@ -41,33 +45,34 @@ const ACTIONS: MatchAction[] = [
   { type: 'final', scoreA: 10, scoreB: 4 },
   { type: 'queen', by: 'A1' },
   { type: 'board', winner: 'A', points: 7 },
+  { type: 'board', winner: 'B', coins: 9 },
   { type: 'end', winner: 'B' },
+  { type: 'time' },
 ];
+
+const ENDINGS: MatchAction[] = [{ type: 'abandon' }, { type: 'retire', side: 'B' }];
 
 export type Tally = Record<string, number>;
 
 /** One seeded run: three phones and two accounts through a club night where everything goes wrong. */
-export class Evening {
+export class Evening extends Chance {
   private readonly referee = new Referee();
   private readonly users = new Map<Phone, User>();
   private phones: Phone[] = [];
   private params = { clubId: '' };
   private owner!: User;
   private asOwner!: Call;
-  private draws = 0;
+  /** The phones whose live feed is connected. */
+  private readonly listening = new Set<Phone>();
+  private restoreBackup?: () => Promise<void>;
 
   constructor(
     private readonly world: World,
-    private readonly seed: number,
+    seed: number,
     private readonly tally: Tally,
     private readonly adapt?: PhoneOptions['adapt'],
-  ) {}
-
-  private random = (): number =>
-    createHash('sha1').update(`${this.seed} ${this.draws++}`).digest().readUInt32BE() / 2 ** 32;
-
-  private pick<Item>(items: readonly Item[]): Item {
-    return items[Math.floor(this.random() * items.length)];
+  ) {
+    super(seed);
   }
 
   private count(name: string): void {
@@ -98,7 +103,7 @@ export class Evening {
     if (mine.length === 0) return this.startCasual(phone);
     const { id } = this.pick(mine);
     for (let left = this.pick([1, 2, 4, 12]); left > 0; left--) {
-      this.tap(phone, id, this.random() < 0.01 ? { type: 'abandon' } : this.pick(ACTIONS));
+      this.tap(phone, id, this.pick(this.random() < 0.02 ? ENDINGS : ACTIONS));
       if (this.random() < 0.2) await this.world.time.pass(this.pick([1, 15]));
     }
   }
@@ -109,13 +114,30 @@ export class Evening {
     this.referee.begin(phone.device.startCasualMatch({ setup, players }), this.users.get(phone)!);
   }
 
+  private startOffline(phone: Phone): void {
+    if (!phone.device.account.store.getState().user) return;
+    const setup = this.pick(SETUPS);
+    const guest = { userId: null, checkInId: null, guest: true };
+    const players = seatsFor(setup.teamSize).map((seat) => ({
+      ...guest,
+      seat,
+      name: seat,
+      playerId: randomUUID(),
+    }));
+    this.referee.begin(
+      phone.device.startOfflineMatch(this.params.clubId, setup, players),
+      this.owner,
+    );
+  }
+
   /** The owner checks in guests until enough are free, which opens a night; the phone seats them. */
   private async seat(phone: Phone): Promise<void> {
     const setup = this.pick(SETUPS);
     const seats = seatsFor(setup.teamSize);
+    const localDate = localDateOf(this.world.clock.now());
     let tonight = await this.tonight();
     while (freePeople(tonight).length < seats.length) {
-      const body = { localDate: LOCAL_DATE, checkInId: randomUUID(), name: 'Guest' };
+      const body = { localDate, checkInId: randomUUID(), name: 'Guest' };
       tonight = await this.asOwner(api.checkInGuest, { params: this.params, body });
     }
     const free = freePeople(tonight).sort((first, second) => first.name.localeCompare(second.name));
@@ -158,11 +180,44 @@ export class Evening {
   private async relaunch(phone: Phone): Promise<void> {
     this.referee.killed(phone);
     await phone.launch();
+    this.connectFeed(phone);
+  }
+
+  private connectFeed(phone: Phone): void {
+    this.listening.add(phone);
+    void phone.tonight.refresh(this.params.clubId);
+  }
+
+  private toggleFeed(phone: Phone): void {
+    if (this.listening.delete(phone)) phone.tonight.markAllOld();
+    else this.connectFeed(phone);
+  }
+
+  /** Every socket connects anew, and its app then resyncs. */
+  private async restartServer(restart: () => Promise<void>): Promise<void> {
+    this.listening.clear();
+    await this.world.time.pass(HOP_MS);
+    await restart();
+    this.asOwner = await this.world.as(this.owner);
+    for (const phone of this.phones) {
+      phone.tonight.markAllOld();
+      this.connectFeed(phone);
+      void phone.device.resync();
+    }
+  }
+
+  private async backUpOrRestore(): Promise<void> {
+    const restore = this.restoreBackup;
+    this.restoreBackup = restore ? undefined : await this.world.backUp();
+    if (!restore) return;
+    this.count('restores');
+    await this.restartServer(() => restore().then(() => this.referee.restore()));
   }
 
   private async signIn(phone: Phone): Promise<void> {
     if (phone.device.account.store.getState().status === 'signedIn') return;
     await phone.signIn(this.users.get(phone)!);
+    this.connectFeed(phone);
     await this.world.time.until(phone.device.answerSignedOutGames(true)).catch(ignore);
   }
 
@@ -182,10 +237,12 @@ export class Evening {
   private readonly steps: Record<string, [weight: number, run: (phone: Phone) => unknown]> = {
     scoring: [36, (phone) => this.score(phone)],
     casualStarts: [3, (phone) => this.startCasual(phone)],
+    offlineStarts: [2, (phone) => this.startOffline(phone)],
     seatingTries: [6, (phone) => this.seat(phone)],
     takeOverTries: [7, (phone) => this.takeOver(phone)],
     watches: [3, (phone) => phone.device.open(this.anyMatchId(), { board: true })],
     wakes: [2, (phone) => void phone.device.resync()],
+    feedChanges: [2, (phone) => this.toggleFeed(phone)],
     networkChanges: [8, (phone) => (phone.fate = this.fateAt(this.pick([0, 0, 0.3, 0.6, 1])))],
     storageChanges: [4, (phone) => (phone.capacity = this.pick([0, 3000, Infinity, Infinity]))],
     clockChanges: [2, (phone) => (phone.clockError = this.pick([-25_000, -2, 2, 400]) * DAY_MS)],
@@ -194,7 +251,8 @@ export class Evening {
     signInChecks: [6, (phone) => this.signIn(phone)],
     sessionCloses: [1.5, () => this.closeNight()],
     tokenExpiries: [0.5, () => this.skipMonth()],
-    serverRestarts: [0.2, () => this.world.restart()],
+    serverRestarts: [0.2, () => this.restartServer(() => this.world.restart())],
+    backupsAndRestores: [1.6, () => this.backUpOrRestore()],
   };
 
   private async step(): Promise<void> {
@@ -211,6 +269,9 @@ export class Evening {
     const { world, random, adapt } = this;
     world.newTimeline();
     world.onAnswer = (request, reply) => this.referee.hear(request, reply);
+    world.onClubMessage = (_clubId, name, message) => {
+      for (const phone of this.listening) world.time.after(HOP_MS, () => phone.hear(name, message));
+    };
     const { owner, members, params } = await createTestClub(world.server, ['Asha']);
     const body = { role: 'staff' } as const;
     await owner.call(api.changeRole, { params: { ...params, userId: members[0].id }, body });
@@ -218,25 +279,47 @@ export class Evening {
     for (const { user } of [owner, owner, members[0]]) {
       const phone = await new Phone(world, { random, adapt }).launch();
       this.users.set(await phone.signIn(user), user);
+      this.connectFeed(phone);
       phone.fate = this.fateAt(0.3);
       phone.hasSocket = random() < 0.5;
     }
     this.phones = [...this.users.keys()];
   }
 
-  /** The faults stop, and people sign in where asked to. Nothing prods the queues. */
+  /** The network heals, then the storage, and people sign in if asked. Nothing prods an outbox. */
   private async calmDown(): Promise<void> {
-    for (const phone of this.phones)
-      Object.assign(phone, { fate: 'delivered', capacity: Infinity });
+    const { phones, referee, world } = this;
+    for (const phone of phones) phone.fate = 'delivered';
     for (let round = 0; round < 2; round++) {
-      await this.world.time.pass(4 * LATE_MS);
-      for (const phone of this.phones) {
-        await this.signIn(phone);
-        await this.world.time.until(phone.device.answerSignedOutGames(true));
-      }
+      await world.time.pass(CALM_MS);
+      for (const phone of phones) await this.signIn(phone);
     }
+    await world.time.pass(LATE_MS);
+    for (const { unsent, refusal, signedOut } of phones.flatMap(({ matches }) => [
+      ...matches.values(),
+    ])) {
+      ok(!unsent || refusal || signedOut, 'Points wait though the server answers');
+    }
+    for (const phone of phones) {
+      referee.look(phone);
+      phone.capacity = Infinity;
+      await world.time.until(phone.device.answerSignedOutGames(true));
+    }
+    await world.time.pass(LATE_MS);
+    for (const phone of phones) await this.signIn(phone);
+    await world.time.pass(2 * LATE_MS);
+    phones.forEach((phone) => referee.look(phone));
+  }
+
+  /** A panel that shows as live is the server's. */
+  private async judgePanels(): Promise<void> {
+    const onServer = await this.tonight();
     await this.world.time.pass(LATE_MS);
-    this.phones.forEach((phone) => this.referee.look(phone));
+    for (const phone of this.listening) {
+      const { tonight, error } = phone.tonight.store.getState().feeds[this.params.clubId]!;
+      const shown = JSON.parse(JSON.stringify({ ...tonight, serverTime: onServer.serverTime }));
+      deepStrictEqual({ shown, error }, { shown: onServer, error: null });
+    }
   }
 
   private async judge(): Promise<void> {
@@ -251,8 +334,13 @@ export class Evening {
     }
   }
 
+  private async abandon(phone: Phone, id: string): Promise<void> {
+    if (phone.match(id)?.refusal) await this.world.time.until(phone.device.goOnFromServer(id));
+    phone.device.recordAction(id, { type: 'abandon' });
+  }
+
   /** Each scorer opens their live club matches and ends them; then nothing may stay occupied. */
-  private async clearHall(): Promise<void> {
+  private async endMatches(): Promise<void> {
     const live = (await this.tonight()).matches.filter(({ status }) => status === 'live');
     for (const phone of this.phones) {
       for (const { id } of live) phone.device.open(id, { board: true });
@@ -261,7 +349,7 @@ export class Evening {
     }
     await this.world.time.pass(500);
     for (const phone of this.phones) {
-      for (const { id } of live) this.tap(phone, id, { type: 'abandon' });
+      for (const { id } of live) await this.abandon(phone, id);
     }
     await this.world.time.pass(STATION_HOLD_MS + 1000);
     const { stations, people } = await this.tonight();
@@ -279,7 +367,8 @@ export class Evening {
     for (let step = 0; step < STEPS; step++) await this.step();
     await this.calmDown();
     await this.judge();
-    await this.clearHall();
+    await this.judgePanels();
+    await this.endMatches();
   }
 }
 

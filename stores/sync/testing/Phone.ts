@@ -14,6 +14,7 @@ import { soleTab } from '@/services/platform/tabLocks';
 
 import { createDevice, type Device } from '../createDevice';
 import type { Platform } from '../platform';
+import { createTonight, type TonightFeeds } from '../tonight';
 import { unreliableNetwork, type Fate, type Request } from './network';
 import { SERVER_URL, type World } from './World';
 
@@ -40,9 +41,11 @@ export class Phone {
   readonly requests: Request[] = [];
   device!: Device;
   platform!: Platform;
+  tonight!: TonightFeeds;
   fate: Fate | ((request: Request) => Fate) = 'delivered';
   /** In characters. At 0 every write fails. */
   capacity = Infinity;
+  storageDenied = false;
   /** A socket's messages meet the same fates as requests, and nobody hears why one failed. */
   hasSocket = false;
   clockError = 0;
@@ -57,6 +60,10 @@ export class Phone {
   }
 
   private disk(isAlive: () => boolean): Disk {
+    if (this.storageDenied) {
+      const deny = () => Promise.reject(new Error('Access is denied'));
+      return { getItem: deny, getAllKeys: deny, removeItem: deny, setItem: deny };
+    }
     const write = (change: () => unknown) =>
       new Promise<void>((resolve, reject) => {
         this.writesUnderWay += 1;
@@ -90,7 +97,12 @@ export class Phone {
       this.requests.push(request);
       return typeof this.fate === 'function' ? this.fate(request) : this.fate;
     };
-    const client = createClient(unreliableNetwork(world, fateOf, isAlive));
+    const clock: Platform['clock'] = {
+      now,
+      random: options.random ?? (() => 0.5),
+      after: (ms, task) => world.time.after(ms, () => void (isAlive() && task())),
+    };
+    const client = createClient(unreliableNetwork(world, fateOf, isAlive), clock);
     const platform: Platform = {
       client,
       postLive: async (post) => {
@@ -98,11 +110,7 @@ export class Phone {
         return this.hasSocket ? quietly(api.postEvents, post).catch(() => null) : null;
       },
       storage: createStorage(this.disk(isAlive), now),
-      clock: {
-        now,
-        random: options.random ?? (() => 0.5),
-        after: (ms, task) => world.time.after(ms, () => void (isAlive() && task())),
-      },
+      clock,
       tabLocks: soleTab,
       newId: randomUUID,
       defaultServerUrl: SERVER_URL,
@@ -110,11 +118,35 @@ export class Phone {
     this.writesUnderWay = 0;
     this.platform = options.adapt?.(platform) ?? platform;
     this.device = createDevice(this.platform);
+    this.tonight = this.wireTonight();
     await world.time.until(this.device.account.load());
     this.device.account.store.setState({ ready: true });
     void this.device.resync();
     await world.time.until(this.device.loadMatches());
     return this;
+  }
+
+  /** As the app does, except that no panel is kept through a restart. */
+  private wireTonight(): TonightFeeds {
+    const saved = { read: () => undefined, save() {}, drop() {} };
+    const tonight = createTonight({ ...this.platform, saved, watchClub() {} });
+    const { store, recovered } = this.device.connection;
+    store.subscribe(({ online }) => online || tonight.markAllOld());
+    recovered.listen(tonight.refreshAll);
+    return tonight;
+  }
+
+  hear(name: string, message): void {
+    if (name === 'club:tonight') this.tonight.receive(message);
+    if (name === 'club:tonightChanged') this.tonight.receiveChange(message);
+    if (name === 'match:changed') this.device.hearChanged(message);
+    if (name !== 'match:scored') return;
+    this.tonight.receiveScore(message);
+    this.device.hearScored(message);
+  }
+
+  hasOnDisk(id: string): boolean {
+    return [...this.files.keys()].some((key) => key.endsWith(id));
   }
 
   async signIn(user: User): Promise<this> {

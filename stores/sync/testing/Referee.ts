@@ -2,101 +2,161 @@ import { replay, type Match, type MatchAction, type User } from '@club-scoreboar
 import { deepStrictEqual, ok } from 'node:assert';
 
 import type { DeviceMatch } from '../deviceMatch';
-import type { Phone } from './Phone';
 import type { Reply, Request } from './network';
+import type { Phone } from './Phone';
 
-/** One scorer's time with a match: what was really tapped, written down apart from the device. */
-interface Spell {
+/** One scorer's turn with a match: what was really tapped, written down apart from the device. */
+interface Turn {
   taps: MatchAction[];
-  /** How many taps the board showed as kept on the device; -1 until it showed the match so. */
+  /** How many taps were shown as kept on the device; -1 until the match itself was. */
   kept: number;
-  /** How many it showed as synced. */
-  synced: number;
-  /** The app was killed with taps that it had not shown as kept, so those may be gone. */
+  /** How many were shown as sent, since the last restore. */
+  sent: number;
+  /** The taps after those may be gone: the app was killed, or a restore followed an erasure. */
   interrupted: boolean;
+  /** Scoring went on without taps that the device had sent and could not keep. */
+  forked?: boolean;
+  erased?: boolean;
   phone?: Phone;
 }
 
 const actionsOf = (events: DeviceMatch['events']): MatchAction[] =>
   events.map(({ seq: _seq, at: _at, ...action }) => action);
 
-/** Watches the taps and the boards, and holds the devices and the server to them. */
+/** Watches the taps and the scoreboards, and holds the devices and the server to them. */
 export class Referee {
   readonly viewers = new Map<string, User>();
-  private readonly spells = new Map<string, Spell[]>();
-  private readonly takeOvers: (() => void)[] = [];
+  private readonly turns = new Map<string, Turn[]>();
+  /** The most events that the server has ever said it has. */
+  private readonly acknowledged = new Map<string, number>();
+  /** A restore may have undone their take-overs, so two devices can rightly claim them. */
+  private readonly contested = new Set<string>();
+  private readonly restored = new Set<string>();
 
   begin(id: string, viewer: User): void {
     this.viewers.set(id, viewer);
-    this.spells.set(id, [{ taps: [], kept: -1, synced: 0, interrupted: false }]);
+    this.turns.set(id, [{ taps: [], kept: -1, sent: 0, interrupted: false }]);
   }
 
-  /** A take-over goes on from the server's score, which has at least what was shown as synced. */
   hear({ path }: Request, { status, body }: Reply): void {
-    if (status !== 200 || !path.endsWith('/take-over')) return;
-    const { id, scorerTurn, events } = JSON.parse(body) as Match;
-    const spells = this.spells.get(id)!;
-    if (spells[scorerTurn]) return;
+    const id = /matches\/([\da-f-]{36})/.exec(path)?.[1];
+    if (!id || status !== 200) return;
+    const answer = JSON.parse(body);
+    const has = answer.ackedSeq ?? (answer.match ?? answer).events?.length ?? 0;
+    this.acknowledged.set(id, Math.max(has, this.acknowledged.get(id) ?? 0));
+    if (path.endsWith('/take-over')) this.takenOver(answer);
+  }
+
+  /** A take-over goes on from the server's score, which has at least what was shown as sent. */
+  private takenOver({ id, scorerTurn, events }: Match): void {
+    const turns = this.turns.get(id)!;
+    if (this.restored.has(id)) this.contested.add(id);
+    if (turns[scorerTurn] || this.contested.has(id)) return;
     const taps = actionsOf(events);
-    const before = spells[scorerTurn - 1];
-    deepStrictEqual(taps, before.taps.slice(0, taps.length), 'The server has what nobody tapped');
-    this.takeOvers.push(() => ok(taps.length >= before.synced, 'Synced points were lost'));
-    spells[scorerTurn] = { taps, kept: taps.length, synced: taps.length, interrupted: false };
+    const before = turns[scorerTurn - 1];
+    if (!before.forked) {
+      deepStrictEqual(taps, before.taps.slice(0, taps.length), 'The server has what nobody tapped');
+    }
+    ok(taps.length >= before.sent, 'Synced points were lost');
+    turns[scorerTurn] = { taps, kept: -1, sent: taps.length, interrupted: false };
   }
 
-  private spellOf({ id, scorerTurn }: DeviceMatch | Match): Spell {
-    return this.spells.get(id)![scorerTurn];
+  restore(): void {
+    for (const [id, turns] of this.turns) {
+      this.restored.add(id);
+      if (turns.length > 1 || turns[0].forked) this.contested.add(id);
+      turns[0].sent = 0;
+      turns[0].interrupted ||= Boolean(turns[0].erased);
+    }
   }
 
-  private holdTo(spell: Spell, events: DeviceMatch['events'], holder: string): void {
-    const due = spell.interrupted ? Math.max(spell.kept, events.length) : spell.taps.length;
-    deepStrictEqual(actionsOf(events), spell.taps.slice(0, due), `${holder} differs from the taps`);
+  private turnOf({ id, scorerTurn }: DeviceMatch | Match): Turn | undefined {
+    return this.contested.has(id) ? undefined : this.turns.get(id)![scorerTurn];
   }
 
-  /** Call with the board as it was just before the tap. */
-  tapped(phone: Phone, board: DeviceMatch, action: MatchAction): void {
-    const spell = this.spellOf(board);
-    ok((spell.phone ??= phone) === phone, 'Two devices score one match');
-    this.holdTo(spell, board.events, 'The board');
-    spell.taps = [...spell.taps.slice(0, board.events.length), action];
-    spell.interrupted = false;
+  private holdTo(turn: Turn, events: DeviceMatch['events'], least: number, holder: string): void {
+    const due = turn.interrupted ? Math.max(least, events.length) : turn.taps.length;
+    deepStrictEqual(actionsOf(events), turn.taps.slice(0, due), `${holder} differs from the taps`);
+  }
+
+  /** Call with the match as it was just before the tap. */
+  tapped(phone: Phone, shown: DeviceMatch, action: MatchAction): void {
+    const turn = this.turnOf(shown);
+    if (!turn) return;
+    ok((turn.phone ??= phone) === phone, 'Two devices score one match');
+    this.holdTo(turn, shown.events, turn.kept, 'The scoreboard');
+    const { length } = shown.events;
+    turn.forked ||= length < turn.taps.length;
+    turn.sent = Math.min(turn.sent, length);
+    turn.taps = [...turn.taps.slice(0, length), action];
+    turn.interrupted = false;
+  }
+
+  /** Whether the server has a reason that the user, and no fault, gave it. */
+  private mayBeRefused(shown: DeviceMatch): boolean {
+    if (shown.refusalCode === 'result_final' || this.contested.has(shown.id)) return true;
+    return shown.refusalCode === 'event_altered' && Boolean(this.turnOf(shown)?.forked);
   }
 
   look(phone: Phone): void {
-    for (const board of phone.matches.values()) {
-      ok(board.sync !== 'refused', `The server refused: ${board.refusal}`);
-      if (board.role !== 'scorer') continue;
-      const spell = this.spellOf(board);
-      const { length } = board.events;
-      if (board.sync === 'synced') spell.synced = Math.max(spell.synced, length);
-      if (board.sync !== 'storageFailed' && phone.writesUnderWay === 0) {
-        spell.kept = Math.max(spell.kept, length);
+    for (const shown of phone.matches.values()) {
+      ok(!shown.refusal || this.mayBeRefused(shown), `The server refused: ${shown.refusal}`);
+      const turn = shown.role === 'scorer' && this.turnOf(shown);
+      if (!turn) continue;
+      const { length } = shown.events;
+      turn.phone ??= phone;
+      if (!shown.unsent && !this.restored.has(shown.id)) turn.sent = Math.max(turn.sent, length);
+      if (shown.sync !== 'storageFailed' && phone.writesUnderWay === 0) {
+        turn.kept = Math.max(turn.kept, length);
       }
+    }
+    this.lookForErasures(phone);
+  }
+
+  private lookForErasures(phone: Phone): void {
+    for (const [id, turns] of this.turns) {
+      const turn = turns.at(-1)!;
+      if (turn.phone !== phone || turn.kept < 0 || phone.hasOnDisk(id)) continue;
+      ok((this.acknowledged.get(id) ?? -1) >= turn.kept, 'A log was erased before it was sent');
+      Object.assign(turn, { kept: -1, erased: true });
+      turn.interrupted ||= this.restored.has(id);
     }
   }
 
   killed(phone: Phone): void {
-    for (const spell of [...this.spells.values()].flat()) {
-      if ((spell.phone ?? phone) === phone && spell.kept < spell.taps.length)
-        spell.interrupted = true;
+    for (const turn of [...this.turns.values()].flat()) {
+      if ((turn.phone ?? phone) === phone && turn.kept < turn.taps.length) turn.interrupted = true;
     }
   }
 
   /** Once everything has calmed down. `match` is the server's copy, or null if it has none. */
   judge(id: string, match: Match | null, phones: Phone[]): void {
-    this.takeOvers.splice(0).forEach((check) => check());
-    if (!match) return ok(this.spells.get(id)![0].kept < 0, 'A match never reached the server');
-    this.holdTo(this.spellOf(match), match.events, 'The server');
+    const copies = phones.flatMap((phone) => phone.match(id) ?? []);
+    for (const { unsent, refusal } of copies) ok(!unsent || refusal, 'An outbox is stuck');
+    if (!match) {
+      const [first] = this.turns.get(id)!;
+      const isHeld = copies.some(({ role, refusal }) => role === 'scorer' && !refusal);
+      const wasKept = first.kept >= 0 && !this.contested.has(id);
+      return ok(!isHeld && !wasKept, 'A match never reached the server');
+    }
     deepStrictEqual(
       match.events.map(({ seq }) => seq),
       match.events.map((_, index) => index + 1),
     );
     deepStrictEqual(match.games, replay(match.setup, actionsOf(match.events)).games);
-    for (const board of phones.flatMap((phone) => phone.match(id) ?? [])) {
-      ok(!board.unsent, 'A outbox is stuck');
-      if (board.role !== 'scorer' || board.scorerTurn !== match.scorerTurn) continue;
-      deepStrictEqual(board.events, match.events, "The scorer's log differs from the server's");
-      deepStrictEqual(board.state.games, match.games);
+
+    const scorers = copies.filter(({ role }) => role === 'scorer');
+    const scorer = scorers.find(({ scorerTurn }) => scorerTurn === match.scorerTurn);
+    const turn = this.turnOf(match);
+    if (!turn) {
+      // Each claimant has its points on the server, or says that it has not.
+      for (const { events } of scorers.filter(({ refusal }) => !refusal)) {
+        deepStrictEqual(events, match.events.slice(0, events.length), 'A log is missing unnoticed');
+      }
+    } else if (scorer?.refusal) this.holdTo(turn, scorer.events, turn.kept, 'A refused log');
+    else {
+      this.holdTo(turn, match.events, Math.max(turn.kept, turn.sent), 'The server');
+      if (scorer) this.holdTo(turn, scorer.events, turn.kept, "The scorer's log");
     }
   }
 }

@@ -1,7 +1,9 @@
-import { api, type SignedIn, type User } from '@club-scoreboard/core';
+import { api, API_VERSION_HEADER, type SignedIn, type User } from '@club-scoreboard/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
 import { Agent, request } from 'node:http';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { openSignIn } from '@/server/src/accounts/signIns';
@@ -18,15 +20,19 @@ const agent = new Agent({ keepAlive: true });
 
 /** The real server, and the time that it shares with the test's phones. */
 export class World {
-  readonly clock = new TestClock();
   time = this.newTimeline();
   server!: TestServer;
   /** Sees what the server really answered, whatever became of the answer. */
   onAnswer = (_request: Request, _reply: Reply): void => {};
+  /** Sees each live message that the server sends to a club. */
+  onClubMessage = (_clubId: string, _name: string, _message: unknown): void => {};
   private people = 0;
 
   /** Without a folder the database is in memory, and a restart loses it. */
-  constructor(private readonly folder?: string) {}
+  constructor(
+    private readonly folder?: string,
+    readonly clock = new TestClock(),
+  ) {}
 
   newTimeline(): Timeline {
     return (this.time = new Timeline((ms) => this.clock.advance(ms)));
@@ -40,6 +46,9 @@ export class World {
     this.server = await startTestServer({ env, clock: this.clock });
     // Surviving a crash is the subject of the server's own tests; here a flush only costs time.
     if (this.folder) await sql`pragma synchronous = off`.execute(this.server.context.db);
+    this.server.context.live.toClub = (clubId) => ({
+      emit: (name, ...[message]) => this.onClubMessage(clubId, name, structuredClone(message)),
+    });
     return this;
   }
 
@@ -48,8 +57,19 @@ export class World {
     await this.start();
   }
 
-  newUser(name: string): Promise<User> {
-    return ensureUser(this.server.context, { email: `${++this.people}@example.org` }, name);
+  /** Gives the way to restore the backup. */
+  async backUp(): Promise<() => Promise<void>> {
+    const backup = join(this.folder!, `${randomUUID()}.sqlite`);
+    await sql`vacuum into ${backup}`.execute(this.server.context.db);
+    return async () => {
+      await this.server.close();
+      copyFileSync(backup, this.server.context.settings.databaseFile);
+      await this.start();
+    };
+  }
+
+  newUser(name: string, email = `${++this.people}@example.org`): Promise<User> {
+    return ensureUser(this.server.context, { email }, name);
   }
 
   signIn(user: User): Promise<SignedIn> {
@@ -74,7 +94,8 @@ export class World {
     const reply = await new Promise<Reply>((resolve, reject) => {
       request(this.server.url + path, { method, headers, agent }, async (response) => {
         const type = response.headers['content-type'] ?? '';
-        resolve({ status: response.statusCode ?? 0, type, body: await text(response) });
+        const apiVersion = response.headers[API_VERSION_HEADER] as string;
+        resolve({ status: response.statusCode ?? 0, type, apiVersion, body: await text(response) });
       })
         .on('error', reject)
         .end(body);

@@ -1,6 +1,7 @@
+import { API_VERSION_HEADER } from '@club-scoreboard/core';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import type { World } from './World';
+import type { Timeline } from './Timeline';
 
 export interface Request {
   method: string;
@@ -13,6 +14,7 @@ export interface Reply {
   status: number;
   type: string;
   body: string;
+  apiVersion?: string;
 }
 
 export function requestOf(config: InternalAxiosRequestConfig): Request {
@@ -24,8 +26,9 @@ export function requestOf(config: InternalAxiosRequestConfig): Request {
   };
 }
 
-export function responseOf(config: InternalAxiosRequestConfig, { status, type, body }: Reply) {
-  return { status, statusText: '', data: body, headers: { 'content-type': type }, config };
+export function responseOf(config: InternalAxiosRequestConfig, reply: Reply) {
+  const headers = { 'content-type': reply.type, [API_VERSION_HEADER]: reply.apiVersion };
+  return { status: reply.status, statusText: '', data: reply.body, headers, config };
 }
 
 const refusal = (status: number, code: string): Reply => ({
@@ -49,6 +52,8 @@ export const FAULTS = [
   'replyLost',
   /** Reaches the server after the phone has given up on it. */
   'delayed',
+  /** Neither arrives nor fails. */
+  'hung',
   'slowReply',
   'repeated',
   ...(Object.keys(STAND_INS) as (keyof typeof STAND_INS)[]),
@@ -56,12 +61,12 @@ export const FAULTS = [
 
 export type Fate = 'delivered' | (typeof FAULTS)[number];
 
-const HOP_MS = 10;
+export const HOP_MS = 10;
 export const LATE_MS = 3000;
 
 /** Carries a phone's requests to the real server, each to the fate that `fateOf` gives it. */
 export function unreliableNetwork(
-  world: World,
+  world: { time: Timeline; deliver: (request: Request) => Promise<Reply> },
   fateOf: (request: Request) => Fate,
   isAlive: () => boolean,
 ): AxiosAdapter {
@@ -77,6 +82,10 @@ export function unreliableNetwork(
         });
 
       const fate = fateOf(request);
+      if (fate === 'hung') {
+        config.signal?.addEventListener?.('abort', () => answer(0));
+        return answer(config.timeout!);
+      }
       if (fate === 'delayed' || fate === 'repeated')
         time.after(LATE_MS, () => world.deliver(request));
       if (fate === 'dropped' || fate === 'delayed') return answer(HOP_MS);

@@ -2,17 +2,19 @@ import { api, localDateOf } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 
-import { createTestClub } from '@/server/src/testing/club';
+import { createTestClub, testFolder } from '@/server/src/testing';
 
 import { Phone, SINGLES } from './Phone';
 import { World } from './World';
 
+export const FINISH = 'A'.repeat(10);
+
 /** Longer than any wait before a retry. */
 const A_WHILE_MS = 10_000;
 
-/** The real server in memory, and a phone signed in to it. */
-export async function setUp() {
-  const world = await new World().start();
+/** The real server, and a phone signed in to it. Only a server on disk can be restored. */
+export async function setUp({ onDisk = false } = {}) {
+  const world = await new World(onDisk ? testFolder() : undefined).start();
   onTestFinished(() => world.server.close());
   const user = await world.newUser('Asha');
   const signedInPhone = async (who = user) => (await new Phone(world).launch()).signIn(who);
@@ -31,8 +33,8 @@ export async function setUp() {
 }
 
 /** Adds a club, in which a member has seated two guests from their phone. */
-export async function setUpClubMatch() {
-  const basics = await setUp();
+export async function setUpClubMatch(options = {}) {
+  const basics = await setUp(options);
   const { owner, members, club, params } = await createTestClub(basics.world.server, ['Ben']);
   const [member] = members;
   const localDate = localDateOf(basics.world.clock.now());
@@ -42,12 +44,24 @@ export async function setUpClubMatch() {
   }
   const { session } = await member.call(api.checkIn, { params, body: { localDate } });
   const phone = await basics.signedInPhone(member.user);
-  const id = randomUUID();
   const stationId = club.stations.find(({ sport }) => sport === 'tt')!.id;
-  const seating = phone.platform.client.call(api.seatPlayers, {
-    params: { ...params, matchId: id },
-    body: { setup: SINGLES.setup, players, stationId },
-  });
-  phone.device.adoptMatch(await basics.world.time.until(seating));
-  return { ...basics, phone, id, owner, member, params, sessionId: session!.id };
+  async function seat(from = phone, afterMatchId?: string) {
+    const id = randomUUID();
+    const seating = from.platform.client.call(api.seatPlayers, {
+      params: { ...params, matchId: id },
+      body: { setup: SINGLES.setup, players, stationId, afterMatchId },
+    });
+    from.device.adoptMatch(await basics.world.time.until(seating));
+    return id;
+  }
+  return {
+    ...basics,
+    phone,
+    seat,
+    id: await seat(),
+    owner,
+    member,
+    params,
+    sessionId: session!.id,
+  };
 }
