@@ -6,8 +6,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Screen, TwoColumns } from '@/components/layout';
 import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
-import { Banner, ChoiceChips } from '@/components/shared';
-import { Button, Input, Text } from '@/components/ui';
+import { Banner, Labelled } from '@/components/shared';
+import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
+import { Button, Input, Text, useCramped } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useAccount } from '@/stores/account';
 import { startCasualMatch } from '@/stores/matches';
@@ -17,14 +18,17 @@ import {
   casualPlayers,
   defaultName,
   lastCasualForm,
+  meAfterTyping,
   type CasualForm,
 } from './casualForm';
 
 const TWO_COLUMNS = 760;
+const WHICH_IS_ME = 'Which one is you?';
 
 export function CasualSetup(): ReactElement {
   const user = useAccount((account) => account.user);
   const twoColumns = useWindowDimensions().width >= TWO_COLUMNS;
+  const cramped = useCramped();
   const last = lastCasualForm.useValue();
   const start = (chosen: CasualForm): void => {
     const id = startCasualMatch({
@@ -57,12 +61,22 @@ export function CasualSetup(): ReactElement {
     if (gone.some((seat) => seat === me)) form.setValue('me', 'none');
     form.setValue('setup', next);
   };
+  const markAsMe = (seat: CasualForm['me']): void => {
+    form.setValue('me', seat);
+    form.setValue('playsAs', seat === 'none' ? undefined : values.names[seat]);
+  };
   const nameField = (seat: Seat): ReactElement => (
     <Controller
       control={form.control}
       name={`names.${seat}`}
       render={({ field, fieldState: { error } }) => (
         <View className="gap-1">
+          {/* Above its field, where the footer cannot cover it while the field is in view. */}
+          {error && (
+            <Text role="alert" variant="label" className="text-white">
+              {error.message}
+            </Text>
+          )}
           <Input
             ref={field.ref}
             testID={`name-${seat}`}
@@ -73,14 +87,12 @@ export function CasualSetup(): ReactElement {
             selectTextOnFocus
             invalid={Boolean(error)}
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={(name) => {
+              field.onChange(name);
+              form.setValue('me', meAfterTyping(form.getValues(), seat, user?.displayName));
+            }}
             className="border-transparent text-center font-bold"
           />
-          {error && (
-            <Text role="alert" variant="label" className="text-white">
-              {error.message}
-            </Text>
-          )}
         </View>
       )}
     />
@@ -95,27 +107,28 @@ export function CasualSetup(): ReactElement {
       footer={
         <>
           <Banner tone="error" text={form.failure} />
+          {user && !cramped && (
+            <Labelled label={WHICH_IS_ME}>
+              <ChoiceKeys<CasualForm['me']>
+                label={WHICH_IS_ME}
+                options={[...seatOptions(players, seats), { value: 'none', label: 'Not playing' }]}
+                value={me}
+                onChange={markAsMe}
+              />
+            </Labelled>
+          )}
           <Button label="Start" onPress={form.submit} />
         </>
       }
     >
       <TwoColumns of="cards" sideBySide={twoColumns}>
         <Card>
-          <SetupPickers sports={SPORTS} value={setup} onChange={changeSetup} />
+          <SetupPickers sports={SPORTS} players={players} value={setup} onChange={changeSetup} />
         </Card>
         <Card>
           <Text variant="label">Names</Text>
           <SeatsLayout setup={setup} renderSeat={nameField} />
           <ServePicker value={setup} onChange={changeSetup} players={players} />
-          {user && (
-            <ChoiceChips<CasualForm['me']>
-              label="Which one is you?"
-              hint="The game then counts in your own stats."
-              options={[...seatOptions(players, seats), { value: 'none', label: 'Not playing' }]}
-              value={me}
-              onChange={(seat) => form.setValue('me', seat)}
-            />
-          )}
         </Card>
       </TwoColumns>
     </Screen>

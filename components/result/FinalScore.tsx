@@ -8,7 +8,7 @@ import { scoreType } from '@/components/scoreboard/text/scoreType';
 import { Card } from '@/components/layout';
 import { SIDE_COLORS } from '@/components/setup';
 import { Icon, Text } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { colors, fonts } from '@/constants/theme';
 
 interface FinalScoreProps {
   players: Players;
@@ -16,17 +16,28 @@ interface FinalScoreProps {
   winner: Side | null;
   /** The room for each side's number. */
   box: Box;
+  /** A line under each side's name. */
+  notes?: Record<Side, string>;
+  stacked?: boolean;
 }
 
-/** The board in small: each side's colour and final number, with a cup for the winner. */
-export function FinalScore({ players, score, winner, box }: FinalScoreProps): ReactElement {
+/** Each side's colour and final number, with a cup for the winner. */
+export function FinalScore({
+  players,
+  score,
+  winner,
+  box,
+  notes,
+  stacked,
+}: FinalScoreProps): ReactElement {
   const fontSize = scoreSize(box, Math.max(score.A, score.B));
+  const large = box.height > 200;
   return (
-    <Card className="flex-row gap-[3px] overflow-hidden border-0 p-0">
+    <Card className={`gap-[3px] overflow-hidden border-0 p-0 ${stacked ? 'flex-col' : 'flex-row'}`}>
       {SIDES.map((side) => (
         <View
           key={side}
-          className="flex-1 items-center px-[8px] py-[16px]"
+          className={`items-center gap-[4px] py-[12px] ${stacked ? 'flex-none' : 'flex-1'}`}
           style={{ backgroundColor: SIDE_COLORS[side] }}
         >
           <View className="h-[28px]">
@@ -36,19 +47,26 @@ export function FinalScore({ players, score, winner, box }: FinalScoreProps): Re
           </View>
           <Text
             testID={`score-${side}`}
-            variant="score"
             allowFontScaling={false}
             className="text-white"
-            style={scoreType(fontSize)}
+            style={[scoreType(fontSize), { fontFamily: fonts.digits }]}
           >
             {score[side]}
           </Text>
           <Text
             variant="strong"
-            className={`max-w-full text-center text-white ${box.height > 200 ? 'text-3xl' : 'text-lg'}`}
+            className={`max-w-full px-[8px] text-center text-white ${large ? 'text-3xl' : 'text-lg'}`}
           >
             {sideName(players, side)}
           </Text>
+          {notes?.[side] ? (
+            <Text
+              testID={`note-${side}`}
+              className={`max-w-full px-[8px] text-center text-white ${large ? 'text-2xl' : 'text-base'}`}
+            >
+              {notes[side]}
+            </Text>
+          ) : null}
         </View>
       ))}
     </Card>

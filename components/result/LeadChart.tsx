@@ -1,5 +1,6 @@
 import {
   leadsByGame,
+  rulesOf,
   sideName,
   SIDES,
   type MatchState,
@@ -95,7 +96,9 @@ export function LeadChart({
       </View>
       {games.map(({ game, leads }) => (
         <View key={game}>
-          {several && <Text variant="caption">Game {game}</Text>}
+          {several && (
+            <Text variant="caption">{`${rulesOf(setup).addsUp ? 'Set' : 'Game'} ${game}`}</Text>
+          )}
           <Bars
             leads={leads}
             label={describeLeads(players, leads)}

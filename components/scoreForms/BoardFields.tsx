@@ -33,6 +33,7 @@ export function SideField({
         label={label}
         columns={field.wide ? 1 : 2}
         textSize={16}
+        keySize={field.keySize}
         color={SIDE_COLORS[side ?? 'A']}
         options={sideOptions(field.players)}
         value={side}
@@ -42,7 +43,7 @@ export function SideField({
   );
 }
 
-export function PointsField({ values, errorOf, change }: FieldProps): ReactElement {
+export function PointsField({ values, errorOf, change, keySize }: FieldProps): ReactElement {
   const onChange = (points: number): void => change({ points });
   return (
     <Labelled label={POINTS_LABEL} error={errorOf('points')}>
@@ -50,6 +51,7 @@ export function PointsField({ values, errorOf, change }: FieldProps): ReactEleme
         label="Usual points"
         columns={7}
         textSize={18}
+        keySize={keySize}
         options={numberOptions(0, USUAL_BOARD_POINTS)}
         value={values.points}
         onChange={onChange}
@@ -60,20 +62,22 @@ export function PointsField({ values, errorOf, change }: FieldProps): ReactEleme
           invalid={Boolean(errorOf('points'))}
           value={values.points ?? 0}
           onChange={onChange}
-          className="h-[48px] min-h-0 rounded-[12px] px-0 py-0 text-center text-[18px] font-bold"
+          style={{ height: keySize }}
+          className="min-h-0 rounded-[12px] px-0 py-0 text-center text-[18px] font-bold"
         />
       </ChoiceKeys>
     </Labelled>
   );
 }
 
-export function CoinsField({ values, errorOf, change }: FieldProps): ReactElement {
+export function CoinsField({ values, errorOf, change, keySize }: FieldProps): ReactElement {
   return (
     <Labelled label={COINS_LABEL} error={errorOf('coins')}>
       <ChoiceKeys
         label={COINS_LABEL}
         columns={5}
         textSize={18}
+        keySize={keySize}
         options={numberOptions(0, COINS_PER_SIDE)}
         value={values.coins}
         onChange={(coins) => change({ coins })}
@@ -93,6 +97,7 @@ export function QueenField(field: FieldProps): ReactElement {
       <ChoiceKeys
         label={QUEEN_LABEL}
         columns={wide ? Math.ceil(options.length / 2) : 3}
+        keySize={field.keySize}
         color={colors.queen}
         options={options}
         value={values.queen}

@@ -15,6 +15,7 @@ import { View } from 'react-native';
 
 import { Banner, Labelled } from '@/components/shared';
 import { Button, Input, Switch, Text } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 
 import { boardSum, CoinsField, PointsField, QueenField, SideField } from './BoardFields';
@@ -33,6 +34,7 @@ interface GameFormProps {
   /** Offers no other way to enter the game than the one that it starts with. */
   oneKind?: boolean;
   wide?: boolean;
+  keySize?: number;
   submitLabel: (values: GameValues) => string;
   /** Buttons that stand before Save. */
   besideSave?: ReactNode;
@@ -107,6 +109,7 @@ function noteOn(setup: Setup, before: MatchState, values: GameValues): string | 
 /** One table tennis game, or one carrom board or set. It saves only what the rules allow. */
 export function GameForm(props: GameFormProps): ReactElement {
   const { setup, players, before, initial, afterwards, wide = false, onDraft, onSave } = props;
+  const { keySize = sizes.touch } = props;
   const problemWith = (entered: GameValues): string | null =>
     tryActions(entrySetup(setup), before, actionsOf(setup, entered)).problem;
   const form = useSchemaForm({
@@ -133,11 +136,13 @@ export function GameForm(props: GameFormProps): ReactElement {
   return (
     <View className={wide ? 'grow justify-between gap-2' : 'gap-3'}>
       <View className={wide ? 'flex-row gap-3' : 'gap-3'}>
-        {fieldsOf({ setup, players, values, errorOf, change, wide }).map(([share, field]) => (
-          <View key={field.key} style={wide && { flex: share }}>
-            {field}
-          </View>
-        ))}
+        {fieldsOf({ setup, players, values, errorOf, change, wide, keySize }).map(
+          ([share, field]) => (
+            <View key={field.key} style={wide && { flex: share }}>
+              {field}
+            </View>
+          ),
+        )}
       </View>
       {afterwards && oneBoard && (values.timeUp || !before.timeUp) && (
         <Switch

@@ -11,4 +11,5 @@ export interface FieldProps {
   change: (changes: Partial<GameValues>) => void;
   /** The fields stand side by side, as on a tablet. */
   wide: boolean;
+  keySize: number;
 }

@@ -1,5 +1,5 @@
-import { callScore, isPointByPoint } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import { isPointByPoint } from '@club-scoreboard/core';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout';
@@ -10,33 +10,16 @@ import { play } from '@/hooks/scoreboard/play';
 import { useScoreboardKeys } from '@/hooks/scoreboard/useScoreboardKeys';
 import { useLandscapeLock } from '@/hooks/scoreboard/useLandscapeLock';
 import { useMatchFacts, type MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
-import { useMatchLater } from '@/hooks/device/useMatch';
 import { useOpenMatch } from '@/hooks/device/useOpenMatch';
 import { useStayAwake } from '@/hooks/scoreboard/useStayAwake';
 import { messageOf } from '@/hooks/shared/useTask';
-import type { DeviceMatch } from '@/stores/matches';
-import { isSecondTapExpected } from '@/stores/secondTap';
 
 import { Scoreboard } from './Scoreboard';
-import { LiveText } from './text/LiveText';
-import { ClosedDialogGuard, TapGuard } from './touch/TapGuard';
+import { ScoreCall } from './ScoreCall';
 import { useIsTablet } from './frame/useScoreboardLayout';
-
-/** Where the button that led to the board was: the second half of a double tap must not score. */
-const UNDER_START = { top: '84%' } as const;
-const UNDER_UNDO = { bottom: '76%', left: '50%' } as const;
-
-const callOf = ({ setup, players, state }: DeviceMatch): string => callScore(setup, players, state);
-
-function ScoreCall({ matchId }: { matchId: string }): ReactElement {
-  return <LiveText text={useMatchLater(matchId, callOf) ?? ''} />;
-}
 
 function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }): ReactElement {
   const tablet = useIsTablet();
-  const [hadResult, setHadResult] = useState(match.over);
-  if (match.over && !hadResult) setHadResult(true);
-  const [underOpener] = useState(() => (isSecondTapExpected() ? undefined : UNDER_START));
   useStayAwake(focused);
   useLandscapeLock(focused && tablet && match.setup.sport === 'tt');
   useScoreboardKeys(
@@ -47,13 +30,7 @@ function OpenMatch({ match, focused }: { match: MatchFacts; focused: boolean }):
   return (
     <View style={{ flex: 1 }}>
       {match.over ? <MatchResult match={match} /> : <Scoreboard match={match} focused={focused} />}
-      {match.over ? (
-        <TapGuard key="result" outlastsTaps />
-      ) : (
-        <TapGuard key="board" area={hadResult ? UNDER_UNDO : underOpener} />
-      )}
-      <ClosedDialogGuard />
-      {focused && <ScoreCall matchId={match.id} />}
+      {focused && <ScoreCall match={match} />}
     </View>
   );
 }
@@ -64,7 +41,7 @@ interface MatchScreenProps {
   focused: boolean;
 }
 
-/** A match's board while it is played, and its result afterwards. */
+/** A match's scoreboard while it is played, and its result afterwards. */
 export function MatchScreen({ matchId, focused }: MatchScreenProps): ReactElement {
   const { phase, error, retry } = useOpenMatch(matchId, { board: true });
   const match = useMatchFacts(matchId);
@@ -81,7 +58,7 @@ export function MatchScreen({ matchId, focused }: MatchScreenProps): ReactElemen
         <EmptyState
           icon="search-off"
           title="Match not found"
-          message="It may have been cancelled, or belong to another account."
+          message={error?.message ?? 'It may have been cancelled, or belong to another account.'}
         />
       )}
     </Screen>

@@ -39,5 +39,5 @@ export function Score(props: ScoreProps): ReactElement {
 
 const styles = StyleSheet.create({
   box: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  digits: { color: colors.surface, fontFamily: fonts.score, textAlign: 'center' },
+  digits: { color: colors.surface, fontFamily: fonts.digits, textAlign: 'center' },
 });

@@ -8,7 +8,7 @@ import { TypedScoreboard } from './typed/TypedScoreboard';
 import { TableTennisScoreboard } from './tableTennis/TableTennisScoreboard';
 import { useScoreboardLayout } from './frame/useScoreboardLayout';
 
-const BOARDS = {
+const SCOREBOARDS = {
   player: TableTennisScoreboard,
   advance: AdvanceScoreboard,
   quick: TypedScoreboard,
@@ -26,7 +26,7 @@ export function Scoreboard({
   // Once there, the strip stays: its going would move the halves under a thumb.
   const [switcher, setSwitcher] = useState(scoresOthers);
   if (scoresOthers && !switcher) setSwitcher(true);
-  const layout = useScoreboardLayout(match.setup.sport, switcher);
-  const ModeBoard = BOARDS[match.setup.mode];
-  return <ModeBoard match={match} layout={layout} focused={focused} switcher={switcher} />;
+  const layout = useScoreboardLayout(match.setup, switcher);
+  const ModeScoreboard = SCOREBOARDS[match.setup.mode];
+  return <ModeScoreboard match={match} layout={layout} focused={focused} switcher={switcher} />;
 }

@@ -20,6 +20,8 @@ import { Button } from '@/components/ui';
 
 import { seatOptions, SIDE_COLORS, type SetupProps } from './sides';
 
+export const SERVE_ICONS = { tt: 'sports-tennis', carrom: 'adjust' } as const;
+
 interface ServeChoicesProps {
   pair: ServePair;
   setup: Setup;

@@ -92,6 +92,7 @@ interface SetupPickersProps extends SetupProps {
   /** Offers the choice of sport too. */
   sports?: readonly Sport[];
   hideMode?: boolean;
+  hideTeamSize?: boolean;
   /** For a club's usual game, which has no head start. */
   usual?: boolean;
   /** Whoever is seated so far, to name the side that gets a head start. */
@@ -104,6 +105,7 @@ export function SetupPickers({
   onChange,
   sports = [],
   hideMode = false,
+  hideTeamSize = false,
   usual = false,
   players = [],
 }: SetupPickersProps): ReactElement {
@@ -114,13 +116,15 @@ export function SetupPickers({
   return (
     <View className="gap-3">
       <SportSwitch sports={sports} value={value.sport} onChange={changeSport} />
-      <Segmented
-        hideLabel
-        label="Team size"
-        options={TEAM_SIZES}
-        value={value.teamSize}
-        onChange={(teamSize) => onChange(withTeamSize(value, teamSize))}
-      />
+      {!hideTeamSize && (
+        <Segmented
+          hideLabel
+          label="Team size"
+          options={TEAM_SIZES}
+          value={value.teamSize}
+          onChange={(teamSize) => onChange(withTeamSize(value, teamSize))}
+        />
+      )}
       <Format value={value} onChange={onChange} />
       {!hideMode && (
         <Segmented<Mode>

@@ -1,5 +1,5 @@
 export { SeatsLayout } from './SeatsLayout';
-export { ServeChoices, ServePicker } from './ServePicker';
+export { SERVE_ICONS, ServeChoices, ServePicker } from './ServePicker';
 export { SetupPickers } from './SetupPickers';
 export { seatOptions, SIDE_COLORS, sideOptions } from './sides';
 export { SportSwitch } from './SportSwitch';

@@ -9,7 +9,7 @@ import { NameText } from './NameText';
 const GAP = 3;
 const FITS_ONE_LINE = 9;
 
-export interface KeyOption<Value> {
+interface KeyOption<Value> {
   value: Value;
   label: string;
 }
@@ -24,7 +24,9 @@ interface ChoiceKeysProps<Value> {
   columns?: number;
   /** The ground when checked. */
   color?: string;
+  /** In a key of the least height. It grows with `keySize`. */
   textSize?: number;
+  keySize?: number;
   disabled?: boolean;
   /** Takes the place of one more key. */
   children?: ReactNode;
@@ -46,9 +48,11 @@ export function ChoiceKeys<Value extends string | number>({
   columns = options.length,
   color = colors.primary.DEFAULT,
   textSize = 14,
+  keySize = sizes.touch,
   disabled,
   children,
 }: ChoiceKeysProps<Value>): ReactElement {
+  const fontSize = Math.round((textSize * keySize) / sizes.touch);
   const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` as const }];
   return (
     <View role="radiogroup" aria-label={label} style={styles.keys}>
@@ -63,8 +67,8 @@ export function ChoiceKeys<Value extends string | number>({
               aria-checked={checked}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              className="h-[48px] items-center justify-center rounded-[12px] px-[4px] active:opacity-70"
-              style={{ backgroundColor: checked ? color : colors.chip.DEFAULT }}
+              className="items-center justify-center rounded-[12px] px-[4px] active:opacity-70"
+              style={{ height: keySize, backgroundColor: checked ? color : colors.chip.DEFAULT }}
             >
               {linesOf(option.label).map((line, index) => (
                 <NameText
@@ -72,10 +76,7 @@ export function ChoiceKeys<Value extends string | number>({
                   name={line}
                   variant="label"
                   maxFontSizeMultiplier={1.2}
-                  style={[
-                    styles.line,
-                    { color: ink, fontSize: textSize, lineHeight: textSize * 1.25 },
-                  ]}
+                  style={[styles.line, { color: ink, fontSize, lineHeight: fontSize * 1.25 }]}
                 />
               ))}
             </Pressable>

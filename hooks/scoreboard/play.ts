@@ -1,4 +1,4 @@
-import type { MatchAction } from '@club-scoreboard/core';
+import { isLeftoverQueen, type MatchAction, type TypedAction } from '@club-scoreboard/core';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -27,4 +27,20 @@ export function play(matchId: string, action: MatchAction): string | null {
 export function playOrThrow(matchId: string, action: MatchAction): void {
   const refusal = play(matchId, action);
   if (refusal) throw new Error(refusal);
+}
+
+/** Records what a game's form gives. A queen that stands already is not answered twice. */
+export function playGame(matchId: string, actions: readonly TypedAction[]): void {
+  for (const action of actions) {
+    const stands = action.type === 'queen' && action.by === getMatch(matchId)?.state.game.queen;
+    if (!stands && action.type !== 'written') playOrThrow(matchId, action);
+  }
+}
+
+/** Takes back the last thing that the scorer can see. */
+export function undoOnce(matchId: string): void {
+  for (let match = getMatch(matchId); match; match = getMatch(matchId)) {
+    const unseen = isLeftoverQueen(match.setup, match.state);
+    if (play(matchId, { type: 'undo' }) || !unseen) return;
+  }
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useFullScreen } from './useFullScreen';
 
-/** Asks for landscape while `wanted`. A refusal is no fault: the board fits any window. */
+/** Asks for landscape while `wanted`. A refusal is no fault: the scoreboard fits any window. */
 export function useLandscapeLock(wanted: boolean): void {
   // A browser grants the lock only in full screen, so it is asked again there.
   const { on: fullScreen } = useFullScreen();

@@ -9,7 +9,8 @@ import { useMatch } from '@/hooks/device/useMatch';
 import { ScoreboardFrame, type FrameProps } from '../frame/ScoreboardFrame';
 import { halfZones } from '../frame/scoreboardLayout';
 import { Half, Halves, type SideProps } from '../Half';
-import { HalfCall } from '../tableTennis/HalfCall';
+import { HalfCall } from '../HalfCall';
+import { AddPointsKey } from './AddPointsKey';
 import { PlayerKey } from './PlayerKey';
 import { QueenPanel } from './QueenPanel';
 import { Score } from '../Score';
@@ -20,18 +21,12 @@ const KEY_GAP = 8;
 function CarromHalf({ scores, ...props }: SideProps & { scores: boolean }): ReactElement {
   const { match, layout, side } = props;
   const { teamSize } = match.setup;
-  const { names, score, foot } = halfZones(layout, true);
-  // Here the call and the pips share one row.
-  const spare = Math.round(foot * 0.35);
+  const { names, score, foot } = halfZones(layout, true, 1);
   const box = { width: (names.width - KEY_GAP * (teamSize - 1)) / teamSize, height: names.height };
   return (
     <Half {...props} scores={scores && teamSize === 1}>
-      <Score
-        matchId={match.id}
-        side={side}
-        box={{ ...score, height: score.height + spare - KEY_GAP }}
-      />
-      <HalfCall {...props} height={foot - spare} />
+      <Score matchId={match.id} side={side} box={{ ...score, height: score.height - KEY_GAP }} />
+      <HalfCall {...props} height={foot} />
       <View style={{ flexDirection: 'row', gap: KEY_GAP, marginBottom: KEY_GAP }}>
         {seatsOfSide(side, teamSize).map((seat) => (
           <PlayerKey
@@ -53,7 +48,7 @@ export function AdvanceScoreboard(frame: FrameProps): ReactElement {
   const { match, layout, focused } = frame;
   const { sideBySide } = layout;
   const first = useFirstSide(match.id);
-  const decided = useMatch(match.id, ({ state }) => state.winner !== null);
+  const decided = useMatch(match.id, ({ state }) => state.game.winner !== null);
   const scores = match.role === 'scorer' && !decided;
   useScoringKeys(match.id, first, focused && scores);
 
@@ -61,7 +56,11 @@ export function AdvanceScoreboard(frame: FrameProps): ReactElement {
     <ScoreboardFrame
       {...frame}
       first={first}
-      keys={sideBySide ? [<ScorerKey key="scorer" match={match} />] : undefined}
+      keys={
+        sideBySide
+          ? [<ScorerKey key="scorer" match={match} />, <AddPointsKey key="add" match={match} />]
+          : undefined
+      }
     >
       <Halves sideBySide={sideBySide} first={first}>
         <CarromHalf match={match} layout={layout} side="A" scores={scores} />

@@ -1,4 +1,12 @@
-import { bestOf, currentGame, nameAt, sideOf, type Seat } from '@club-scoreboard/core';
+import {
+  isolated,
+  liveScore,
+  nameAt,
+  ownPoints,
+  rulesOf,
+  sideOf,
+  type Seat,
+} from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,8 +40,8 @@ function OwnTotal({
   size: number;
 }): ReactElement {
   const total = useMatch(matchId, ({ setup, state }) => {
-    const counted = bestOf(setup) === null ? state.games : [currentGame(state)];
-    return counted.reduce((sum, game) => sum + (game.seatPoints[seat] ?? 0), 0);
+    const boards = rulesOf(setup).addsUp ? liveScore(setup, state).gameNumber : 1;
+    return ownPoints(state.games.slice(-boards), seat);
   });
   return (
     <ScoreboardText testID={`total-${seat}`} size={size} color={colors.ink} style={styles.total}>
@@ -42,13 +50,16 @@ function OwnTotal({
   );
 }
 
-/** A player's plus button, with their running total. */
+/** A player's plus button, with their running total, and whether they break. */
 export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps): ReactElement {
   const name = nameAt(match.players, seat);
   const side = sideOf(seat);
   const mark = Math.round(Math.min(largest, box.width / 8));
   const room = { width: box.width - mark * 4.2, height: box.height - 2 };
-  const size = fitText([name], room, largest);
+  const breaks = useMatch(match.id, ({ state }) => state.server === seat);
+  const breaking = `${isolated(name)} breaks`;
+  const size = fitText([breaking], room, largest);
+  const ground = breaks ? 'bg-hall-accent' : 'bg-surface';
   const style = [styles.key, box, { paddingHorizontal: mark * 0.35, gap: mark * 0.15 }];
   const content = (
     <>
@@ -58,12 +69,13 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
         </View>
       )}
       <ScoreboardText
+        testID={breaks ? 'server' : undefined}
         size={size}
         color={colors.ink}
         numberOfLines={linesIn(room.height, size)}
         style={styles.name}
       >
-        {name}
+        {breaks ? breaking : name}
       </ScoreboardText>
       <OwnTotal matchId={match.id} seat={seat} size={mark} />
     </>
@@ -74,13 +86,13 @@ export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps)
       aria-label={`Point for ${name}`}
       testID={`plus-${seat}`}
       onPress={() => play(match.id, { type: 'point', side, seat })}
-      className="bg-surface active:bg-chip"
+      className={`${ground} active:bg-chip`}
       style={style}
     >
       {content}
     </PointButton>
   ) : (
-    <View testID={`plus-${seat}`} className="bg-surface" style={style}>
+    <View testID={`plus-${seat}`} className={ground} style={style}>
       {content}
     </View>
   );
@@ -90,5 +102,5 @@ const styles = StyleSheet.create({
   key: { flexDirection: 'row', alignItems: 'center', borderRadius: 12, userSelect: 'none' },
   plus: { borderRadius: 999 },
   name: { flex: 1, textAlign: 'center' },
-  total: { fontFamily: fonts.score, fontWeight: 'normal', flexShrink: 0 },
+  total: { fontFamily: fonts.digits, fontWeight: 'normal', flexShrink: 0 },
 });

@@ -1,74 +1,37 @@
-import { currentGame, QUEEN_NEEDED, winnerLabel, type Queen } from '@club-scoreboard/core';
+import { QUEEN_NEEDED, winnerLabel, type Queen } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QUEEN_LABEL, queenOptions } from '@/components/scoreForms';
 import { useSpoken } from '@/components/shared';
+import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
 import { colors } from '@/constants/theme';
-import { play } from '@/hooks/scoreboard/play';
-import type { MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
 import { useMatch } from '@/hooks/device/useMatch';
+import { play } from '@/hooks/scoreboard/play';
 
 import { BarKey } from '../frame/BarKey';
-import { BAR, QUEEN_PANEL } from '../frame/scoreboardLayout';
-import { ScoreboardText } from '../text/ScoreboardText';
-import { EndGameDialog } from './EndGameDialog';
-import type { ScoreboardProps } from '../Half';
 import { ScorerKey } from '../frame/ScorerKey';
-import { useGuardOnClose } from '../touch/TapGuard';
-
-interface QueenChipsProps {
-  match: MatchFacts;
-  queen: Queen | null;
-  size: number;
-  onAnswer: (queen: Queen) => void;
-}
-
-function QueenChips({ match, queen, size, onAnswer }: QueenChipsProps): ReactElement {
-  return (
-    <View role="radiogroup" aria-label={QUEEN_LABEL} style={styles.row}>
-      {queenOptions(match.setup, match.players).map(({ value, label }) => {
-        const checked = value === queen;
-        return (
-          <Pressable
-            key={value}
-            role="radio"
-            aria-checked={checked}
-            disabled={match.role !== 'scorer'}
-            onPress={() => checked || onAnswer(value)}
-            className={`h-[48px] flex-1 items-center justify-center rounded-[24px] px-[4px] active:opacity-70 ${checked ? 'bg-queen' : 'bg-chip'}`}
-          >
-            <ScoreboardText
-              size={size}
-              growth={1.15}
-              numberOfLines={2}
-              color={checked ? colors.surface : colors.chip.ink}
-              style={styles.chipLabel}
-            >
-              {label}
-            </ScoreboardText>
-          </Pressable>
-        );
-      })}
-    </View>
-  );
-}
+import type { ScoreboardProps } from '../Half';
+import { ScoreboardText } from '../text/ScoreboardText';
+import { AddPointsKey } from './AddPointsKey';
+import { EndGameDialog } from './EndGameDialog';
 
 /** Who covered the queen, and "End game", which waits for that answer. */
 export function QueenPanel({ match, layout }: ScoreboardProps): ReactElement {
   const { id, setup, players, role } = match;
-  const queen = useMatch(id, ({ state }) => currentGame(state).queen) ?? null;
-  const winner = useMatch(id, ({ state }) => state.winner);
+  const { keySize } = layout;
+  const queen = useMatch(id, ({ state }) => state.game.queen) ?? null;
+  const winner = useMatch(id, ({ state }) => state.game.winner);
+  const winsMatch = useMatch(id, ({ state }) => state.winner !== null);
   const [asked, setAsked] = useState(false);
   const [ending, setEnding] = useState(false);
-  useGuardOnClose(ending);
 
   const answer = (by: Queen): void => {
     setAsked(false);
-    play(id, { type: 'queen', by });
+    if (by !== queen) play(id, { type: 'queen', by });
   };
   const demand = winner
-    ? `Who covered the queen? ${winnerLabel(setup, players, winner)}.`
+    ? `Who covered the queen? ${winnerLabel(setup, players, winner)}${winsMatch ? '' : ' the set'}.`
     : asked && !queen && QUEEN_NEEDED;
   useSpoken(demand || null);
   const prompt = (
@@ -89,6 +52,7 @@ export function QueenPanel({ match, layout }: ScoreboardProps): ReactElement {
     <BarKey
       tone="primary"
       label="End game"
+      height={keySize}
       grow={!layout.sideBySide}
       disabled={Boolean(winner)}
       onPress={() => (queen ? setEnding(true) : setAsked(true))}
@@ -96,19 +60,26 @@ export function QueenPanel({ match, layout }: ScoreboardProps): ReactElement {
   );
 
   return (
-    <View style={layout.sideBySide ? styles.strip : styles.panel}>
+    <View style={[layout.sideBySide ? styles.strip : styles.panel, { height: layout.panel.size }]}>
       {prompt}
-      <QueenChips
-        match={match}
-        queen={queen}
-        size={layout.callSize > 40 ? 18 : 13}
-        onAnswer={answer}
-      />
+      <View style={styles.queens}>
+        <ChoiceKeys
+          label={QUEEN_LABEL}
+          color={colors.queen}
+          textSize={13}
+          keySize={keySize}
+          disabled={role !== 'scorer'}
+          options={queenOptions(setup, players)}
+          value={queen}
+          onChange={answer}
+        />
+      </View>
       {layout.sideBySide ? (
         endKey
       ) : (
         <View style={styles.row}>
-          <ScorerKey match={match} tone="light" grow />
+          <ScorerKey match={match} tone="light" height={keySize} grow />
+          <AddPointsKey match={match} tone="light" height={keySize} grow />
           {endKey}
         </View>
       )}
@@ -119,13 +90,11 @@ export function QueenPanel({ match, layout }: ScoreboardProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
-    height: QUEEN_PANEL,
     paddingHorizontal: 10,
     paddingBottom: 4,
     backgroundColor: colors.surface,
   },
   strip: {
-    height: BAR,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
@@ -134,7 +103,7 @@ const styles = StyleSheet.create({
   },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   prompt: { height: 34, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  promptBeside: { height: BAR, width: 176 },
+  promptBeside: { height: '100%', width: 176 },
   coin: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.queen },
-  chipLabel: { textAlign: 'center', maxWidth: '100%' },
+  queens: { flex: 1, justifyContent: 'center' },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { Icon, Pressable, type IconName } from '@/components/ui';
+import { colors, sizes } from '@/constants/theme';
 
 import { ScoreboardText } from '../text/ScoreboardText';
+import { PointButton } from '../touch/PointButton';
 
 const TONES = {
   dark: { ground: 'bg-hall-key active:bg-muted', ink: colors.surface },
@@ -16,6 +17,7 @@ export interface KeyLook {
   tone?: keyof typeof TONES;
   /** Shares its row's width, where it would otherwise have a fixed one. */
   grow?: boolean;
+  height?: number;
 }
 
 interface BarKeyProps extends KeyLook {
@@ -24,6 +26,8 @@ interface BarKeyProps extends KeyLook {
   detail?: string | null;
   icon?: IconName;
   disabled?: boolean;
+  /** Counts every quick tap, also while another finger rests on the screen. */
+  repeatable?: boolean;
   onPress: () => void;
 }
 
@@ -34,31 +38,35 @@ export function BarKey({
   icon,
   tone = 'dark',
   grow = false,
+  height = sizes.touch,
   disabled = false,
+  repeatable = false,
   onPress,
 }: BarKeyProps): ReactElement {
   const { ground, ink } = TONES[tone];
+  const scale = height / sizes.touch;
+  const Key = repeatable ? PointButton : Pressable;
   return (
-    <Pressable
+    <Key
       role="button"
       aria-label={detail ? `${label} ${detail}` : label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`h-[48px] flex-row items-center justify-center gap-[4px] rounded-[10px] px-[4px] ${ground}`}
-      style={[grow ? { flex: 1 } : { width: 108 }, { opacity: disabled ? 0.4 : 1 }]}
+      className={`flex-row items-center justify-center gap-[4px] rounded-[10px] px-[4px] ${ground}`}
+      style={[grow ? { flex: 1 } : { width: 108 * scale }, { height, opacity: disabled ? 0.4 : 1 }]}
     >
-      {icon && !detail && <Icon name={icon} size={20} color={ink} />}
+      {icon && !detail && <Icon name={icon} size={20 * scale} color={ink} />}
       <View className="shrink items-center">
-        <ScoreboardText size={16} color={ink} growth={1.2}>
+        <ScoreboardText size={16 * scale} color={ink} growth={1.2}>
           {label}
         </ScoreboardText>
         {detail ? (
-          <ScoreboardText size={12} color={ink} growth={1.2}>
+          <ScoreboardText size={12 * scale} color={ink} growth={1.2}>
             {detail}
           </ScoreboardText>
         ) : null}
       </View>
-    </Pressable>
+    </Key>
   );
 }
 

@@ -1,8 +1,10 @@
 import { boardScore, matchTitle } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { NameText } from '@/components/shared';
+import { Pressable } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useDeviceMatchIds } from '@/hooks/device/useDeviceMatches';
 import { useMatch } from '@/hooks/device/useMatch';
@@ -24,9 +26,12 @@ function MatchChip({ id, current }: { id: string; current: boolean }): ReactElem
       onPress={() => current || router.replace(`/match/${id}`)}
       className={`h-[48px] w-[64px] max-w-[180px] grow items-center justify-center rounded-[10px] px-[4px] ${current ? 'bg-hall-accent' : 'bg-hall-key active:bg-muted'}`}
     >
-      <ScoreboardText size={14} growth={1.2} color={ink} style={{ maxWidth: '100%' }}>
-        {chip.name}
-      </ScoreboardText>
+      <NameText
+        name={chip.name}
+        variant="label"
+        maxFontSizeMultiplier={1.2}
+        style={{ color: ink, fontSize: 14, lineHeight: 18, maxWidth: '100%' }}
+      />
       {chip.score && (
         <ScoreboardText size={13} growth={1.2} color={colors.hall.accent}>
           {chip.score}

@@ -1,14 +1,17 @@
-import { progressLabel, type Side } from '@club-scoreboard/core';
+import { progressLabel, rulesOf, type Side } from '@club-scoreboard/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UpNextKey } from '@/components/clubScreens/UpNextKey';
 import { colors } from '@/constants/theme';
 import type { MatchFacts } from '@/hooks/scoreboard/useMatchFacts';
 import { useFullScreen } from '@/hooks/scoreboard/useFullScreen';
 import { useMatch } from '@/hooks/device/useMatch';
+import { useClubScreen } from '@/stores/clubScreen';
 
+import { SetClock } from '../carrom/SetClock';
 import { BarIcon } from './BarKey';
 import { BAR } from './scoreboardLayout';
 import { ScoreboardMenu } from './ScoreboardMenu';
@@ -71,7 +74,7 @@ function FullScreenKey(): ReactElement | null {
   );
 }
 
-interface BoardFrameProps extends FrameProps {
+interface ScoreboardFrameProps extends FrameProps {
   /** The side whose score the title gives first. */
   first?: Side;
   /** Keys for the bar's left and right. With keys, the bar is at the bottom, under the thumbs. */
@@ -79,7 +82,7 @@ interface BoardFrameProps extends FrameProps {
   children: ReactNode;
 }
 
-/** What every board shares: its bar, its banner and the way to this device's other matches. */
+/** What every scoreboard shares: its bar, its banner and the way to this device's other matches. */
 export function ScoreboardFrame({
   match,
   layout,
@@ -88,10 +91,12 @@ export function ScoreboardFrame({
   first = 'A',
   keys,
   children,
-}: BoardFrameProps): ReactElement {
+}: ScoreboardFrameProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const tablet = useIsTablet();
-  const { sideBySide } = layout;
+  const clubScreen = useClubScreen();
+  const { landscape } = layout;
+  const timed = rulesOf(match.setup).minutes !== null;
   return (
     <FingerSurface
       role="main"
@@ -103,22 +108,31 @@ export function ScoreboardFrame({
     >
       {focused && <StatusBar style="light" hidden={tablet} />}
       <View style={styles.bar}>
-        <BarIcon icon="arrow-back" label="Back" onPress={() => leaveMatch(match)} />
+        {!clubScreen && (
+          <BarIcon icon="arrow-back" label="Back" onPress={() => leaveMatch(match)} />
+        )}
         {keys?.[0]}
         <Title
           match={match}
           first={first}
-          roomy={sideBySide && !switcher && layout.half.width > 540}
+          roomy={landscape && !switcher && !timed && !clubScreen && layout.half.width > 540}
         />
-        {switcher && sideBySide && <MatchSwitcher matchId={match.id} />}
+        {switcher && landscape && <MatchSwitcher matchId={match.id} />}
+        {timed && landscape && <SetClock match={match} />}
         {keys?.[1]}
+        <UpNextKey />
         {tablet && <FullScreenKey />}
         <SyncKey match={match} />
         <ScoreboardMenu match={match} />
       </View>
-      {switcher && !sideBySide && (
+      {switcher && !landscape && (
         <View style={styles.bar}>
           <MatchSwitcher matchId={match.id} />
+        </View>
+      )}
+      {timed && !landscape && (
+        <View style={styles.bar}>
+          <SetClock grow match={match} />
         </View>
       )}
       <View style={styles.body}>

@@ -12,14 +12,12 @@ import { scoreInThisTab, takeOver } from '@/stores/matches';
 import { showFailure } from '@/stores/toast';
 
 import { BarKey, type KeyLook } from './BarKey';
-import { useGuardOnClose } from '../touch/TapGuard';
 import { UndoKey } from './UndoKey';
 
 type Props = KeyLook & { match: MatchFacts };
 
 function TakeOverKey({ match, ...look }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
-  useGuardOnClose(asking);
   const scorer = useMatch(match.id, (held) => held.scorer?.name) ?? 'the scorer';
   const { free, dialogs } = useStationActions(match.id);
   return (

@@ -5,8 +5,7 @@ import { ServeChoices } from '@/components/setup';
 import { ConfirmDialog } from '@/components/shared';
 import { playOrThrow } from '@/hooks/scoreboard/play';
 import { useMatch } from '@/hooks/device/useMatch';
-
-import type { MatchDialogProps } from '../carrom/EndGameDialog';
+import type { MatchDialogProps } from '@/hooks/scoreboard/useMatchFacts';
 
 export function serveCorrectionLabel({ sport }: Setup): string {
   return sport === 'tt' ? 'Correct the serve' : 'Correct the break';

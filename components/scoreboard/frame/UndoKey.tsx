@@ -1,7 +1,7 @@
 import { undoReach } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 
-import { play } from '@/hooks/scoreboard/play';
+import { undoOnce } from '@/hooks/scoreboard/play';
 import { useMatch } from '@/hooks/device/useMatch';
 
 import { BarKey, type KeyLook } from './BarKey';
@@ -13,11 +13,12 @@ export function UndoKey({ matchId, ...look }: KeyLook & { matchId: string }): Re
   }));
   return (
     <BarKey
+      repeatable
       label="Undo"
       icon="undo"
       detail={undo?.reach}
       disabled={!undo?.possible}
-      onPress={() => play(matchId, { type: 'undo' })}
+      onPress={() => undoOnce(matchId)}
       {...look}
     />
   );

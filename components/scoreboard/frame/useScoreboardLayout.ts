@@ -1,4 +1,4 @@
-import type { Sport } from '@club-scoreboard/core';
+import { rulesOf, type Setup } from '@club-scoreboard/core';
 import { useMemo } from 'react';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,14 +7,15 @@ import { sizes } from '@/constants/theme';
 
 import { scoreboardLayout, type ScoreboardLayout } from './scoreboardLayout';
 
-export function useScoreboardLayout(sport: Sport, switcher: boolean): ScoreboardLayout {
+export function useScoreboardLayout(setup: Setup, switcher: boolean): ScoreboardLayout {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
+  const strips = Number(switcher) + Number(rulesOf(setup).minutes !== null);
   return useMemo(
-    () => scoreboardLayout({ width, height }, { carrom: sport === 'carrom', switcher }),
-    [width, height, sport, switcher],
+    () => scoreboardLayout({ width, height }, setup.mode, strips),
+    [width, height, setup.mode, strips],
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { swapEnds, useFirstSide } from '@/hooks/scoreboard/useEnds';
@@ -6,26 +6,11 @@ import { useScoringKeys } from '@/hooks/scoreboard/useScoringKeys';
 
 import { BarKey } from '../frame/BarKey';
 import { ScoreboardFrame, type FrameProps } from '../frame/ScoreboardFrame';
-import { halfZones, hasLongNames, NET } from '../frame/scoreboardLayout';
-import { Half, Halves, type SideProps } from '../Half';
-import { HalfCall } from './HalfCall';
-import { NameTags } from './NameTags';
+import { NET } from '../frame/scoreboardLayout';
+import { Halves } from '../Half';
 import { NetCall } from './NetCall';
-import { Score } from '../Score';
+import { ScoreHalf } from '../ScoreHalf';
 import { ScorerKey } from '../frame/ScorerKey';
-
-function PlayerHalf(props: SideProps): ReactElement {
-  const { match, layout, side } = props;
-  const longNames = hasLongNames(match.players);
-  const zones = useMemo(() => halfZones(layout, longNames), [layout, longNames]);
-  return (
-    <Half {...props} scores={match.role === 'scorer'}>
-      <NameTags {...props} zone={zones.names} />
-      <Score matchId={match.id} side={side} box={zones.score} />
-      <HalfCall {...props} height={zones.foot} />
-    </Half>
-  );
-}
 
 /** Player mode: each half is one large button. */
 export function TableTennisScoreboard(frame: FrameProps): ReactElement {
@@ -45,7 +30,7 @@ export function TableTennisScoreboard(frame: FrameProps): ReactElement {
   return (
     <ScoreboardFrame {...frame} first={first} keys={sideBySide ? [scorerKey, endsKey] : undefined}>
       <Halves sideBySide={sideBySide} first={first}>
-        <PlayerHalf match={match} layout={layout} side="A" />
+        <ScoreHalf match={match} layout={layout} side="A" />
         {!sideBySide && (
           <View style={styles.net}>
             {scorerKey}
@@ -53,7 +38,7 @@ export function TableTennisScoreboard(frame: FrameProps): ReactElement {
             {endsKey}
           </View>
         )}
-        <PlayerHalf match={match} layout={layout} side="B" />
+        <ScoreHalf match={match} layout={layout} side="B" />
       </Halves>
       {sideBySide && (
         <View style={[styles.overNet, { bottom: callSize * 0.35 }]}>

@@ -5,21 +5,21 @@ import { colors } from '@/constants/theme';
 
 import { LINE_HEIGHT } from './fitText';
 
-interface BoardTextProps extends TextProps {
+interface ScoreboardTextProps extends TextProps {
   size: number;
   color?: string;
   /** How far the system's text size may enlarge it. Fitted text fills its box already. */
   growth?: number;
 }
 
-/** Bold text in a box of fixed size, as everything on a board is. */
+/** Bold text in a box of fixed size, as everything on a scoreboard is. */
 export function ScoreboardText({
   size,
   color = colors.surface,
   growth = 1,
   style,
   ...props
-}: BoardTextProps): ReactElement {
+}: ScoreboardTextProps): ReactElement {
   return (
     <Text
       numberOfLines={1}
@@ -30,4 +30,6 @@ export function ScoreboardText({
   );
 }
 
-const styles = StyleSheet.create({ text: { fontWeight: '700', flexShrink: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  text: { fontWeight: '700', flexShrink: 1, minWidth: 0, writingDirection: 'ltr' },
+});

@@ -55,16 +55,12 @@ export function answerQueen(setup: Setup, position: Position, queen: Queen): Pos
   return game.winner ? closeBoard(setup, position, game) : { ...position, game };
 }
 
-/** The Advance-mode board in play, won by `winner`. The queen's value goes to who covered it. */
-export function endedBoard(setup: Setup, position: Position, winner: Side): Game {
+/** Advance mode. The queen's value goes to the player who covered it. */
+export function endBoard(setup: Setup, position: Position, winner: Side): Position {
   const { game } = position;
   const bonus = queenBonus(setup, position, winner);
   const coveredBy = bonus > 0 && game.queen !== 'none' ? game.queen : null;
-  return { ...addPoints(game, winner, bonus, coveredBy), winner };
-}
-
-export function endBoard(setup: Setup, position: Position, winner: Side): Position {
-  return closeBoard(setup, position, endedBoard(setup, position, winner));
+  return closeBoard(setup, position, { ...addPoints(game, winner, bonus, coveredBy), winner });
 }
 
 export function typedBoard(setup: Setup, position: Position, action: ActionOf<'board'>): Game {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { anySetup } from '../testing/arbitraries';
-import { callScore, progressLabel, undoReach } from './commentary';
+import { callScore } from './calls';
+import { progressLabel, undoReach } from './commentary';
 import { leadsByGame } from './leads';
 import { replay } from './replay';
 import { seatsFor } from './seats';

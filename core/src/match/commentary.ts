@@ -1,11 +1,11 @@
-import { currentGame, scoreOf } from './game';
-import { nameAt, sideName, type Players } from './labels';
+import type { Scores } from './game';
+import { sideName, type Players } from './labels';
 import { headlineScore } from './outcome';
 import { rulesOf } from './rules';
-import { boardLabel, liveScore, shownScore, stakes } from './score';
-import { otherSide, SIDES, type Side } from './seats';
+import { boardLabel, liveScore, shownScore } from './score';
+import { otherSide, type Side } from './seats';
 import type { Setup } from './setup';
-import { gameNumber, type MatchState } from './state';
+import { gameNumber, type MatchState, type Position } from './state';
 
 export const STAKE_LABELS = { game: 'Game point', set: 'Set point', match: 'Match point' } as const;
 
@@ -30,10 +30,17 @@ export function progressLabel(setup: Setup, state: MatchState, first: Side = 'A'
   return `${game} · ${score[first]}–${score[otherSide(first)]}`;
 }
 
+/** In Simple mode a queen is saved with its board. Undoing the board leaves it standing, unseen. */
+export function isLeftoverQueen(setup: Setup, { last }: Position): boolean {
+  return setup.mode === 'simple' && last?.action.type === 'queen';
+}
+
 /** Such as "into game 1", where Undo would reopen the game before. */
-export function undoReach(setup: Setup, state: MatchState): string | null {
-  const { last, saved } = state;
-  return last && saved && gameNumber(last.before) < gameNumber(state)
+export function undoReach(setup: Setup, state: Position): string | null {
+  let position = state;
+  while (position.last && isLeftoverQueen(setup, position)) position = position.last.before;
+  const { last, saved } = position;
+  return last && saved && gameNumber(last.before) < gameNumber(position)
     ? `into ${gameNoun(setup).toLowerCase()} ${saved.progress.boardsInSet}`
     : null;
 }
@@ -48,47 +55,14 @@ export function winnerLabel(setup: Setup, players: Players, winner: Side): strin
   return `${sideName(players, winner)} ${setup.teamSize === 1 ? 'wins' : 'win'}`;
 }
 
-function callGameJustWon(setup: Setup, players: Players, state: MatchState): string | null {
-  const game = state.games.at(-2);
-  if (!game?.winner || !undoReach(setup, state)) return null;
-  const score = `${scoreOf(game, game.winner)} to ${scoreOf(game, otherSide(game.winner))}`;
-  return `${gameNoun(setup)} to ${sideName(players, game.winner)}, ${score}`;
-}
-
-function callServe(setup: Setup, players: Players, state: MatchState): string | null {
-  if (setup.mode !== 'player') return null;
-  const serve = `${nameAt(players, state.server)} to serve`;
-  return setup.teamSize === 1 ? serve : `${serve} to ${nameAt(players, state.receiver)}`;
-}
-
-function callQueen(players: Players, state: MatchState): string | null {
-  const { queen } = currentGame(state);
-  if (!queen) return null;
-  return queen === 'none' ? 'Queen not covered' : `Queen to ${nameAt(players, queen)}`;
-}
-
-/** The state of play as an umpire would call it, for a screen reader. */
-export function callScore(setup: Setup, players: Players, state: MatchState): string {
-  const headline = headlineScore(setup, state.games);
-  const { winner } = state;
-  if (winner) {
-    const won = `${winnerLabel(setup, players, winner)}, ${headline[winner]} to ${headline[otherSide(winner)]}.`;
-    return state.finished ? won : `${won} Who covered the queen?`;
-  }
-  const score = boardScore(setup, state);
-  const atStake = stakes(setup, state);
-  const calls = [
-    state.abandoned && 'Abandoned',
-    callGameJustWon(setup, players, state),
-    SIDES.map((side) => `${sideName(players, side)} ${score[side]}`).join(', '),
-    state.deuce && 'Deuce',
-    ...SIDES.map((side) => {
-      const stake = atStake[side];
-      return stake && `${STAKE_LABELS[stake]}, ${sideName(players, side)}`;
-    }),
-    setup.mode === 'player' && endsJustChanged(state) && 'Change ends',
-    callQueen(players, state),
-    !state.abandoned && callServe(setup, players, state),
-  ];
-  return `${calls.filter(Boolean).join('. ')}.`;
+/** The set, or else the game, that the last action decided, while the match goes on. */
+export function wonJustNow(
+  setup: Setup,
+  { last, saved }: Position,
+): (Scores & { noun: 'Set' | 'Game' | 'Board'; winner: Side }) | null {
+  if (!saved?.game.winner || last?.before.saved === saved) return null;
+  const { set } = saved.progress;
+  return set.winner
+    ? { ...set, noun: 'Set', winner: set.winner }
+    : { ...saved.game, noun: gameNoun(setup), winner: saved.game.winner };
 }

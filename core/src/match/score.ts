@@ -18,6 +18,10 @@ export const liveScoreSchema = z.object({
   gameNumber: z.int().describe('In a points game, of the board within its set.'),
   server: seatSchema.nullable().describe('Null where the serve is not followed.'),
   breaker: seatSchema.optional().describe('Who breaks, while carrom is in play.'),
+  timeUp: z
+    .literal(true)
+    .optional()
+    .describe('The next board that leaves a side ahead ends the set.'),
   deuce: z.boolean(),
   winner: sideSchema.nullable(),
   ending: endingSchema.optional(),
@@ -41,6 +45,7 @@ export function liveScore(setup: Setup, state: MatchState): LiveScore {
     gameNumber: progress.boardsInSet,
     server: setup.mode === 'player' && !winner ? state.server : null,
     ...(setup.sport === 'carrom' && !winner && { breaker: state.server }),
+    ...(state.timeUp && !winner && { timeUp: true }),
     deuce,
     winner,
     ...(ending && { ending }),
@@ -60,7 +65,8 @@ export function shownScore(setup: Setup, score: LiveScore): Record<Side, number>
 export function boardLabel(setup: Setup, score: LiveScore): string {
   const { boardLimit } = rulesOf(setup);
   const number = `Board ${score.gameNumber}${boardLimit ? ` of ${boardLimit}` : ''}`;
-  const board = score.gameNumber > (boardLimit ?? Infinity) ? 'Extra board' : number;
+  const extra = score.gameNumber > (boardLimit ?? Infinity) && 'Extra board';
+  const board = extra || (score.timeUp ? 'Last board' : number);
   return score.sets ? `Set ${score.sets.A + score.sets.B + 1} · ${board}` : board;
 }
 

@@ -1,22 +1,25 @@
 import {
+  isolated,
   nameAt,
   seatsOfSide,
   sideName,
   SIDES,
   type Players,
   type Seat,
+  type Sport,
 } from '@club-scoreboard/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SERVE_ICONS } from '@/components/setup';
 import { Icon } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useMatch } from '@/hooks/device/useMatch';
 
-import { ScoreboardText } from '../text/ScoreboardText';
-import { fitLine, fitText, linesIn, type Box } from '../text/fitText';
-import type { SideProps } from '../Half';
-import { Zone } from '../frame/Zone';
+import { ScoreboardText } from './text/ScoreboardText';
+import { fitLine, fitText, linesIn, type Box } from './text/fitText';
+import type { SideProps } from './Half';
+import { Zone } from './frame/Zone';
 
 interface TagFit {
   stacked: boolean;
@@ -56,21 +59,29 @@ function fitTags(players: Players, zone: Box, largest: number): TagFit {
 }
 
 /** Always there, since at deuce it would be built and dropped at every point. */
-const Bat = memo(function Bat({ size }: { size: number }): ReactElement {
-  return <Icon name="sports-tennis" size={size} color={colors.hall.DEFAULT} />;
+const ServeMark = memo(function ServeMark({
+  sport,
+  size,
+}: {
+  sport: Sport;
+  size: number;
+}): ReactElement {
+  return <Icon name={SERVE_ICONS[sport]} size={size} color={colors.hall.DEFAULT} />;
 });
 
 interface TagProps {
   matchId: string;
+  sport: Sport;
   seat: Seat;
   name: string;
   fit: TagFit;
 }
 
-function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
+function NameTag({ matchId, sport, seat, name, fit }: TagProps): ReactElement {
   const duty = useMatch(matchId, ({ setup, state }) => {
+    if (setup.mode === 'quick') return null;
     if (state.server === seat) return 'serves';
-    return setup.teamSize === 2 && state.receiver === seat ? 'receives' : null;
+    return sport === 'tt' && setup.teamSize === 2 && state.receiver === seat ? 'receives' : null;
   });
   const { cell, size, padding } = fit;
   const serves = duty === 'serves';
@@ -89,7 +100,7 @@ function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
       ]}
     >
       <View style={!serves && styles.hidden}>
-        <Bat size={size} />
+        <ServeMark sport={sport} size={size} />
       </View>
       <ScoreboardText
         size={size}
@@ -97,7 +108,7 @@ function NameTag({ matchId, seat, name, fit }: TagProps): ReactElement {
         numberOfLines={linesIn(cell.height - 2 * INSET, size)}
         style={styles.name}
       >
-        {duty ? `${name} ${duty}` : name}
+        {duty ? `${isolated(name)} ${sport === 'tt' ? duty : 'breaks'}` : name}
       </ScoreboardText>
     </View>
   );
@@ -111,7 +122,14 @@ export function NameTags({ match, layout, side, zone }: SideProps & { zone: Box 
   return (
     <Zone size={zone} style={[styles.zone, { flexDirection: fit.stacked ? 'column' : 'row' }]}>
       {seatsOfSide(side, setup.teamSize).map((seat) => (
-        <NameTag key={seat} matchId={id} seat={seat} name={nameAt(players, seat)} fit={fit} />
+        <NameTag
+          key={seat}
+          matchId={id}
+          sport={setup.sport}
+          seat={seat}
+          name={nameAt(players, seat)}
+          fit={fit}
+        />
       ))}
     </Zone>
   );

@@ -1,13 +1,12 @@
 import {
-  bestOf,
-  currentGame,
-  gameNoun,
+  decidingScores,
   gamesWon,
   otherSide,
+  rulesOf,
   scoreOf,
   STAKE_LABELS,
   stakes,
-  undoReach,
+  wonJustNow,
   type MatchState,
   type Setup,
   type Side,
@@ -18,28 +17,29 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useMatch } from '@/hooks/device/useMatch';
 
-import { ScoreboardText } from '../text/ScoreboardText';
-import type { SideProps } from '../Half';
-import { Zone } from '../frame/Zone';
+import { ScoreboardText } from './text/ScoreboardText';
+import type { SideProps } from './Half';
+import { Zone } from './frame/Zone';
 
 function callFor(setup: Setup, state: MatchState, side: Side): string | null {
   if (state.winner) return state.winner === side ? 'Winner' : null;
   const stake = stakes(setup, state)[side];
   if (stake) return STAKE_LABELS[stake];
-  const before = state.games.at(-2);
-  if (before?.winner === side && undoReach(setup, state)) {
-    return `Won ${scoreOf(before, side)}–${scoreOf(before, otherSide(side))}`;
+  const won = wonJustNow(setup, state);
+  if (won?.winner === side) {
+    const score = `${scoreOf(won, side)}–${scoreOf(won, otherSide(side))}`;
+    return won.noun === 'Set' ? `Won the set ${score}` : `Won ${score}`;
   }
-  // The 29-point game shows totals, so the board in play is told here.
-  const carried = bestOf(setup) === null && state.games.length > 1;
-  return carried
-    ? `${scoreOf(currentGame(state), side)} this ${gameNoun(setup).toLowerCase()}`
-    : null;
+  // A points game shows totals, so the board in play is told here.
+  const carried = setup.mode === 'advance' && rulesOf(setup).addsUp && state.games.length > 1;
+  return carried ? `${scoreOf(state.game, side)} this board` : null;
 }
 
 function GamesWon({ match, layout, side }: SideProps): ReactElement | null {
-  const won = useMatch(match.id, ({ state }) => gamesWon(state.games, side)) ?? 0;
-  const needed = Math.ceil((bestOf(match.setup) ?? 1) / 2);
+  const won =
+    useMatch(match.id, ({ state }) => gamesWon(decidingScores(match.setup, state.games), side)) ??
+    0;
+  const needed = Math.ceil(rulesOf(match.setup).bestOf / 2);
   if (needed === 1) return null;
   const size = Math.round(layout.callSize * 0.5);
   return (
@@ -59,12 +59,16 @@ function Call({ match, side }: SideProps): ReactNode {
   return useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
 }
 
-/** Under the score: a pip for each game needed, and what the next point would win. */
+/** In Player mode the pips have a row of their own, which leaves the net's side free for "Deuce". */
+export function callRows({ mode }: Setup): 1 | 2 {
+  return mode === 'player' ? 2 : 1;
+}
+
+/** Under the score: a pip for each game or set needed, and what the next point would win. */
 export function HalfCall({ height, ...props }: SideProps & { height: number }): ReactElement {
   const { match, layout } = props;
   const size = Math.round(layout.callSize * 0.85);
-  // In table tennis the pips have a row of their own, which leaves the net's side free for "Deuce".
-  const direction = match.setup.sport === 'tt' ? styles.column : styles.row;
+  const direction = callRows(match.setup) === 2 ? styles.column : styles.row;
   return (
     <Zone size={{ width: '100%', height }} style={[direction, { columnGap: size * 0.5 }]}>
       <View style={{ height: size * 1.4, justifyContent: 'center' }}>
