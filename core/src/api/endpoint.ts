@@ -42,8 +42,8 @@ type RequestPart = 'params' | 'query' | 'body';
 
 /** What a caller sends. */
 export type RequestOf<E extends Endpoint> = {
-  [Part in ('params' | 'body') & keyof E]: z.input<E[Part]>;
-} & { [Part in 'query' & keyof E]?: z.input<E[Part]> };
+  [Part in Extract<keyof E, 'params' | 'body'>]: z.input<E[Part]>;
+} & { [Part in Extract<keyof E, 'query'>]?: z.input<E[Part]> };
 
 /** What a handler gets, after validation. */
 export type ParsedRequestOf<E extends Endpoint> = {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { startPairing } from '../screens/pairing';
 import { addMember } from './club';
-import { startCasualMatch } from './evening';
+import { SINGLES, startCasualMatch } from './evening';
 import { localDate, openNight, WIN_FOR_A } from './night';
 import { addScreen } from './screens';
 import type { TestServer } from './server';
@@ -49,11 +49,18 @@ export async function castRoles(server: TestServer) {
     params: { ...params, playerId: regularId },
     body: { name: 'Rita' },
   });
+  const groupId = randomUUID();
+  const entrants = (['Asha', 'Ben', 'Chen'] as const).map((name) => [night.checkInOf(name)]);
+  await owner.call(api.startGroup, {
+    params: { ...params, groupId },
+    body: { setup: SINGLES, entrants },
+  });
   const spareScreenId = randomUUID();
   await addScreen(owner, club.id, null, spareScreenId);
   return {
     ...night,
     regularId,
+    groupId,
     spareScreenId,
     // From an address of its own, as hundreds of casts would use up one address's codes.
     pairing: await startPairing(server.context, club.id),
