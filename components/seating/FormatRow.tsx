@@ -15,7 +15,7 @@ export function FormatRow(props: ComponentProps<typeof SetupPickers>): ReactElem
       <Row
         testID="format"
         title={`${TEAM_SIZE_LABELS[value.teamSize]} · ${formatLabel(value)}`}
-        subtitle={`${MODE_LABELS[value.mode]} mode`}
+        subtitle={props.hideMode ? undefined : `${MODE_LABELS[value.mode]} mode`}
         trailing={
           <Text variant="strong" className="text-primary-dark">
             Change
