@@ -1,14 +1,26 @@
-import { SPORT_LABELS, SPORTS, type HistoryFilter } from '@club-scoreboard/core';
+import {
+  PERIOD_LABELS,
+  periodLabel,
+  SPORT_LABELS,
+  SPORTS,
+  type HistoryFilter,
+} from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Menu, PeopleChips, QueryState } from '@/components/shared';
-import { Button, Dialog, Icon, Text } from '@/components/ui';
+import { Button, Dialog, Icon, Pressable, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useMembers } from '@/hooks/club/useClubs';
+import { usePlayers } from '@/hooks/players/usePlayers';
+
+import { MonthDialog } from './MonthDialog';
 
 const ANY_SPORT = 'Both sports';
 const ANY_PLAYER = 'Any player';
+
+export function isFiltered(filter: HistoryFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}
 
 interface FilterKeyProps {
   name: string;
@@ -24,9 +36,9 @@ function FilterKey({ name, chosen, otherwise, onPress }: FilterKeyProps): ReactE
       role="button"
       aria-label={`${name}: ${text}`}
       onPress={onPress}
-      className={`min-h-12 flex-1 flex-row items-center rounded-xl border pl-4 pr-2 active:opacity-70 ${chosen ? 'border-primary bg-primary-wash' : 'border-outline bg-surface'}`}
+      className={`min-h-12 max-w-full grow flex-row items-center rounded-xl border pl-2.5 active:opacity-70 ${chosen ? 'border-primary bg-primary-wash' : 'border-outline bg-surface'}`}
     >
-      <Text variant="label" numberOfLines={1} className="flex-1">
+      <Text variant="label" numberOfLines={1} className="shrink grow">
         {text}
       </Text>
       <Icon name="arrow-drop-down" color={colors.muted} />
@@ -41,10 +53,10 @@ interface FiltersProps {
 }
 
 export function Filters({ clubId, value, onChange }: FiltersProps): ReactElement {
-  const [open, setOpen] = useState<'sport' | 'player' | null>(null);
-  const members = useMembers(clubId);
+  const [open, setOpen] = useState<'sport' | 'player' | 'month' | null>(null);
+  const players = usePlayers(clubId);
   const { sport, playerId } = value;
-  const playerName = members.data?.find((member) => member.userId === playerId)?.name;
+  const playerName = players.data?.find((player) => player.playerId === playerId)?.name;
   const close = (): void => setOpen(null);
   const choosePlayer = (id?: string): void => {
     onChange({ ...value, playerId: id === playerId ? undefined : id });
@@ -52,7 +64,7 @@ export function Filters({ clubId, value, onChange }: FiltersProps): ReactElement
   };
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <FilterKey
         name="Sport"
         chosen={sport && SPORT_LABELS[sport]}
@@ -62,9 +74,25 @@ export function Filters({ clubId, value, onChange }: FiltersProps): ReactElement
       {clubId && (
         <FilterKey
           name="Player"
-          chosen={playerId && (playerName ?? 'A former member')}
+          chosen={playerId && (playerName ?? 'A merged player')}
           otherwise={ANY_PLAYER}
           onPress={() => setOpen('player')}
+        />
+      )}
+      <FilterKey
+        name="Month"
+        chosen={value.from && periodLabel(value)}
+        otherwise={PERIOD_LABELS.allTime}
+        onPress={() => setOpen('month')}
+      />
+      {open === 'month' && (
+        <MonthDialog
+          value={value}
+          onChoose={({ from, to }) => {
+            onChange({ ...value, from, to });
+            close();
+          }}
+          onClose={close}
         />
       )}
       <Menu
@@ -83,12 +111,12 @@ export function Filters({ clubId, value, onChange }: FiltersProps): ReactElement
         onClose={close}
         footer={<Button variant="outline" label={ANY_PLAYER} onPress={() => choosePlayer()} />}
       >
-        <QueryState query={members}>
+        <QueryState query={players}>
           {(people) => (
             <PeopleChips
               candidates={people
-                .filter((member) => member.status === 'active')
-                .map(({ userId, name }) => ({ id: userId, name }))}
+                .filter((player) => player.kind !== 'guest')
+                .map((player) => ({ id: player.playerId, name: player.name }))}
               picked={playerId ? [playerId] : []}
               onToggle={choosePlayer}
             />

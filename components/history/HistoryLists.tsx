@@ -1,29 +1,34 @@
 import {
   countOf,
+  localDateOf,
   nightLabel,
   SPORT_LABELS,
   SPORTS,
   type HistoryFilter,
   type NightListing,
 } from '@club-scoreboard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row } from '@/components/layout';
 import { MatchRow } from '@/components/records/MatchRow';
 import { EmptyState, Pill } from '@/components/shared';
+import { openNight } from '@/hooks/records/navigation';
 import { useMyMatches, useNights } from '@/hooks/records/reads';
 import { useUnsyncedMatches } from '@/hooks/records/useUnsyncedMatches';
 import type { DeviceMatch } from '@/stores/matches';
 
+import { isFiltered } from './Filters';
 import { PagedList } from './PagedList';
+import { StaffTools } from './StaffTools';
 
-function useUnsynced({ sport, playerId }: HistoryFilter): DeviceMatch[] {
+function useUnsynced({ sport, playerId, from, to }: HistoryFilter): DeviceMatch[] {
   return useUnsyncedMatches().filter(
-    ({ setup, players }) =>
+    ({ setup, players, startedAt }) =>
       (!sport || setup.sport === sport) &&
-      (!playerId || players.some((player) => player.userId === playerId)),
+      (!playerId || players.some((player) => (player.playerId ?? player.userId) === playerId)) &&
+      (!from || localDateOf(startedAt) >= from) &&
+      (!to || localDateOf(startedAt) <= to),
   );
 }
 
@@ -45,8 +50,12 @@ interface NothingProps {
 }
 
 function Nothing({ filter, ...words }: NothingProps): ReactElement {
-  return filter.sport || filter.playerId ? (
-    <EmptyState icon="filter-list" title="Nothing found" message="Try another sport or player." />
+  return isFiltered(filter) ? (
+    <EmptyState
+      icon="filter-list"
+      title="Nothing found"
+      message="Try another sport, player or month."
+    />
   ) : (
     <EmptyState icon="history" {...words} />
   );
@@ -62,15 +71,22 @@ function nightLine({ matches, people }: NightListing): string {
 export function NightList({
   clubId,
   filter,
+  staff,
 }: {
   clubId: string;
   filter: HistoryFilter;
+  staff: boolean;
 }): ReactElement {
   const unsynced = useUnsynced(filter).filter((match) => match.club?.id === clubId);
   return (
     <PagedList
       pages={useNights(clubId, filter)}
-      header={<UnsyncedRows matches={unsynced} />}
+      header={
+        <>
+          {staff && <StaffTools clubId={clubId} />}
+          <UnsyncedRows matches={unsynced} />
+        </>
+      }
       empty={
         <Nothing
           filter={filter}
@@ -86,10 +102,7 @@ export function NightList({
           subtitle={nightLine(night)}
           trailing={night.closedAt === null && <Pill tone="live" label="Open" />}
           onPress={() =>
-            router.navigate({
-              pathname: '/night/[sessionId]',
-              params: { sessionId: night.id, clubId, ...filter },
-            })
+            openNight(clubId, night.id, { sport: filter.sport, playerId: filter.playerId })
           }
         />
       )}

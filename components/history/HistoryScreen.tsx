@@ -8,7 +8,7 @@ import { useClub } from '@/hooks/club/useClubs';
 import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
-import { Filters } from './Filters';
+import { Filters, isFiltered } from './Filters';
 import { MyMatchList, NightList } from './HistoryLists';
 
 const LISTS = [
@@ -20,8 +20,11 @@ export function HistoryScreen({ clubId }: { clubId: string | null }): ReactEleme
   const club = useClub(clubId).data;
   const [list, setList] = useState<(typeof LISTS)[number]['value']>('nights');
   const [filter, setFilter] = useState<HistoryFilter>({});
-  const download = useTask(() => club && exportResults(club), showFailure);
+  const download = useTask(() => club && exportResults(club, filter), showFailure);
+  const staff = club !== undefined && isStaff(club.myRole);
   const showsNights = clubId !== null && list === 'nights';
+  // Another filter is another list, which starts at its top.
+  const listKey = JSON.stringify(filter);
 
   return (
     <Screen
@@ -30,10 +33,13 @@ export function HistoryScreen({ clubId }: { clubId: string | null }): ReactEleme
       testID="history"
       scroll={false}
       action={
-        showsNights && club && isStaff(club.myRole)
+        showsNights && staff
           ? {
               label: 'Export',
-              'aria-label': 'Export every result as CSV',
+              'aria-label': isFiltered(filter)
+                ? 'Export these results as CSV'
+                : 'Export every result as CSV',
+              needsConnection: true,
               icon: 'file-download',
               variant: 'outline',
               busy: download.busy,
@@ -47,9 +53,9 @@ export function HistoryScreen({ clubId }: { clubId: string | null }): ReactEleme
       )}
       <Filters clubId={clubId} value={filter} onChange={setFilter} />
       {showsNights ? (
-        <NightList clubId={clubId} filter={filter} />
+        <NightList key={listKey} clubId={clubId} filter={filter} staff={staff} />
       ) : (
-        <MyMatchList filter={filter} />
+        <MyMatchList key={listKey} filter={filter} />
       )}
     </Screen>
   );

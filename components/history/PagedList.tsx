@@ -6,6 +6,7 @@ import { RowGap } from '@/components/layout';
 import { QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
 import type { Pages } from '@/hooks/records/reads';
+import { useKeptScroll } from '@/hooks/records/useKeptScroll';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
@@ -24,6 +25,7 @@ export function PagedList<Item extends { id: string }>({
   omit = [],
   empty,
 }: PagedListProps<Item>): ReactElement {
+  const keptScroll = useKeptScroll<Item>();
   const items = (pages.data?.pages ?? [])
     .flatMap((page) => page.items)
     .filter((item) => !omit.some(({ id }) => id === item.id));
@@ -38,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...keptScroll}
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={(item) => item.id}

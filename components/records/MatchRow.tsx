@@ -1,25 +1,29 @@
 import {
   countedWinner,
+  ENDING_LABELS,
+  endingOf,
   formatLabel,
   headlineScore,
   matchTitle,
+  nightLabel,
   sideName,
   SIDES,
   SPORT_LABELS,
+  wasTyped,
   winnerLabel,
 } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/layout';
 import { SIDE_COLORS } from '@/components/setup';
 import { clockTime, dateAndTime, Pill } from '@/components/shared';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-import { statusPill, wasAdded } from './wording';
+import { hasFormat, hasScore, statusPill } from './wording';
 
 interface MatchRowProps {
   match: RecordedMatch;
@@ -29,19 +33,25 @@ interface MatchRowProps {
 }
 
 function caption(match: RecordedMatch, dated: boolean): string {
-  const { setup, club, startedAt } = match;
-  const sport = SPORT_LABELS[setup.sport];
+  const { setup, club, startedAt, nightDate, games } = match;
+  const ending = endingOf(games);
+  const typed = wasTyped(match);
   const parts = dated
-    ? [dateAndTime(startedAt), sport, !club && 'Casual']
-    : [!wasAdded(match) && clockTime(startedAt), club?.stationLabel, formatLabel(setup)];
-  return parts.filter(Boolean).join(' · ');
+    ? [
+        typed && nightDate ? nightLabel(nightDate) : dateAndTime(startedAt),
+        SPORT_LABELS[setup.sport],
+        !club && 'Casual',
+      ]
+    : [!typed && clockTime(startedAt), club?.stationLabel, hasFormat(match) && formatLabel(setup)];
+  return [...parts, ending && ENDING_LABELS[ending]].filter(Boolean).join(' · ');
 }
 
 /** A result as a fixture list shows it: a line for each side, and the winner in bold. */
 export function MatchRow({ match, dated = false, unsynced }: MatchRowProps): ReactElement {
   const { id, setup, players, games } = match;
   // Lists are not fetched again at each point, so a live score from the server would be old.
-  const score = match.status === 'live' && !unsynced ? null : headlineScore(setup, games);
+  const isOld = match.status === 'live' && !unsynced;
+  const score = isOld || !hasScore(match) ? null : headlineScore(setup, games);
   const winner = countedWinner(match);
   const pill = statusPill(match);
   const spoken = [

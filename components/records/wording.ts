@@ -1,23 +1,33 @@
-import type { MatchStatus } from '@club-scoreboard/core';
+import { endingOf, shownStatus, type ShownStatus } from '@club-scoreboard/core';
 
 import type { PillTone } from '@/components/shared';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-const STATUS_PILLS: Record<MatchStatus, { label: string; tone: PillTone } | null> = {
+const STATUS_PILLS: Record<ShownStatus, { label: string; tone: PillTone } | null> = {
   finished: null,
   live: { label: 'Live', tone: 'live' },
+  added: { label: 'Added', tone: 'neutral' },
+  imported: { label: 'Imported', tone: 'neutral' },
   corrected: { label: 'Corrected', tone: 'neutral' },
   abandoned: { label: 'Abandoned', tone: 'neutral' },
   void: { label: 'Void', tone: 'danger' },
 };
 
-/** Staff typed it in afterwards, so nobody knows where or when it was played. */
-export function wasAdded({ club }: RecordedMatch): boolean {
-  return club !== null && club.stationLabel === null;
+export function statusPill(
+  match: Parameters<typeof shownStatus>[0],
+): (typeof STATUS_PILLS)[ShownStatus] {
+  return STATUS_PILLS[shownStatus(match)];
 }
 
-export function statusPill(match: RecordedMatch): (typeof STATUS_PILLS)[MatchStatus] {
-  return wasAdded(match) && match.status === 'corrected'
-    ? { label: 'Added', tone: 'neutral' }
-    : STATUS_PILLS[match.status];
+export function correctionLabel({ status }: RecordedMatch): string {
+  return status === 'live' || status === 'abandoned' ? 'Enter the result' : 'Correct the result';
+}
+
+export function hasScore({ games }: RecordedMatch): boolean {
+  return endingOf(games) !== 'noScore' && endingOf(games) !== 'walkover';
+}
+
+/** A result that is kept as written was played by rules that nobody knows. */
+export function hasFormat({ games }: RecordedMatch): boolean {
+  return endingOf(games) !== 'noScore' && endingOf(games) !== 'asWritten';
 }

@@ -1,4 +1,4 @@
-import { api, type MatchRecord, type MatchState } from '@club-scoreboard/core';
+import { api, type Match, type MatchRecord } from '@club-scoreboard/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from '@/hooks/shared/useApiQuery';
@@ -6,20 +6,21 @@ import { useMatch } from '@/hooks/device/useMatch';
 import { useOpenMatch } from '@/hooks/device/useOpenMatch';
 import { useAccount } from '@/stores/account';
 import type { DeviceMatch } from '@/stores/matches';
-
-import { isUnsynced } from './useUnsyncedMatches';
+import { seatOf } from '@/stores/sync/deviceMatch';
 
 /** What the server's copy of a match and the device's have in common. */
 export type RecordedMatch = Pick<
   DeviceMatch,
   'id' | 'setup' | 'players' | 'club' | 'status' | 'games' | 'startedAt' | 'endedAt' | 'scorer'
->;
+> &
+  Partial<Pick<Match, 'version' | 'origin' | 'nightDate' | 'correctedAt'>>;
 
-export interface RecordView extends Partial<Omit<MatchRecord, 'match'>> {
-  match: RecordedMatch & Pick<DeviceMatch, 'events'>;
+export interface RecordView
+  extends
+    Partial<Omit<MatchRecord, 'match'>>,
+    Pick<DeviceMatch, 'mySeat' | 'signedOut' | 'refusal' | 'lostState'> {
+  match: RecordedMatch & Pick<DeviceMatch, 'events' | 'correction' | 'logSetup'>;
   unsynced: boolean;
-  /** The score that this device had when another took the match from it. */
-  lostState: MatchState | null;
 }
 
 type Read = Pick<UseQueryResult<RecordView, Error>, 'data' | 'error' | 'fetchStatus'> & {
@@ -30,21 +31,26 @@ type Read = Pick<UseQueryResult<RecordView, Error>, 'data' | 'error' | 'fetchSta
 export function useMatchRecord(id: string): Read {
   const opened = useOpenMatch(id);
   const held = useMatch(id, (match) => match);
-  const signedIn = useAccount((account) => account.user !== null);
-  const unsynced = held !== undefined && isUnsynced(held);
-  const onServer = signedIn && held?.sync !== 'deviceOnly';
+  const userId = useAccount((account) => account.user?.id ?? null);
+  const {
+    unsent: unsynced = false,
+    signedOut = false,
+    refusal = null,
+    lostState = null,
+  } = held ?? {};
+  const onServer = userId !== null && !signedOut && held?.onServer !== false;
   const query = useApiQuery(api.getMatchRecord, onServer ? { params: { id } } : null);
 
   const stored = query.data?.match;
-  const isBehind = !stored || (held?.events.length ?? 0) > stored.events.length;
+  const isBehind = !stored || unsynced || (held?.events.length ?? 0) > stored.events.length;
   const match = isBehind ? held : stored;
+  const mySeat = (match === held ? held?.mySeat : stored && seatOf(stored, userId)) ?? null;
   // The server may not have heard of an unsynced match yet.
   const error = unsynced ? null : onServer ? query.error : opened.error;
   const denied = !unsynced && query.error?.outOfReach;
+  const onDevice = { unsynced, signedOut, refusal, lostState, mySeat };
   return {
-    data: denied
-      ? undefined
-      : match && { ...query.data, match, unsynced, lostState: held?.lostState ?? null },
+    data: match && !denied ? { ...query.data, ...onDevice, match } : undefined,
     error,
     fetchStatus: query.fetchStatus,
     refetch: onServer ? query.refetch : opened.retry,

@@ -1,23 +1,18 @@
-import type { HistoryFilter } from '@club-scoreboard/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NightRecordScreen } from '@/components/records/NightRecordScreen';
+import { NightRecordScreen } from '@/components/records/night/NightRecordScreen';
 import { useCurrentClubId, useMyClubs } from '@/hooks/club/useClubs';
+import type { NightOptions } from '@/hooks/records/navigation';
 
-type Params = HistoryFilter & { sessionId: string; clubId?: string };
+type Params = NightOptions & { sessionId: string; clubId?: string };
 
 export default function NightRoute(): ReactElement {
   const currentClubId = useCurrentClubId();
   const { isPending } = useMyClubs();
-  const { sessionId, clubId = currentClubId, sport, playerId } = useLocalSearchParams<Params>();
+  const { sessionId, clubId = currentClubId, ...options } = useLocalSearchParams<Params>();
   if (!clubId && !isPending) return <Redirect href="/history" />;
   return (
-    <NightRecordScreen
-      key={sessionId}
-      clubId={clubId}
-      sessionId={sessionId}
-      filter={{ sport, playerId }}
-    />
+    <NightRecordScreen key={sessionId} clubId={clubId} sessionId={sessionId} options={options} />
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RecordScreen } from '@/components/records/RecordScreen';
+import { RecordScreen } from '@/components/records/match/RecordScreen';
 
 export default function RecordRoute(): ReactElement {
   const { matchId } = useLocalSearchParams<{ matchId: string }>();

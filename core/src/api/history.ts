@@ -56,8 +56,8 @@ export type NightRecord = z.infer<typeof nightRecordSchema>;
 
 export const nightParams = clubParams.extend({ sessionId: idSchema });
 
-const nightDateSchema = z.object({
-  date: z.iso.date().refine((date) => date >= '1971', 'Choose a date after 1970'),
+export const nightDateSchema = z.object({
+  date: z.iso.date('Choose a date').refine((date) => date >= '1971', 'Choose a date after 1970'),
 });
 
 export const historyApi = {
@@ -129,6 +129,7 @@ export const historyApi = {
     params: clubParams,
     query: exportQuerySchema,
     download: 'text/csv',
+    slow: true,
     response: z.string(),
   }),
 };

@@ -5,7 +5,7 @@ import { matchEventSchema } from '../match/events';
 import { liveScoreSchema } from '../match/score';
 import { fillsEverySeat } from '../match/seats';
 import { seatSchema, setupSchema } from '../match/setup';
-import { gameSchema } from '../match/state';
+import { gameSchema } from '../match/game';
 import { matchStatusSchema } from '../match/status';
 import { correctionSchema } from '../records/entries';
 import { endpoint } from './endpoint';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { fillsEverySeat } from '../match/seats';
 import { seatSchema, setupSchema } from '../match/setup';
-import { gameSchema } from '../match/state';
+import { gameSchema } from '../match/game';
 import { matchStatusSchema } from '../match/status';
 import { entriesSchema } from '../records/entries';
 import { endpoint } from './endpoint';

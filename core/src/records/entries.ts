@@ -51,31 +51,3 @@ export function keepingOwnPoints(games: readonly Game[], typed: readonly Entry[]
     return same ? { ...action, seatPoints: action.seatPoints ?? game.seatPoints } : action;
   });
 }
-
-/** Plays typed games in turn, up to the first that is missing or the one that ends the match. */
-export function playEntries(
-  matchSetup: Setup,
-  games: readonly Entry[][],
-): { entries: Entry[]; decided: Game[]; finished: boolean } {
-  const setup = entrySetup(matchSetup);
-  const entries: Entry[] = [];
-  let state = startState(setup);
-  for (const game of games) {
-    if (state.finished || game.length === 0) break;
-    entries.push(...game);
-    state = replay(setup, entries);
-  }
-  return { entries, decided: state.games.filter((game) => game.winner), finished: state.finished };
-}
-
-/** A game as it would be typed in; nothing for one that is not decided. */
-export function entriesOf(setup: Setup, game: Game): Entry[] {
-  const { scoreA, scoreB, winner, queen } = game;
-  if (!winner) return [];
-  if (setup.sport === 'tt') return [{ type: 'final', scoreA, scoreB }];
-  if (!queen) return [];
-  return [
-    { type: 'queen', by: queen },
-    { type: 'board', winner, points: scoreOf(game, winner) },
-  ];
-}

@@ -28,11 +28,9 @@ export function gamesPlayed(games: readonly Game[]): Game[] {
   );
 }
 
-/** Such as "11–9, 7–11, 12–10". */
-export function gameScores({ games }: { games: readonly Game[] }): string {
-  return gamesPlayed(games)
-    .map(({ scoreA, scoreB }) => `${scoreA}–${scoreB}`)
-    .join(', ');
+/** It was typed in or imported afterwards, so nobody knows where or when it was played. */
+export function wasTyped({ origin }: { origin?: MatchOrigin | null }): boolean {
+  return origin === 'added' || origin === 'imported';
 }
 
 export type ShownStatus = MatchStatus | 'added' | 'imported';

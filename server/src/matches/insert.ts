@@ -61,7 +61,17 @@ export async function insertMatch(
   if (!match) return undefined;
   await tx.db
     .insertInto('matchPlayers')
-    .values(players.map((player) => ({ ...player, matchId: match.id })))
+    .values(
+      players.map((player) => ({
+        ...player,
+        matchId: match.id,
+        // The check-in's own player and not the one kept, so that undoing a merge gives the match back.
+        playerId: tx.db
+          .selectFrom('checkIns')
+          .select('playerId')
+          .where('id', '=', player.checkInId ?? ''),
+      })),
+    )
     .execute();
   await tx.reactions.matchChanged(tx, null, match);
   announceChange(tx, match);

@@ -11,6 +11,7 @@ import {
   setsOf,
   shownStatus,
   SPORT_LABELS,
+  wasTyped,
 } from '@club-scoreboard/core';
 import { stringify } from 'csv-stringify/sync';
 import { LRUCache } from 'lru-cache';
@@ -99,11 +100,9 @@ export function csvRows(match: ExportedMatch, players: ExportedPlayers): string 
   const { addsUp, bestOf } = rulesOf(setup);
   const setOf = (index: number): number =>
     bestOf === 1 ? 1 : setsOf(setup, games.slice(0, index + 1)).length;
-  const wasTyped = match.origin === 'added' || match.origin === 'imported';
   const start = [
     match.night,
-    wasTyped ? '' : utc(match.startedAt),
-    wasTyped ? '' : utc(match.endedAt),
+    ...(wasTyped(match) ? ['', ''] : [utc(match.startedAt), utc(match.endedAt)]),
     text(match.stationLabel),
     SPORT_LABELS[setup.sport],
     text(formatLabel(setup)),

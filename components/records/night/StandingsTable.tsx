@@ -1,20 +1,23 @@
 import type { Ranked, Standing } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type TextProps } from 'react-native';
 
 import { Card, Section } from '@/components/layout';
+import { PlayerLink } from '@/components/players/PlayerLink';
 import { Text } from '@/components/ui';
 
 const FIRST_SHOWN = 6;
-const CELL_WIDTH = 56;
+const CELL_WIDTH = { usual: 52, narrow: 38 };
 const CELL_SCALE = 1.3;
 
 export interface Column<Row> {
   label: string;
   value: (row: Row) => string | number;
+  narrow?: boolean;
 }
 
 interface StandingsTableProps<Row> {
+  clubId: string;
   title: string;
   /** Heads the column of names. */
   noun: string;
@@ -25,6 +28,7 @@ interface StandingsTableProps<Row> {
 }
 
 export function StandingsTable<Row extends Standing>({
+  clubId,
   title,
   noun,
   columns,
@@ -33,12 +37,15 @@ export function StandingsTable<Row extends Standing>({
   testID,
 }: StandingsTableProps<Row>): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
-  const width = CELL_WIDTH * Math.min(useWindowDimensions().fontScale, CELL_SCALE);
+  const scale = Math.min(useWindowDimensions().fontScale, CELL_SCALE);
   const toggle = {
     label: showsAll ? 'Show fewer' : `Show all ${rows.length}`,
     onPress: () => setShowsAll(!showsAll),
   };
-  const cell = { maxFontSizeMultiplier: CELL_SCALE, style: { width } };
+  const cell = (narrow?: boolean): TextProps => ({
+    maxFontSizeMultiplier: CELL_SCALE,
+    style: { width: scale * CELL_WIDTH[narrow ? 'narrow' : 'usual'] },
+  });
 
   return (
     <Section title={title} testID={testID} action={rows.length > FIRST_SHOWN ? toggle : undefined}>
@@ -47,13 +54,13 @@ export function StandingsTable<Row extends Standing>({
           <Text role="columnheader" variant="caption" className="flex-1">
             {noun}
           </Text>
-          {columns.map(({ label }) => (
+          {columns.map(({ label, narrow }) => (
             <Text
               key={label}
               role="columnheader"
               variant="caption"
               className="text-right"
-              {...cell}
+              {...cell(narrow)}
             >
               {label}
             </Text>
@@ -69,24 +76,28 @@ export function StandingsTable<Row extends Standing>({
               `${row.rank}. ${row.name}`,
               ...columns.map(({ label, value }) => `${label} ${value(row)}`),
             ].join(', ')}
-            className="flex-row items-center border-t border-line py-2"
+            className="flex-row items-center border-t border-line"
           >
             <View role="rowheader" className="flex-1 flex-row items-center">
               <Text variant="score" className="min-w-7 pr-1 text-base text-muted">
                 {row.rank}
               </Text>
-              <Text variant={row.rank === 1 ? 'strong' : 'body'} className="min-w-0 flex-1">
-                {row.name}
-                {noteOf?.(row) ? <Text variant="caption"> · {noteOf(row)}</Text> : null}
-              </Text>
+              <PlayerLink
+                clubId={clubId}
+                players={row.players}
+                className="flex-1 justify-center py-1"
+              >
+                <Text variant={row.rank === 1 ? 'strong' : 'body'}>{row.name}</Text>
+                {noteOf?.(row) ? <Text variant="caption">{noteOf(row)}</Text> : null}
+              </PlayerLink>
             </View>
-            {columns.map(({ label, value }) => (
+            {columns.map(({ label, value, narrow }) => (
               <Text
                 key={label}
                 role="cell"
                 variant="score"
                 className="text-right text-base"
-                {...cell}
+                {...cell(narrow)}
               >
                 {value(row)}
               </Text>

@@ -1,9 +1,9 @@
 import {
+  countOf,
   playerStandings,
   teamStandings,
   type MatchSummary,
   type PlayerStanding,
-  type Sport,
   type TeamStanding,
 } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
@@ -17,24 +17,27 @@ function signed(margin: number): string {
 }
 
 const TEAM_COLUMNS: Column<TeamStanding>[] = [
-  { label: 'Won', value: (team) => team.wins },
-  { label: 'Lost', value: (team) => team.losses },
+  { label: 'Won', value: (team) => team.wins, narrow: true },
+  { label: 'Lost', value: (team) => team.losses, narrow: true },
   { label: 'Margin', value: (team) => signed(team.points - team.pointsAgainst) },
 ];
 
-const PLAYED: Column<PlayerStanding> = { label: 'Played', value: (row) => row.wins + row.losses };
-const POINTS: Column<PlayerStanding> = { label: 'Points', value: (row) => row.points };
+const PLAYER_COLUMNS: Column<PlayerStanding>[] = [
+  { label: 'Played', value: (player) => player.wins + player.losses },
+  { label: 'Won', value: (player) => player.wins, narrow: true },
+  { label: 'Lost', value: (player) => player.losses, narrow: true },
+  { label: 'Points', value: (player) => player.points },
+];
 
-const PLAYER_COLUMNS: Record<Sport, Column<PlayerStanding>[]> = {
-  tt: [PLAYED, POINTS],
-  carrom: [PLAYED, { label: 'Queens', value: (row) => row.queens }, POINTS],
-};
+function noteOn({ guest, queens }: PlayerStanding): string {
+  return [guest && 'Guest', queens > 0 && countOf(queens, 'queen')].filter(Boolean).join(' · ');
+}
 
 export function NightStandings({
-  sport,
+  clubId,
   matches,
 }: {
-  sport: Sport;
+  clubId: string;
   matches: MatchSummary[];
 }): ReactElement | null {
   const teams = teamStandings(matches);
@@ -42,6 +45,7 @@ export function NightStandings({
   return (
     <TwoColumns>
       <StandingsTable
+        clubId={clubId}
         testID="team-standings"
         title="Team standings"
         noun="Team"
@@ -49,12 +53,13 @@ export function NightStandings({
         rows={teams}
       />
       <StandingsTable
+        clubId={clubId}
         testID="player-points"
-        title="Points by player"
+        title="Player standings"
         noun="Player"
-        columns={PLAYER_COLUMNS[sport]}
+        columns={PLAYER_COLUMNS}
         rows={playerStandings(matches)}
-        noteOf={(player) => (player.guest ? 'Guest' : null)}
+        noteOf={noteOn}
       />
     </TwoColumns>
   );

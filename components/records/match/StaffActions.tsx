@@ -6,7 +6,8 @@ import { Button } from '@/components/ui';
 import { setVoided } from '@/hooks/records/actions';
 import type { RecordView } from '@/hooks/records/useMatchRecord';
 
-import { CorrectionDialog, correctionLabel } from './CorrectionDialog';
+import { ClubCorrectionDialog } from '../editing/CorrectionDialog';
+import { correctionLabel } from '../wording';
 
 const QUESTIONS = {
   void: {
@@ -23,10 +24,10 @@ const QUESTIONS = {
 };
 
 export function StaffActions({
-  clubId,
+  club,
   record: { match, lostState },
 }: {
-  clubId: string;
+  club: { id: string; sessionId: string };
   record: RecordView;
 }): ReactElement {
   const [open, setOpen] = useState<'correct' | keyof typeof QUESTIONS | null>(null);
@@ -35,6 +36,7 @@ export function StaffActions({
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
+        needsConnection
         variant="outline"
         icon="edit"
         className="grow"
@@ -43,14 +45,15 @@ export function StaffActions({
       />
       {match.status !== 'live' && (
         <Button
+          needsConnection
           variant={reverse === 'void' ? 'dangerOutline' : 'outline'}
           label={QUESTIONS[reverse].confirmLabel}
           onPress={() => setOpen(reverse)}
         />
       )}
       {open === 'correct' && (
-        <CorrectionDialog
-          clubId={clubId}
+        <ClubCorrectionDialog
+          club={club}
           match={match}
           games={match.status === 'corrected' ? undefined : lostState?.games}
           onClose={close}
@@ -59,8 +62,9 @@ export function StaffActions({
       {open && open !== 'correct' && (
         <ConfirmDialog
           open
+          needsConnection
           {...QUESTIONS[open]}
-          onConfirm={() => setVoided({ clubId, matchId: match.id }, open === 'void')}
+          onConfirm={() => setVoided({ clubId: club.id, matchId: match.id }, open === 'void')}
           onClose={close}
         />
       )}

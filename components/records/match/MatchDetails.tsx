@@ -1,4 +1,10 @@
-import { formatLabel, MODE_LABELS, SPORT_LABELS, TEAM_SIZE_LABELS } from '@club-scoreboard/core';
+import {
+  formatLabel,
+  MODE_LABELS,
+  SPORT_LABELS,
+  TEAM_SIZE_LABELS,
+  wasTyped,
+} from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,16 +14,16 @@ import { dateAndTime } from '@/components/shared';
 import { Text } from '@/components/ui';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-import { wasAdded } from './wording';
+import { hasFormat } from '../wording';
 
 function factsOf(match: RecordedMatch): [label: string, value: string | null | undefined][] {
   const { setup, club, startedAt, scorer } = match;
-  const played = !wasAdded(match);
+  const played = !wasTyped(match);
   return [
     ['Sport', `${SPORT_LABELS[setup.sport]} · ${TEAM_SIZE_LABELS[setup.teamSize]}`],
-    ['Format', formatLabel(setup)],
+    ['Format', hasFormat(match) ? formatLabel(setup) : 'Kept as written'],
     ['Mode', played ? MODE_LABELS[setup.mode] : null],
-    ['Station', club?.stationLabel],
+    ['Station', match.origin === 'offline' ? 'Played offline' : club?.stationLabel],
     ['Started', played ? dateAndTime(startedAt) : null],
     ['Length', played && match.endedAt !== null ? (lengthLabel(match) ?? 'Under a minute') : null],
     ['Scorer', scorer?.name],
