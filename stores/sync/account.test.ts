@@ -133,6 +133,23 @@ test('declined games stay on the device and are not offered again', async () => 
   expect(phone.match(id).sync).toBe('deviceOnly');
 });
 
+test('a declined game is hidden from the next account, and can still be added', async () => {
+  const { world, user, wait, onServer } = await setUp();
+  const phone = await new Phone(world).launch();
+  const id = phone.play('AB');
+  await phone.signIn(user);
+  await world.time.until(phone.device.answerSignedOutGames(false));
+  await world.time.until(phone.device.signOut());
+  expect(phone.match(id).signedOut).toBe(true);
+  await phone.signIn(await world.newUser('Ben'));
+  expect([phone.matches.size, phone.device.signedOutGamesToOffer()]).toEqual([0, 0]);
+
+  await phone.signIn(user);
+  await world.time.until(phone.device.addToAccount([id]));
+  await wait();
+  expect(await onServer(id)).toBe('AB');
+});
+
 test('a game that cannot be added for lack of room stays one game, on the device', async () => {
   const { world, user, wait } = await setUp();
   const phone = await new Phone(world).launch();

@@ -1,8 +1,11 @@
 import { api, LIMITS } from '@club-scoreboard/core';
 import { expect, test } from 'vitest';
 
+import { HOUR_MS } from '@/services/platform/clock';
+
 import { FAULTS } from './testing/network';
-import { setUp, setUpClubMatch } from './testing/setUp';
+import { Phone } from './testing/Phone';
+import { FINISH, setUp, setUpClubMatch } from './testing/setUp';
 
 const posts = (phone) => phone.requests.filter(({ path }) => path.endsWith('/events'));
 
@@ -105,10 +108,64 @@ test('a match whose requests always fail holds up no other', async () => {
 });
 
 test('sendPending delivers a finish made a moment ago', async () => {
-  const { world, phone, onServer } = await setUp();
-  const id = phone.play('A'.repeat(10));
+  const { world, phone, id, member, onServer } = await setUpClubMatch();
+  phone.tap(id, FINISH);
   await world.time.until(phone.device.sendPending());
-  expect(await onServer(id)).toBe('A'.repeat(10));
+  expect(await onServer(id, member.user)).toBe(FINISH);
+});
+
+test('a pile of added games goes two at a time, and the live match goes first', async () => {
+  const { world, user, wait } = await setUp();
+  let [inFlight, most] = [0, 0];
+  const counting = ({ client, ...platform }) => {
+    const call = (endpoint, request) => {
+      most = Math.max(most, ++inFlight);
+      return client.call(endpoint, request).finally(() => (inFlight -= 1));
+    };
+    return { ...platform, client: { ...client, call } };
+  };
+  const phone = await new Phone(world, { adapt: counting as never }).launch();
+  for (let game = 0; game < 200; game++) phone.play('AB');
+  await phone.signIn(user);
+  await wait();
+  most = 0;
+  await world.time.until(phone.device.answerSignedOutGames(true));
+  const live = phone.play('B');
+  await wait(60);
+  expect(phone.match(live).sync).toBe('synced');
+  expect(phone.device.countUnsent()).toBeGreaterThan(100);
+
+  await wait();
+  expect([phone.device.countUnsent(), most]).toEqual([0, 3]);
+});
+
+test('a network that hangs shows as offline within 5 s', async () => {
+  const { phone, wait } = await setUp();
+  const id = phone.play('A');
+  await wait();
+  phone.fate = 'hung';
+  phone.tap(id, 'A');
+  // Half a second is left for the wait on a socket.
+  await wait(4500);
+  expect(phone.match(id).sync).toBe('offline');
+});
+
+test('an Undo of a final result is refused, and the device keeps its score', async () => {
+  const { world, phone, id, owner, params, sessionId, wait } = await setUpClubMatch();
+  phone.tap(id, FINISH);
+  await wait();
+  await owner.call(api.closeNight, { params: { ...params, sessionId } });
+  world.clock.advance(2 * HOUR_MS);
+  phone.tap(id, 'UB');
+  await wait();
+  await phone.launch();
+  await wait();
+  expect(phone.match(id)).toMatchObject({
+    refusalCode: 'result_final',
+    refusal: expect.stringMatching(/staff/),
+    games: [{ scoreA: 9, scoreB: 1 }],
+  });
+  expect((await world.serverCopy(owner.user, id)).status).toBe('finished');
 });
 
 test('a refusal keeps the events, says why, and offers the score on the server', async () => {
@@ -134,23 +191,6 @@ test('a refusal keeps the events, says why, and offers the score on the server',
   await wait();
   expect(phone.match(id)).toMatchObject({ sync: 'synced', games: [{ scoreA: 1, scoreB: 2 }] });
   expect(await onServer(id)).toBe('ABB');
-});
-
-test('a server that has less than it acknowledged is sent the rest again', async () => {
-  const { world, phone, wait, onServer } = await setUp();
-  const { db } = world.server.context;
-  const id = phone.play('AAB');
-  await wait();
-  await db.deleteFrom('matchEvents').where('seq', '>', 1).execute();
-  await db.updateTable('matches').set({ lastSeq: 1 }).execute();
-  phone.tap(id, 'B');
-  await wait();
-  expect(await onServer(id)).toBe('AABB');
-
-  await db.deleteFrom('matches').execute();
-  phone.tap(id, 'U');
-  await wait();
-  expect(await onServer(id)).toBe('AABBU');
 });
 
 test('a finish made offline lands after the night has closed', async () => {

@@ -110,6 +110,9 @@ test('a seating that the server has removed leaves the device', async () => {
   await wait();
   expect(phone.match(id)).toBeUndefined();
   expect([...phone.files.keys()]).toEqual(['account']);
+  expect(phone.device.matches.getState().failures.get(id).message).toBe(
+    'This match was cancelled.',
+  );
 });
 
 test('a freed station shows as abandoned, and its scorer can still finish', async () => {

@@ -7,6 +7,7 @@ import {
   STATION_HOLD_MS,
   type MatchAction,
   type Setup,
+  type Tonight,
   type User,
 } from '@club-scoreboard/core';
 import { deepStrictEqual, ok } from 'node:assert';
@@ -317,8 +318,7 @@ export class Evening extends Chance {
     await this.world.time.pass(LATE_MS);
     for (const phone of this.listening) {
       const { tonight, error } = phone.tonight.store.getState().feeds[this.params.clubId]!;
-      const shown = JSON.parse(JSON.stringify({ ...tonight, serverTime: onServer.serverTime }));
-      deepStrictEqual({ shown, error }, { shown: onServer, error: null });
+      deepStrictEqual([asShown(tonight), error], [asShown(onServer), null]);
     }
   }
 
@@ -370,6 +370,14 @@ export class Evening extends Chance {
     await this.judgePanels();
     await this.endMatches();
   }
+}
+
+/** A panel shows each match's `score`, which live messages keep up, and not its `games`. */
+function asShown(tonight?: Tonight): unknown {
+  const hidden = ['serverTime', 'games'];
+  return JSON.parse(
+    JSON.stringify({ tonight }, (key, value) => (hidden.includes(key) ? null : value)),
+  );
 }
 
 function ignore(): void {}
