@@ -6,14 +6,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { Banner, ConfirmDialog, Menu } from '@/components/shared';
 import type { Night } from '@/hooks/night/useNight';
 import { useReopenable } from '@/hooks/night/useReopenable';
+import { openNight } from '@/hooks/records/navigation';
 import { closeNight, reopenNight } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
 
 import { toastFailure } from './toastFailure';
-
-function openNightPage(clubId: string, sessionId: string): void {
-  router.push(`/night/${sessionId}?clubId=${clubId}`);
-}
 
 interface ClubMenuProps {
   night: Night;
@@ -37,8 +34,15 @@ export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement 
           session && {
             label: "Tonight's results",
             icon: 'format-list-numbered',
-            onPress: () => openNightPage(club.id, session.id),
+            onPress: () => openNight(club.id, session.id),
           },
+          staff &&
+            session && {
+              label: 'Start a round robin',
+              icon: 'grid-on',
+              needsConnection: true,
+              onPress: page('round-robin'),
+            },
           { label: 'Wall view', icon: 'tv', hint: 'For a tablet or TV', onPress: page('wall') },
           { label: 'Announcements', icon: 'campaign', onPress: page('announcements') },
           { label: 'Players', icon: 'groups', onPress: page('players') },
@@ -101,7 +105,7 @@ function CloseNightDialog({ clubId, sessionId, onClose }: CloseNightDialogProps)
       title="Close the night?"
       message="Check-in, seating and Up Next end, and you see the night's results."
       confirmLabel="Close the night"
-      onConfirm={() => closeNight(clubId, sessionId).then(() => openNightPage(clubId, sessionId))}
+      onConfirm={() => closeNight(clubId, sessionId).then(() => openNight(clubId, sessionId))}
       onClose={onClose}
     >
       {stillPlaying.length > 0 && <Banner tone="warning" text={warning} />}

@@ -130,3 +130,34 @@ test('with nobody waiting it opens seating, and the loser rejoins in one tap', a
   expect(screen.getByText('In Up Next: Ben')).toBeTruthy();
   expect(club.requestsTo(api.joinQueue)[0].body.checkInIds).toEqual([idOf('Ben')]);
 });
+
+test('a team that passes keeps its place, and one that is gone is checked out', async () => {
+  const club = await showResult({ waiting: ['Chen', 'Dev', 'Ben'] });
+  club.answer(api.markGone, () => ({ ...tonightWith(matchAt(WON), ['Chen', 'Ben']), version: 2 }));
+  fireEvent.press(screen.getByLabelText('Pass: Chen'));
+  fireEvent.press(screen.getByLabelText('Gone: Dev'));
+  await pass(15);
+  expect(club.requestsTo(api.markGone)[0].body.checkInIds).toEqual([idOf('Dev')]);
+  expect(club.seatings()).toEqual([]);
+
+  fireEvent.press(screen.getByText('Winner Stays: Asha vs Ben'));
+  await pass(0.1);
+  expect(club.seatings()[0].body.passing).toContain(idOf('Chen'));
+});
+
+test('of two losers, only the one who is not in Up Next is offered a place', async () => {
+  const tonight = tonightWith(matchAt(WON), ['Chen']);
+  const club = fakeClub(tonight);
+  const players = tonight.people.map((person, index) => ({
+    ...person,
+    seat: ['A1', 'A2', 'B1', 'B2'][index],
+  }));
+  const setup = { ...matchAt(WON).setup, teamSize: 2 };
+  adoptMatch({ ...matchAt(WON), setup, players, events: pointsLog(WON), scoredHere: true });
+  renderWithOverlay(<NextMatchChoices matchId={matchId} />);
+  await pass(0.1);
+  expect(screen.queryByText(/In Up Next/)).toBeNull();
+  fireEvent.press(screen.getByText('Add Dev to Up Next'));
+  await pass(0.1);
+  expect(club.requestsTo(api.joinQueue)[0].body.checkInIds).toEqual([idOf('Dev')]);
+});

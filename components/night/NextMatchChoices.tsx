@@ -74,7 +74,7 @@ interface ChoicesProps {
 
 function Choices({ night, match, station }: ChoicesProps): ReactElement {
   const next = useNextMatch(night, match, station);
-  const { lineUp, secondsLeft, pending, choose } = next;
+  const { fixture, lineUp, secondsLeft, pending, choose } = next;
   const { width, height } = useWindowDimensions();
   const taken = useStationState(station) !== 'free' && station.matchId !== match.id;
   const successorId = taken ? station.matchId : null;
@@ -92,7 +92,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
     );
   }
 
-  const notices = (
+  const firstThings = (
     <>
       <OfflineOffer
         error={next.error}
@@ -101,13 +101,24 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
         {...next.offlineLineUp}
       />
       {secondsLeft !== null && <Countdown secondsLeft={secondsLeft} onStop={next.stopCountdown} />}
+      {fixture && (
+        <Button
+          needsConnection
+          label={`Next fixture: ${matchTitle(fixture.players)}`}
+          busy={pending === 'fixture'}
+          onPress={() => choose('fixture')}
+        />
+      )}
     </>
   );
   const winnerStays = lineUp && (
     <>
-      {!pending && <CalledTeams night={night} lineUp={lineUp} afterMatchId={match.id} />}
+      {!pending && !fixture && (
+        <CalledTeams night={night} lineUp={lineUp} afterMatchId={match.id} />
+      )}
       <Button
         needsConnection
+        variant={fixture ? 'outline' : 'primary'}
         label={winnerStaysLabel(night, match, lineUp)}
         busy={pending === 'winnerStays'}
         onPress={() => choose('winnerStays')}
@@ -148,7 +159,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
       <View className="flex-row items-end gap-2">
         <View className="flex-1 gap-2">{winnerStays}</View>
         <View className="flex-1 gap-2">
-          {notices}
+          {firstThings}
           {rejoin}
           {others}
         </View>
@@ -157,7 +168,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
   }
   return (
     <View className="gap-2">
-      {notices}
+      {firstThings}
       {winnerStays}
       {others}
       {rejoin}

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { PlayOnOffline } from '@/components/offline/PlayOnOffline';
 import { Banner } from '@/components/shared';
-import { useIsCutOff } from '@/stores/connection';
+import { useOutage } from '@/stores/connection';
 
 interface OfflineOfferProps extends ComponentProps<typeof PlayOnOffline> {
   /** Why the last attempt failed, if it did. */
@@ -13,13 +13,13 @@ interface OfflineOfferProps extends ComponentProps<typeof PlayOnOffline> {
 
 /** The failure of a check-in or a seating and, with no connection, the way to play regardless. */
 export function OfflineOffer({ error, note, ...match }: OfflineOfferProps): ReactElement {
-  const cutOff = useIsCutOff();
+  const offline = useOutage() === 'offline';
   return (
     <>
       {error ? (
         <Banner tone="error" text={error} />
       ) : (
-        <Banner tone="warning" text={cutOff ? note : null} />
+        <Banner tone="warning" text={offline ? note : null} />
       )}
       <PlayOnOffline {...match} />
     </>

@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { NextFixtureButton } from '@/components/groups/NextFixtureButton';
 import { Row, Section } from '@/components/layout';
 import { ConfirmDialog, Pill } from '@/components/shared';
 import { seatingHref } from '@/hooks/night/navigation';
 import type { Night } from '@/hooks/night/useNight';
 import { useStationState } from '@/hooks/night/useStationState';
+import { openNight } from '@/hooks/records/navigation';
 import { useFirstThenAll } from '@/hooks/shared/useFirstThenAll';
 import { checkIn } from '@/stores/nightActions';
 import { matchesTonight, useTonight } from '@/stores/tonight';
@@ -29,9 +31,14 @@ export function StationsSection({ night }: { night: Night }): ReactElement {
   const stations = useFirstThenAll(night.stations, 12);
   // A match reopened by Undo goes on without a station if its own has been taken.
   const stationless = liveIds.filter((id) => !night.stations.some(({ matchId }) => matchId === id));
+  const { club, session, staff } = night;
+  const addResult =
+    staff && session
+      ? { label: 'Add a result', onPress: () => openNight(club.id, session.id, { add: 'result' }) }
+      : undefined;
 
   return (
-    <Section title={sectionTitle(night.club.sports)} testID="stations">
+    <Section title={sectionTitle(club.sports)} action={addResult} testID="stations">
       {stations.map((station) => (
         <StationRow key={station.id} night={night} station={station} />
       ))}
@@ -65,6 +72,7 @@ function StationRow({ night, station }: { night: Night; station: TonightStation 
         trailing={<Pill label="Free" />}
         onPress={night.mayPlay ? seat : () => setOffersCheckIn(true)}
       />
+      {night.mayPlay && <NextFixtureButton clubId={night.club.id} station={station} />}
       {offersCheckIn && (
         <ConfirmDialog
           open

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { ExpiredBanner } from '@/components/account/ExpiredBanner';
 import { CheckInSection } from '@/components/checkIn/CheckIn';
+import { Groups } from '@/components/groups/Groups';
 import { TwoColumns } from '@/components/layout';
+import { WaitingMatches } from '@/components/records/WaitingMatches';
 import { useClub } from '@/hooks/club/useClubs';
 import type { Night } from '@/hooks/night/useNight';
 
@@ -19,8 +21,12 @@ export function TonightPanel({ night }: { night: Night }): ReactElement {
       <ExpiredBanner />
       {night.staff && <CheckInSection night={night} />}
       {club && <Notices club={club} />}
+      {night.staff && <WaitingMatches clubId={night.club.id} />}
       <TwoColumns>
-        <StationsSection night={night} />
+        <>
+          <StationsSection night={night} />
+          <Groups clubId={night.club.id} sessionId={night.session?.id} />
+        </>
         <>
           {night.session &&
             night.club.sports.map((sport) => (

@@ -12,9 +12,10 @@ import {
   tonightWith,
 } from '@/core/src/testing/tonight';
 import * as layout from '@/components/layout/Row';
+import { ApiError } from '@/services/client/ApiError';
 import { device } from '@/stores/device';
 import { adoptMatch, forgetMatch, recordAction } from '@/stores/matches';
-import { receiveScore } from '@/stores/tonight';
+import { receiveScore, refreshTonight } from '@/stores/tonight';
 import { renderWithOverlay } from '@/test/render';
 
 import { TonightScreen } from './TonightScreen';
@@ -106,4 +107,19 @@ test('offline, the panel is marked as old, and a match scored here shows its new
   expect(screen.getByText(/^Offline/)).toBeTruthy();
   expect(screen.getByText('2–2')).toBeTruthy();
   await act(async () => forgetMatch(idOf('match')));
+});
+
+test('an ended sign-in is not called offline, and leads to signing in', async () => {
+  const club = await showPanel();
+  club.answer(api.getTonight, () =>
+    Promise.reject(new ApiError('unauthorized', 'Sign in again', 401)),
+  );
+  await act(async () => {
+    device.account.store.setState({ status: 'expired', token: null });
+    await refreshTonight(CLUB_ID);
+  });
+  expect(screen.getByText(/^Sign-in ended/)).toBeTruthy();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+  fireEvent.press(screen.getByText('Sign in'));
+  expect(router.navigate).toHaveBeenCalledWith('/sign-in');
 });

@@ -17,17 +17,18 @@ function leaveBoard(previousMatchId: string | null): void {
   router.replace(`/match/${previous.id}`);
 }
 
-/** A board menu's club items. A casual match has none. */
+/** A scoreboard menu's club items. A casual match has none. */
 export function useStationActions(matchId: string): StationActions {
-  const match = useMatch(matchId, ({ id, club, setup, players, status, scorer, role, state }) => ({
+  const match = useMatch(matchId, ({ id, club, setup, players, status, scorer, ...rest }) => ({
     id,
-    club,
+    // A match that was never seated has no station to give up.
+    club: rest.onServer && !rest.origin ? club : null,
     setup,
     players,
     status,
     scorer,
-    scoredHere: role === 'scorer',
-    started: hasStarted(state),
+    scoredHere: rest.role === 'scorer',
+    started: hasStarted(rest.state),
   }));
   const staff = useIsStaff(match?.club?.id ?? null);
   return useReleaseActions({

@@ -27,11 +27,11 @@ export class NightDesk {
     return this.staff.call(api.getTonight, { params: this.params });
   }
 
-  async checkIn(members: Account[], guests: string[] = []) {
+  async checkIn(players: { id: string }[], guests: string[] = []) {
     const { params } = this;
     const localDate = localDateOf(Date.now());
-    const userIds = members.map((member) => member.id);
-    await this.staff.call(api.checkIn, { params, body: { localDate, userIds } });
+    const playerIds = players.map(({ id }) => id);
+    await this.staff.call(api.checkIn, { params, body: { localDate, playerIds } });
     for (const name of guests) {
       const body = { localDate, name, checkInId: randomUUID() };
       await this.staff.call(api.checkInGuest, { params, body });
@@ -73,6 +73,11 @@ export class NightDesk {
       }));
       return this.staff.call(api.postEvents, { params: { id }, body: { events } });
     };
+  }
+
+  async close() {
+    const sessionId = (await this.tonight()).session!.id;
+    await this.staff.call(api.closeNight, { params: { ...this.params, sessionId } });
   }
 
   winnerStays() {

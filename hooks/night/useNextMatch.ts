@@ -1,16 +1,19 @@
 import {
   checkInIdsOf,
   fillsEverySeat,
+  fixtureLineUp,
   freePeople,
   queuedIds,
   rematchLineUp,
   WINNER_STAYS_SECONDS,
   type LineUp,
+  type NextFixture,
   type TonightStation,
 } from '@club-scoreboard/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useNextFixture } from '@/hooks/groups/useGroups';
 import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
@@ -25,10 +28,15 @@ import type { Night } from './useNight';
 import { useSeating } from './useSeating';
 import { useStationState } from './useStationState';
 
-type Choice = 'winnerStays' | 'rematch' | 'draw' | 'free';
+type Choice = 'fixture' | 'winnerStays' | 'rematch' | 'draw' | 'free';
 
-export interface NextMatch {
+interface Offers {
+  /** A round robin goes before the queue. */
+  fixture: NextFixture | null;
   lineUp: LineUp | null;
+}
+
+export interface NextMatch extends Offers {
   /** Null while no countdown runs. */
   secondsLeft: number | null;
   /** The choice that is on its way to the server. */
@@ -46,29 +54,35 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
   const clubId = night.club.id;
   const seating = useSeating(clubId);
   const passing = usePassing(match.id);
-  const [chosen, setChosen] = useState<{ choice: Choice; lineUp: LineUp | null }>();
+  const [chosen, setChosen] = useState<Offers & { choice: Choice }>();
+  const offers = {
+    fixture: useNextFixture(clubId, station.sport),
+    lineUp: nextLineUp(night, match, passing),
+  };
   // Once seated, the players are busy: the button keeps the names that it was pressed with.
-  const lineUp = seating.busy && chosen ? chosen.lineUp : nextLineUp(night, match, passing);
+  const { fixture, lineUp } = seating.busy && chosen ? chosen : offers;
   const full = lineUp !== null && fillsEverySeat(lineUp.players, lineUp.setup.teamSize);
   const stop = (): void => stopCountdown(match.id, match.events.length);
 
   const choose = (choice: Choice): void => {
     if (seating.busy) return;
     stop();
-    setChosen({ choice, lineUp });
+    setChosen({ ...offers, choice });
     const place = { stationId: station.id, afterMatchId: match.id };
     if (choice === 'free') {
       // Without a connection, the station's hold runs out by itself.
       freeStation(clubId, match.id).catch(() => undefined);
       returnToClub();
     } else if (choice === 'rematch') void seating.run({ ...rematchLineUp(match), ...place });
+    else if (choice === 'fixture' && fixture)
+      void seating.run({ ...fixtureLineUp(fixture), ...place });
     else if (choice === 'draw') router.replace(drawHref(clubId, station.id, match.id));
     else if (full) void seating.run({ ...lineUp, ...place, passing });
     else router.replace(seatingHref(clubId, station.id, match.id));
   };
 
   const due = useCountdownDue(night, match, station) && full && othersWait(night, match, passing);
-  const subject = due ? checkInIdsOf(lineUp.players).join() : null;
+  const subject = due && !fixture ? checkInIdsOf(lineUp.players).join() : null;
   const secondsLeft = useCountdown(WINNER_STAYS_SECONDS, subject, () => choose('winnerStays'));
 
   const pending = seating.busy && chosen ? chosen.choice : null;

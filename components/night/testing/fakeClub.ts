@@ -13,6 +13,7 @@ import { useTonight } from '@/stores/tonight';
 
 jest.mock('expo-router', () => ({
   router: { navigate: jest.fn(), push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
+  usePathname: () => '/club',
 }));
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
