@@ -1,64 +1,60 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { Button, IconButton } from '@/components/ui';
-import { colors, sizes } from '@/constants/theme';
+import type { Box } from '@/components/scoreboard/text/fitText';
 import type { Night } from '@/hooks/night/useNight';
+import { matchesTonight, useTonight } from '@/stores/tonight';
 
+import { PAGER_HEIGHT, Pages } from './Pages';
 import { StationTile } from './StationTile';
 import { useMeasuredSize } from './useMeasuredSize';
-import { wallLayout, type Size } from './wallLayout';
+import { wallLayout } from './wallLayout';
 
-const PAGE_MS = 8000;
-const PAGER_HEIGHT = sizes.touch + 8;
+interface StationGridProps {
+  night: Night;
+  smallest: number;
+}
 
-export function StationGrid({ night }: { night: Night }): ReactElement {
+export function StationGrid(props: StationGridProps): ReactElement {
   const [area, onLayout] = useMeasuredSize();
+  // Out of the flow, so that the tiles' size never feeds back into the area that decides it.
   return (
     <View className="flex-1" onLayout={onLayout}>
-      {area && <Pages night={night} area={area} />}
+      <View className="absolute inset-0">{area && <Tiles {...props} area={area} />}</View>
     </View>
   );
 }
 
-function Pages({ night, area }: { night: Night; area: Size }): ReactElement {
-  const [turns, setTurns] = useState(0);
-  const [paused, setPaused] = useState(false);
-  const count = night.stations.length;
-  const paged = wallLayout(count, area).pages > 1;
-  const height = area.height - (paged ? PAGER_HEIGHT : 0);
-  const { tile, gap, perPage, pages } = wallLayout(count, { width: area.width, height });
-  const page = turns % pages;
+function Tiles({ night, smallest, area }: StationGridProps & { area: Box }): ReactElement {
+  const clubId = night.club.id;
+  const stationless = useTonight(
+    useShallow((state) =>
+      matchesTonight(state, clubId)
+        .filter(
+          ({ id, status }) =>
+            status === 'live' && !night.stations.some(({ matchId }) => matchId === id),
+        )
+        .map(({ id }) => id),
+    ),
+  );
+  const places = [
+    ...night.stations.map((station) => ({ key: station.id, station, matchId: station.matchId })),
+    ...stationless.map((matchId) => ({ key: matchId, station: undefined, matchId })),
+  ];
+  const paged = wallLayout(places.length, area, smallest).pages > 1;
+  const room = { width: area.width, height: area.height - (paged ? PAGER_HEIGHT : 0) };
+  const { tile, gap, perPage, pages } = wallLayout(places.length, room, smallest);
 
-  useEffect(() => {
-    if (!paged || paused) return;
-    const timer = setTimeout(() => setTurns(turns + 1), PAGE_MS);
-    return () => clearTimeout(timer);
-  }, [paged, paused, turns]);
-
-  // Out of the flow, so that the tiles' size never feeds back into the area that decides it.
   return (
-    <View className="absolute inset-0 justify-between">
-      <View className="flex-row flex-wrap" style={{ gap }}>
-        {night.stations.slice(page * perPage, (page + 1) * perPage).map((station) => (
-          <StationTile key={station.id} clubId={night.club.id} station={station} size={tile} />
-        ))}
-      </View>
-      {paged && (
-        <View className="flex-row justify-center gap-2">
-          <Button
-            variant="dark"
-            label={`Page ${page + 1} of ${pages}`}
-            onPress={() => setTurns(turns + 1)}
-          />
-          <IconButton
-            icon={paused ? 'play-arrow' : 'pause'}
-            label={paused ? 'Turn the pages' : 'Stay on this page'}
-            color={colors.surface}
-            onPress={() => setPaused(!paused)}
-          />
+    <Pages count={pages} fontSize={smallest}>
+      {(page) => (
+        <View className="flex-row flex-wrap" style={{ gap }}>
+          {places.slice(page * perPage, (page + 1) * perPage).map(({ key, ...place }) => (
+            <StationTile key={key} clubId={clubId} size={tile} smallest={smallest} {...place} />
+          ))}
         </View>
       )}
-    </View>
+    </Pages>
   );
 }

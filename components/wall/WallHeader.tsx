@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScreenMenu } from '@/components/clubScreens/ScreenMenu';
 import { attendanceLine } from '@/components/night/wording';
 import { clockTime } from '@/components/shared';
 import { Icon, IconButton } from '@/components/ui';
@@ -8,6 +9,7 @@ import { colors } from '@/constants/theme';
 import { goBack } from '@/hooks/shared/goBack';
 import type { Night } from '@/hooks/night/useNight';
 import { useFullScreen } from '@/hooks/scoreboard/useFullScreen';
+import { useClubScreen } from '@/stores/clubScreen';
 
 import { WallText } from './WallText';
 
@@ -18,26 +20,28 @@ interface WallHeaderProps {
 }
 
 export function WallHeader({ night, stale, fontSize }: WallHeaderProps): ReactElement {
+  const isScreen = useClubScreen() !== undefined;
   const fullScreen = useFullScreen();
   return (
     <View className="flex-row items-center gap-1">
-      <IconButton
-        icon="arrow-back"
-        label="Back"
-        color={colors.hall.muted}
-        onPress={() => goBack('/club')}
-      />
+      {isScreen ? (
+        <ScreenMenu color={colors.hall.muted} />
+      ) : (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          color={colors.hall.muted}
+          onPress={() => goBack('/club')}
+        />
+      )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
-        <WallText role="heading" aria-level={1} size={fontSize * 1.2} className="max-w-full">
+        <WallText role="heading" aria-level={1} size={fontSize * 1.4} className="max-w-full">
           {night.club.name}
         </WallText>
         {stale ? (
           <StaleNotice heardAt={night.heardAt} fontSize={fontSize} />
         ) : (
-          <WallText
-            size={Math.max(14, fontSize * 0.8)}
-            className="max-w-full font-normal text-hall-muted"
-          >
+          <WallText size={fontSize} className="max-w-full font-normal text-hall-muted">
             {attendanceLine(night)}
           </WallText>
         )}

@@ -1,23 +1,26 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui';
-
-import { LINE_HEIGHT } from './wallLayout';
+import { LINE_HEIGHT } from '@/components/scoreboard/text/fitText';
+import { Text, type TextProps } from '@/components/ui';
 
 /** Its size comes from the room that it has, so the system's text size does not scale it again. */
-export function WallText({
-  size,
-  className = '',
-  ...props
-}: ComponentProps<typeof Text> & { size: number }): ReactElement {
+export function wallType(size: number): TextProps {
+  return {
+    variant: 'strong',
+    allowFontScaling: false,
+    className: 'text-white',
+    style: { fontSize: size, lineHeight: Math.floor(size * LINE_HEIGHT) },
+  };
+}
+
+type WallTextProps = TextProps & { size: number };
+
+export function WallText({ size, className = '', ...props }: WallTextProps): ReactElement {
   return (
-    <Text
-      variant="strong"
-      numberOfLines={1}
-      allowFontScaling={false}
-      className={`text-white ${className}`}
-      style={{ fontSize: size, lineHeight: Math.floor(size * LINE_HEIGHT) }}
-      {...props}
-    />
+    <Text {...wallType(size)} numberOfLines={1} className={`text-white ${className}`} {...props} />
   );
+}
+
+export function WallDigits({ className = '', ...props }: WallTextProps): ReactElement {
+  return <WallText variant="body" className={`shrink-0 font-digits ${className}`} {...props} />;
 }

@@ -1,6 +1,15 @@
-import { isHere, seatInOrder, seatsFor, type Setup, type Sport } from '@club-scoreboard/core';
+import {
+  isHere,
+  seatInOrder,
+  seatsFor,
+  type QueueEntry,
+  type Setup,
+  type Sport,
+} from '@club-scoreboard/core';
 
-import { checkIn, joinQueue, seatPlayers } from '@/stores/nightActions';
+import type { Night } from '@/hooks/night/useNight';
+import { newId } from '@/services/platform/ids';
+import { checkIn, joinQueue, leaveQueue, seatPlayers } from '@/stores/nightActions';
 import { useTonight } from '@/stores/tonight';
 
 /** Checks in those who are not here yet, and gives everyone's check-in, in order. */
@@ -35,4 +44,25 @@ export async function seatAtStation(
     await checkInsOf(clubId, playerIds),
   );
   await seatPlayers(clubId, matchId, { ...seating, players });
+}
+
+/** Matches played offline take no place in Up Next. This moves it on as they would have. */
+export async function catchUpQueue(live: Night, carriedOn: Night): Promise<void> {
+  const clubId = live.club.id;
+  const lackedBy =
+    ({ queue }: Night) =>
+    (entry: QueueEntry): boolean =>
+      !queue.some(
+        ({ id, checkInIds }) => id === entry.id && checkInIds.length === entry.checkInIds.length,
+      );
+  for (const { id } of live.queue.filter(lackedBy(carriedOn))) await leaveQueue(clubId, id);
+  for (const { sport, checkInIds } of carriedOn.queue.filter(lackedBy(live))) {
+    await queueTeam(clubId, { id: newId(), sport }, playerIdsOf(carriedOn, checkInIds));
+  }
+}
+
+export function playerIdsOf({ people }: Night, checkInIds: readonly string[]): string[] {
+  return checkInIds.flatMap(
+    (id) => people.find(({ checkInId }) => checkInId === id)?.playerId ?? [],
+  );
 }

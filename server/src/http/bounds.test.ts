@@ -24,19 +24,17 @@ function isBounded({ type, format, checks = [] }) {
   return first?.check === 'max_length' && (type === 'array' || first.abort || later.length === 0);
 }
 
-function unboundedIn(schema) {
-  const paths = [];
-  z.toJSONSchema(schema, {
-    io: 'input',
-    unrepresentable: 'any',
-    override: ({ zodSchema: { def }, path }) => {
-      const isOpenRecord = def.type === 'record' && def.keyType.type !== 'enum';
-      if (isOpenRecord || (['string', 'array'].includes(def.type) && !isBounded(def))) {
-        paths.push(path.filter((step) => step !== 'properties').join('.'));
-      }
-    },
-  });
-  return paths.sort();
+function unboundedIn({ def }, path = []) {
+  const isOpenRecord = def.type === 'record' && def.keyType.type !== 'enum';
+  const isOpen = isOpenRecord || (['string', 'array'].includes(def.type) && !isBounded(def));
+  const inner = Object.values(def)
+    .flat()
+    .filter((part) => part instanceof z.ZodType);
+  return [
+    ...(isOpen ? [path.join('.')] : []),
+    ...inner.flatMap((part) => unboundedIn(part, path)),
+    ...Object.entries(def.shape ?? {}).flatMap(([key, part]) => unboundedIn(part, [...path, key])),
+  ];
 }
 
 afterEach(() => vi.restoreAllMocks());
@@ -60,7 +58,7 @@ test('the walk finds a maximum that is missing or comes too late, however deep',
     rows: z.array(z.object({ note: z.string().trim().max(5).nullable() })).max(2),
     soft: z.string().max(5).normalize(),
   });
-  expect(unboundedIn(schema)).toEqual(['either.anyOf.1.name', 'list', 'rows.items.note', 'soft']);
+  expect(unboundedIn(schema)).toEqual(['list', 'either.name', 'rows.note', 'soft']);
 });
 
 test('a list that is too long is refused with its items unread', () => {

@@ -6,7 +6,7 @@ import type { ScreenRow } from '../database/tables';
 import { Refusal } from '../Refusal';
 import { signedOut } from './authenticate';
 
-const WALL_ROUTES = new Set<Endpoint>([api.renewToken, api.getTonight]);
+const WALL_ROUTES = new Set<Endpoint>([api.renewToken, api.getTonight, api.listGroups]);
 
 /** Open to a station's screen only for a match at its station, or one that it played offline. */
 const OWN_MATCH_ROUTES = new Set<Endpoint>([

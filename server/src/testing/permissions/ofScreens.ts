@@ -42,6 +42,7 @@ export const SCREEN_REQUESTS: ScreenRequests = {
     [BOTH, club],
     [NEITHER, otherClub, 'of another club'],
   ],
+  listGroups: [[BOTH, club]],
   listPlayers: [
     [STATION, club],
     [NEITHER, otherClub, 'of another club'],
