@@ -1,6 +1,6 @@
 import { WINNER_STAYS_SECONDS, type Club, type ClubSettings } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { ScreensSection } from '@/components/clubScreens/ScreensSection';
 import { Card, Screen } from '@/components/layout';

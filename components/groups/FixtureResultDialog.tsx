@@ -1,8 +1,10 @@
 import { seatTeams, type Group } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ResultDialog } from '@/components/records/ResultDialog';
-import { addResult, newId } from '@/hooks/records/actions';
+import { NewResultDialog } from '@/components/records/editing/NewResultDialog';
+import { QueryState } from '@/components/shared';
+import { Button, Dialog } from '@/components/ui';
+import { useNightRecord } from '@/hooks/records/reads';
 
 import type { Pairing } from './GroupGrid';
 
@@ -20,16 +22,18 @@ export function FixtureResultDialog({
   pairing: [row, column],
   onClose,
 }: FixtureResultDialogProps): ReactElement {
-  const [matchId] = useState(newId);
+  const night = useNightRecord(clubId, sessionId);
   const players = seatTeams(row.players, column.players);
+  if (night.data)
+    return <NewResultDialog night={night.data} setup={setup} players={players} onClose={onClose} />;
   return (
-    <ResultDialog
-      title="Enter the result"
-      setup={setup}
-      players={players}
-      games={[]}
-      onSave={(entries) => addResult({ clubId, sessionId, matchId }, { setup, players, entries })}
+    <Dialog
+      open
+      title="Add a result"
       onClose={onClose}
-    />
+      footer={<Button variant="outline" label="Cancel" onPress={onClose} />}
+    >
+      <QueryState query={night}>{() => null}</QueryState>
+    </Dialog>
   );
 }

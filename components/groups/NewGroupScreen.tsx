@@ -27,9 +27,10 @@ const HEADER = {
   back: '/club',
 } as const;
 
-function NewGroupForm({ night: { club, people } }: { night: Night }): ReactElement {
+function NewGroupForm({ night }: { night: Night }): ReactElement {
+  const { club, people } = night;
   const [groupId] = useState(newId);
-  const [setup, setSetup] = useState<Setup>(() => usualGame(club, club.sports[0] ?? 'tt'));
+  const [setup, setSetup] = useState<Setup>(() => usualGame(night, club.sports[0] ?? 'tt'));
   const [chosen, setChosen] = useState<string[]>([]);
   const here = people.filter(isHere);
   const everyone = checkInIdsOf(here);
@@ -62,7 +63,7 @@ function NewGroupForm({ night: { club, people } }: { night: Night }): ReactEleme
       <SportSwitch
         sports={club.sports}
         value={setup.sport}
-        onChange={(sport) => sport === setup.sport || setSetup(usualGame(club, sport))}
+        onChange={(sport) => sport === setup.sport || setSetup(usualGame(night, sport))}
       />
       <FormatRow usual value={setup} onChange={setSetup} />
       <Section

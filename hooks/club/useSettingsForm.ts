@@ -45,7 +45,7 @@ export function useSettingsForm(club: Club): SchemaForm<ClubSettings, ClubSettin
 
   async function save(): Promise<void> {
     const was = form.formState.defaultValues as ClubSettings;
-    const sent = structuredClone(form.getValues());
+    const sent = JSON.parse(JSON.stringify(form.getValues())) as ClubSettings;
     try {
       restartFrom(await changeClub(club.id, { ...editsOf(was, sent), was }), sent);
     } catch (error) {

@@ -103,7 +103,11 @@ async function findByCode(
   code: string,
   deviceId: string,
 ): Promise<string> {
-  const countTry = (column: 'tries' | 'triesElsewhere', asker: '=' | '!=', limit: number) =>
+  const countTry = (
+    column: 'tries' | 'triesElsewhere',
+    asker: '=' | '!=',
+    limit: number,
+  ): Promise<{ linkHash: string; codeHash: string }[]> =>
     db
       .updateTable('signInCodes')
       .set((eb) => ({ [column]: eb(column, '+', 1) }))
