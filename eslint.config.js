@@ -61,7 +61,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'plugins/**/*.js'],
+    files: ['**/*.config.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   { files: ['server/**/*.js'], languageOptions: { globals: { Buffer: 'readonly' } } },

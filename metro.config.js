@@ -5,7 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-const NOT_THE_APP = ['server', 'data', 'demo-data', 'dist', 'test-results'];
+const NOT_THE_APP = ['server', 'bench', 'data', 'demo-data', 'dist', 'test-results'];
 const escaped = (folder) => path.join(__dirname, folder, path.sep).replace(/\W/g, '\\$&');
 config.resolver.blockList = [
   config.resolver.blockList,

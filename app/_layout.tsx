@@ -9,8 +9,10 @@ import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { AccountGate } from '@/components/account/AccountGate';
+import { ScreenGate } from '@/components/clubScreens/ScreenGate';
 import { useAppFonts } from '@/components/layout/useAppFonts';
 import { useVisibleArea } from '@/components/layout/useVisibleArea';
+import { TurnAlerts } from '@/components/night/TurnAlerts';
 import { EmptyState, ToastHost } from '@/components/shared';
 import { GestureRoot } from '@/components/shared/drag/GestureRoot';
 import { BehindDialogs, Button, TapWatcher } from '@/components/ui';
@@ -53,9 +55,15 @@ export default function RootLayout(): ReactElement | null {
         <OverlayProvider>
           <BehindDialogs>
             <Stack
-              screenLayout={({ route, children }) =>
-                NEEDS_ACCOUNT.test(route.name) ? <AccountGate>{children}</AccountGate> : children
-              }
+              screenLayout={({ route, children }) => (
+                <ScreenGate route={route}>
+                  {NEEDS_ACCOUNT.test(route.name) ? (
+                    <AccountGate>{children}</AccountGate>
+                  ) : (
+                    children
+                  )}
+                </ScreenGate>
+              )}
               screenOptions={({ route }) => ({
                 headerShown: false,
                 contentStyle: { backgroundColor: colors.page },
@@ -67,6 +75,7 @@ export default function RootLayout(): ReactElement | null {
         </OverlayProvider>
       </TapWatcher>
       <ToastHost />
+      <TurnAlerts />
       <Background />
     </GestureRoot>
   );

@@ -1,10 +1,11 @@
-import { LIMITS, numberIn } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import { LIMITS } from '@club-scoreboard/core';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Input } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 
 import { Labelled, type LabelledProps } from './Labelled';
+import { NumberInput } from './NumberInput';
 
 interface StepperProps extends LabelledProps {
   value: number;
@@ -23,16 +24,7 @@ export function Stepper({
   testID,
   ...labelled
 }: StepperProps): ReactElement {
-  const [typed, setTyped] = useState<string | null>(null);
-  const step = (by: number): void => {
-    setTyped(null);
-    onChange(Math.min(max, Math.max(min, (value || 0) + by)));
-  };
-  const type = (text: string): void => {
-    setTyped(text);
-    onChange(numberIn(text));
-  };
-  const plain = Number.isNaN(value) ? '' : String(value);
+  const step = (by: number): void => onChange(Math.min(max, Math.max(min, (value || 0) + by)));
   const { label, error } = labelled;
 
   return (
@@ -46,15 +38,12 @@ export function Stepper({
           disabled={value <= min}
           onPress={() => step(-1)}
         />
-        <Input
+        <NumberInput
           testID={testID}
           aria-label={label}
-          inputMode="numeric"
-          selectTextOnFocus
           invalid={Boolean(error)}
-          value={typed !== null && Object.is(numberIn(typed), value) ? typed : plain}
-          onChangeText={type}
-          maxFontSizeMultiplier={1.3}
+          value={value}
+          onChange={onChange}
           className="w-20 shrink px-1 py-1 text-center font-score text-[24px]"
         />
         <IconButton

@@ -1,6 +1,7 @@
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { byName } from './byName';
+export { ChoiceKeys } from './ChoiceKeys';
 export { Chip, ChoiceChips, Segmented } from './Choices';
 export { ConfirmDialog, DiscardDialog } from './ConfirmDialog';
 export { DialogFailure } from './DialogFailure';
@@ -10,6 +11,7 @@ export { FormField } from './FormField';
 export { Labelled } from './Labelled';
 export { Menu, type MenuItem } from './Menu';
 export { NameText } from './NameText';
+export { NumberInput } from './NumberInput';
 export { PeopleChips, toggled, type Candidate } from './PeopleChips';
 export { Pill, type PillTone } from './Pill';
 export { QueryState, Spinner } from './QueryState';

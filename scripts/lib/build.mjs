@@ -60,37 +60,50 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
+/** @param {string} project @param {string} folder @returns {Promise<void>} */
+async function exportWeb(project, folder) {
+  await runNode([EXPO, 'export', '--platform', 'web', '--output-dir', folder, project], {
+    NODE_ENV: 'production',
+    // That address is for phones. The web app talks to the server that serves it.
+    EXPO_PUBLIC_API_URL: '',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  });
+  const large = readdirSync(folder, { recursive: true }).filter((file) =>
+    /\.(js|css|ttf)$/.test(file),
+  );
+  await Promise.all(large.map((file) => precompress(`${folder}/${file}`)));
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}', 'icons/*'],
+    // Expo puts the fonts under assets/node_modules, which Workbox skips by default.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    swDest: `${folder}/sw.js`,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    // A new version takes over the cache at once and shows at the next launch. Nothing reloads
+    // an open page: it already holds all the code that scoring needs.
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+}
+
 /** @returns {Promise<void>} */
 export function buildWeb() {
-  return buildIfStale('web', [...APP_SOURCES, ...SHARED_SOURCES], async (folder) => {
-    await runNode([EXPO, 'export', '--platform', 'web', '--output-dir', folder], {
-      NODE_ENV: 'production',
-      // That address is for phones. The web app talks to the server that serves it.
-      EXPO_PUBLIC_API_URL: '',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    });
-    const large = readdirSync(folder, { recursive: true }).filter((file) =>
-      /\.(js|css|ttf)$/.test(file),
-    );
-    await Promise.all(large.map((file) => precompress(`${folder}/${file}`)));
-    const { generateSW } = await import('workbox-build');
-    await generateSW({
-      globDirectory: folder,
-      globPatterns: ['**/*.{html,js,css,ttf,ico,webmanifest}', 'icons/*'],
-      // Expo puts the fonts under assets/node_modules, which Workbox skips by default.
-      globIgnores: [],
-      dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
-      maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
-      swDest: `${folder}/sw.js`,
-      inlineWorkboxRuntime: true,
-      sourcemap: false,
-      navigateFallback: '/index.html',
-      navigateFallbackDenylist: [/^\/api\//],
-      // A new version takes over the cache at once and shows at the next launch. Nothing reloads
-      // an open page: it already holds all the code that scoring needs.
-      skipWaiting: true,
-      clientsClaim: true,
-    });
-  });
+  return buildIfStale('web', [...APP_SOURCES, ...SHARED_SOURCES], (folder) =>
+    exportWeb('.', folder),
+  );
+}
+
+/** The launch benchmark's floor. @returns {Promise<void>} */
+export function buildEmptyApp() {
+  const project = 'bench/emptyApp';
+  return buildIfStale('emptyApp', [`${project}/app`, 'package-lock.json'], (folder) =>
+    exportWeb(project, folder),
+  );
 }
