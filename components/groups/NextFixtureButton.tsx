@@ -6,6 +6,7 @@ import { useNextFixture } from '@/hooks/groups/useGroups';
 import { openBoard } from '@/hooks/night/navigation';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import { useTask } from '@/hooks/shared/useTask';
+import { isClubScreen } from '@/stores/clubScreen';
 import { seatPlayers } from '@/stores/nightActions';
 import { showFailure } from '@/stores/toast';
 
@@ -25,7 +26,8 @@ export function NextFixtureButton({
     const seating = { ...fixtureLineUp(fixture), stationId: station.id };
     const id = idFor(seating);
     await seatPlayers(clubId, id, seating);
-    openBoard(id);
+    // A club screen opens its station's match by itself.
+    if (!isClubScreen()) openBoard(id);
   }, showFailure);
   if (!next) return null;
   return (

@@ -7,8 +7,9 @@ import { listGroups } from './read';
 
 export const groups: Feature = {
   routes: [
-    serve(api.listGroups, ({ context, params, query }) =>
-      listGroups(context.db, params.clubId, query.sessionId),
+    serve(api.listGroups, ({ context, membership, query }) =>
+      // A club screen sees only tonight.
+      listGroups(context.db, membership.clubId, membership.screen ? undefined : query.sessionId),
     ),
     serve(api.startGroup, ({ context, params, body }) =>
       write(context, (tx) => startGroup(tx, params, body)),
