@@ -32,7 +32,8 @@ export function OfflineNextMatch({ match }: { match: DeviceMatch }): ReactElemen
   const night = useOfflineNight(clubId).data;
   const cutOff = useIsCutOff();
   const scoredHere = match.role === 'scorer';
-  if (night && cutOff && scoredHere) return <Choices clubId={clubId} night={night} match={match} />;
+  if (night && cutOff && scoredHere)
+    return <OfflineChoices clubId={clubId} night={night} match={match} />;
   return (
     <View className="gap-2">
       {scoredHere && !cutOff && (
@@ -45,13 +46,19 @@ export function OfflineNextMatch({ match }: { match: DeviceMatch }): ReactElemen
   );
 }
 
-interface ChoicesProps {
+interface OfflineChoicesProps {
   clubId: string;
   night: Night;
   match: DeviceMatch;
+  onPlay?: (lineUp: OfflineLineUp) => void;
 }
 
-function Choices({ clubId, night, match }: ChoicesProps): ReactElement {
+export function OfflineChoices({
+  clubId,
+  night,
+  match,
+  onPlay = (lineUp) => playOffline(clubId, night.people, lineUp),
+}: OfflineChoicesProps): ReactElement {
   const played = { ...match, players: seatedAmong(night.people, match.players) };
   const winner = countedWinner(match);
   const next = winner && winnerStaysLineUp(night, played, winner);
@@ -60,7 +67,7 @@ function Choices({ clubId, night, match }: ChoicesProps): ReactElement {
   const stop = (): void => stopCountdown(match.id, match.events.length);
   const play = (lineUp: OfflineLineUp): void => {
     stop();
-    playOffline(clubId, night.people, lineUp);
+    onPlay(lineUp);
   };
 
   const losers = winner ? teamOn(otherSide(winner), played) : [];

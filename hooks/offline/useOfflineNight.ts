@@ -15,17 +15,18 @@ import { usePlayers } from '@/hooks/players/usePlayers';
 export function useOfflineNight(clubId: string): NightQuery {
   const query = useNight(clubId);
   const now = useServerNow(60_000);
-  const scoredSince = useDeviceMatches(
-    ({ club, role, origin, unsent, startedAt }) =>
+  const played = query.data?.played ?? [];
+  const scoredHere = useDeviceMatches(
+    ({ id, club, role, origin, unsent, startedAt }) =>
       club?.id === clubId &&
       role === 'scorer' &&
-      (unsent || origin === 'offline') &&
+      (unsent || origin === 'offline' || played.some((match) => match.id === id)) &&
       Date.now() < closingTime(startedAt),
   );
   if (!query.data) return query;
   const isOpen = query.data.session !== null && now < query.data.session.closesAt;
   const lastKnown = isOpen ? query.data : { ...query.data, people: [], queue: [], played: [] };
-  const data = { ...lastKnown, ...continueOffline(lastKnown, [...scoredSince].reverse()) };
+  const data = { ...lastKnown, ...continueOffline(lastKnown, [...scoredHere].reverse()) };
   return { ...query, data };
 }
 

@@ -107,7 +107,11 @@ export function continueOffline(
   matches: readonly DeviceResult[],
 ): OfflineNight {
   const people = lastKnown.people.map((person) => ({ ...person, matchId: null }));
+  // A run of wins goes on from the device's station to its matches with none.
+  const played = lastKnown.played.map((match) =>
+    matches.some(({ id }) => id === match.id) ? { ...match, stationId: null } : match,
+  );
   return matches
     .filter((match) => !lastKnown.played.some(({ id }) => id === match.id))
-    .reduce<OfflineNight>(afterMatch, { ...lastKnown, people });
+    .reduce<OfflineNight>(afterMatch, { ...lastKnown, people, played });
 }

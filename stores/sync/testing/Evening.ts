@@ -372,9 +372,9 @@ export class Evening extends Chance {
   }
 }
 
-/** A panel shows each match's `score`, which live messages keep up, and not its `games`. */
+/** Live messages keep up each match's `score`, which a panel shows, and not its games or its end. */
 function asShown(tonight?: Tonight): unknown {
-  const hidden = ['serverTime', 'games'];
+  const hidden = ['serverTime', 'games', 'endedAt'];
   return JSON.parse(
     JSON.stringify({ tonight }, (key, value) => (hidden.includes(key) ? null : value)),
   );
