@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { StationNextMatch } from '@/components/clubScreens/StationNextMatch';
 import { OfflineNextMatch } from '@/components/offline/OfflineNextMatch';
 import { Button, Text } from '@/components/ui';
 import { sizes } from '@/constants/theme';
@@ -19,7 +20,8 @@ import { useNight, type Night } from '@/hooks/night/useNight';
 import { useRejoin } from '@/hooks/night/useRejoin';
 import { useStationState } from '@/hooks/night/useStationState';
 import { useMatch } from '@/hooks/device/useMatch';
-import { isClubScreen } from '@/stores/clubScreen';
+import { isClubScreen, useClubScreen } from '@/stores/clubScreen';
+import { useIsCutOff } from '@/stores/connection';
 import type { DeviceMatch } from '@/stores/matches';
 
 import { CalledTeams } from './CalledTeams';
@@ -31,14 +33,23 @@ import { teamName, withNames } from './wording';
 export function NextMatchChoices({ matchId }: { matchId: string }): ReactElement | null {
   const match = useMatch(matchId, (whole) => whole);
   const night = useNight(match?.club?.id ?? null).data;
+  const screenAt = useClubScreen()?.stationId;
+  const cutOff = useIsCutOff();
   if (!match?.club) return null;
-  if (match.origin === 'offline') return <OfflineNextMatch match={match} />;
-  const { sessionId, stationId } = match.club;
-  const station = night?.stations.find(({ id }) => id === stationId);
+  const playedOffline = match.origin === 'offline';
+  if (screenAt && night && match.role === 'scorer' && (cutOff || playedOffline)) {
+    return <StationNextMatch night={night} match={match} stationId={screenAt} />;
+  }
+  if (playedOffline) return <OfflineNextMatch match={match} />;
+  return night ? <AfterSeatedMatch night={night} match={match} /> : <WayBack />;
+}
 
-  if (night && night.session?.id !== sessionId) return <WayBack note="This night is closed." />;
-  const decides = night && (night.staff || (night.mayPlay && match.role === 'scorer'));
-  if (!night || !station || !decides) return <WayBack />;
+function AfterSeatedMatch({ night, match }: Omit<ChoicesProps, 'station'>): ReactElement {
+  const { sessionId, stationId } = match.club ?? {};
+  const station = night.stations.find(({ id }) => id === stationId);
+  if (night.session?.id !== sessionId) return <WayBack note="This night is closed." />;
+  const decides = night.staff || (night.mayPlay && match.role === 'scorer');
+  if (!station || !decides) return <WayBack />;
   return <Choices night={night} match={match} station={station} />;
 }
 
