@@ -2,6 +2,7 @@ import { type Kysely, sql } from 'kysely';
 
 import { withKeysCheckedLast, withKeysLifted } from '../database/foreignKeys';
 import type { Database } from '../database/open';
+import type { Tables } from '../database/tables';
 
 /** Keeps the widest table under both engines' limits on parameters. */
 const BATCH = 500;
@@ -64,5 +65,7 @@ export async function copyToPostgres(sqlite: Database, postgres: Database): Prom
   const tables = await tablesOf(sqlite);
   await postgres
     .transaction()
-    .execute((db) => withKeysLifted(db, () => replaceRows(sqlite, db, tables, sqliteBatches)));
+    .execute((db) =>
+      withKeysLifted<Tables>(db, () => replaceRows(sqlite, db, tables, sqliteBatches)),
+    );
 }

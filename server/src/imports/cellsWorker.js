@@ -1,7 +1,7 @@
 // Turns a file into cells, in a thread whose memory is capped: a small workbook can ask for
 // billions of cells. It is JavaScript, since Node starts a worker without a TypeScript loader.
 import chardet from 'chardet';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { parentPort, workerData } from 'node:worker_threads';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
@@ -14,15 +14,18 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const DAY_ZERO = Date.UTC(1899, 11, 30);
 
 /**
- * Papa Parse's own guess is misled by a title, and by commas between games.
+ * The one that stands between names. Papa Parse's own guess is misled by a title, and by commas
+ * between games.
  * @param {string} text
  * @returns {string}
  */
 function delimiterOf(text) {
+  const partsNames = (cells) => cells.filter((cell) => /\p{L}/u.test(cell)).length > 1;
   const merits = DELIMITERS.map((delimiter) =>
-    Papa.parse(text.slice(0, 20_000), { delimiter })
-      .data.filter((cells) => cells.length > 1)
-      .reduce((sum, cells) => sum + 1 + Math.min(cells.length, 4) / 1e5, 0),
+    Papa.parse(text.slice(0, 20_000), { delimiter }).data.reduce(
+      (sum, cells) => sum + (partsNames(cells) ? 4 : 0) + Math.min(cells.length, 4),
+      0,
+    ),
   );
   return DELIMITERS[merits.indexOf(Math.max(...merits))];
 }
@@ -38,14 +41,20 @@ function readText() {
   return [{ sheet: '', data }];
 }
 
-function checkUnpackedSize() {
+/**
+ * The workbook without its pictures and its compression. Unpacked bytes lie outside the capped
+ * memory, so they are counted here; no part grows past the size that it declares.
+ * @returns {Blob}
+ */
+function unpack() {
   let size = 0;
-  const filter = (entry) => {
-    size += Math.max(entry.size, entry.originalSize);
-    return false;
+  const filter = (part) => {
+    if (!/\.(xml|rels)$/.test(part.name)) return false;
+    size += Math.max(part.size, part.originalSize);
+    if (size > limits.unpackedBytes) throw { problem: 'unpacked' };
+    return true;
   };
-  unzipSync(bytes, { filter });
-  if (size > limits.unpackedBytes) throw { problem: 'unpacked' };
+  return new Blob([zipSync(unzipSync(bytes, { filter }), { level: 0 })]);
 }
 
 /**
@@ -70,23 +79,20 @@ function toText(cell) {
 async function readSheets() {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === 'd0cf11e0') throw { problem: 'oldWorkbook' };
-  const isWorkbook = signature === '504b0304';
-  if (isWorkbook) checkUnpackedSize();
+  const sheets = signature === '504b0304' ? await readWorkbook(unpack()) : readText();
   let cellCount = 0;
-  return (isWorkbook ? await readWorkbook(new Blob([bytes])) : readText()).map(
-    ({ sheet, data }) => {
-      const rows = [];
-      for (const [index, values] of data.entries()) {
-        const cells = values.map(toText);
-        cells.length = cells.findLastIndex(Boolean) + 1;
-        if (cells.length > 0) rows.push({ row: index + 1, cells });
-        cellCount += cells.length;
-        if (rows.length > limits.rows + limits.rowsAboveResults) throw { problem: 'rows' };
-        if (cells.length > limits.columns || cellCount > limits.cells) throw { problem: 'cells' };
-      }
-      return { name: sheet, rows };
-    },
-  );
+  return sheets.map(({ sheet, data }) => {
+    const rows = [];
+    for (const [index, values] of data.entries()) {
+      const cells = values.map(toText);
+      cells.length = cells.findLastIndex(Boolean) + 1;
+      if (cells.length > 0) rows.push({ row: index + 1, cells });
+      cellCount += cells.length;
+      if (rows.length > limits.rows) throw { problem: 'rows' };
+      if (cells.length > limits.columns || cellCount > limits.cells) throw { problem: 'cells' };
+    }
+    return { name: sheet, rows };
+  });
 }
 
 parentPort.postMessage(

@@ -1,0 +1,80 @@
+import { type ErrorCode, IMPORT_LIMITS } from '@club-scoreboard/core';
+import { LRUCache } from 'lru-cache';
+import { hash } from 'node:crypto';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import { Refusal } from '../Refusal';
+import type { Row } from './sheet/cells';
+import { ROWS_ABOVE_RESULTS } from './sheet/table';
+
+/** Only the rows that hold something. */
+export interface Sheet {
+  name: string;
+  rows: Row[];
+}
+
+export interface WorkerInput {
+  bytes: Uint8Array;
+  limits: Record<keyof typeof IMPORT_LIMITS, number>;
+}
+
+const WORKER_HEAP_MB = 128;
+const WORKER_TIME_MS = 20_000;
+
+const { rows, columns, cells, unpackedBytes } = IMPORT_LIMITS;
+const count = new Intl.NumberFormat('en').format;
+
+const PROBLEMS = {
+  rows: ['too_large', `A sheet can have ${count(rows)} rows at most. Import it in parts.`],
+  cells: ['too_large', `A file can have ${columns} columns and ${count(cells)} cells at most`],
+  unpacked: ['too_large', `A workbook can be ${unpackedBytes / 2 ** 20} MB at most, unpacked`],
+  effort: ['too_large', 'This file is too large to read. Save the results alone, as CSV.'],
+  oldWorkbook: ['invalid_request', 'Save this workbook as .xlsx with no password, or as CSV'],
+  quotes: ['invalid_request', 'A quotation mark is not closed, or is out of place'],
+  unreadable: ['invalid_request', 'This file cannot be read. Save it as .xlsx or as CSV.'],
+  empty: ['invalid_request', 'This file is empty'],
+} satisfies Record<string, [ErrorCode, string]>;
+
+type Problem = keyof typeof PROBLEMS;
+type Outcome = { sheets: Sheet[] } | { problem: Problem; row?: number };
+
+export function fileRefusal(problem: Problem, row?: number): Refusal {
+  const [code, message] = PROBLEMS[problem];
+  return new Refusal(code, row ? `${message}, in row ${row}` : message);
+}
+
+async function runWorker(bytes: Uint8Array): Promise<Outcome> {
+  const limits = { ...IMPORT_LIMITS, rows: rows + ROWS_ABOVE_RESULTS };
+  const worker = new Worker(new URL('./cellsWorker.js', import.meta.url), {
+    workerData: { bytes, limits } satisfies WorkerInput,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+    execArgv: [],
+  });
+  try {
+    const signal = AbortSignal.timeout(WORKER_TIME_MS);
+    return (await once(worker, 'message', { signal }))[0] as Outcome;
+  } catch (error) {
+    const { code } = error as { code?: string };
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR') return { problem: 'effort' };
+    throw error;
+  } finally {
+    void worker.terminate();
+  }
+}
+
+/** The same file comes again with each change to its preview, and to be saved. */
+const lastRead = new LRUCache<string, Sheet[]>({ max: 1, ttl: 120_000, ttlAutopurge: true });
+
+export async function readCells(base64: string): Promise<Sheet[]> {
+  const digest = hash('sha256', base64);
+  const known = lastRead.get(digest);
+  if (known) return known;
+  lastRead.clear();
+  const outcome = await runWorker(Buffer.from(base64, 'base64'));
+  if ('problem' in outcome) throw fileRefusal(outcome.problem, outcome.row);
+  const sheets = outcome.sheets.filter((sheet) => sheet.rows.length > 0);
+  if (sheets.length === 0) throw fileRefusal('empty');
+  lastRead.set(digest, sheets);
+  return sheets;
+}
