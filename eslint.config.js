@@ -21,6 +21,33 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may import: ${allowed.join(', ') || 'no other folder'}.`,
 }));
 
+/** Each of the server's folders may import only those before it, so they form no ring. */
+const SERVER_LAYERS = [
+  'database',
+  'http',
+  'live',
+  'accounts',
+  'players',
+  'stats',
+  'matches',
+  'clubs',
+  'announcements',
+  'night',
+  'records',
+  'groups',
+  'imports',
+  'screens',
+  'backup',
+  'demo',
+  'cli',
+].map((folder) => `server/src/${folder}`);
+
+const serverZones = SERVER_LAYERS.slice(0, -1).map((folder, index) => ({
+  target: folder,
+  from: SERVER_LAYERS.slice(index + 1),
+  message: 'That folder builds on this one. Reach it through server/src/reactions.ts.',
+}));
+
 /** TypeScript accepts these, and Hermes or the oldest supported browsers would crash on them. */
 const NOT_ON_PHONES = [
   ...['toSorted', 'toReversed', 'toSpliced', 'with', 'withResolvers', 'canParse'].map(
@@ -71,7 +98,11 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...zones, ...serverZones] },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
@@ -113,6 +144,20 @@ module.exports = defineConfig([
           object: 'Date',
           property: 'now',
           message: 'core/ has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,components}/**/*.tsx'],
+    ignores: [...TESTS, 'components/ui/Pressable.tsx', 'components/scoreboard/touch/*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message: "The Pressable in '@/components/ui' ignores the rest of a double tap.",
         },
       ],
     },

@@ -3,6 +3,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 
 import { Labelled, type LabelledProps } from './Labelled';
 import { NumberInput } from './NumberInput';
@@ -13,6 +14,8 @@ interface StepperProps extends LabelledProps {
   onChange: (value: number) => void;
   min?: number;
   max?: number;
+  /** Of its buttons, in dp, where they should be larger than usual. */
+  size?: number;
   testID?: string;
 }
 
@@ -21,10 +24,12 @@ export function Stepper({
   onChange,
   min = 0,
   max = LIMITS.score,
+  size = sizes.touch,
   testID,
   ...labelled
 }: StepperProps): ReactElement {
   const step = (by: number): void => onChange(Math.min(max, Math.max(min, (value || 0) + by)));
+  const square = { width: size, height: size };
   const { label, error } = labelled;
 
   return (
@@ -33,6 +38,7 @@ export function Stepper({
         <IconButton
           repeatable
           icon="remove"
+          style={square}
           label={`Decrease ${label}`}
           className="bg-chip"
           disabled={value <= min}
@@ -44,11 +50,13 @@ export function Stepper({
           invalid={Boolean(error)}
           value={value}
           onChange={onChange}
-          className="w-20 shrink px-1 py-1 text-center font-score text-[24px]"
+          className="shrink px-1 py-1 text-center font-score"
+          style={{ width: size * 1.7, minHeight: size, fontSize: size / 2 }}
         />
         <IconButton
           repeatable
           icon="add"
+          style={square}
           label={`Increase ${label}`}
           className="bg-chip"
           disabled={value >= max}
