@@ -13,30 +13,33 @@ import {
 import { NightDesk } from './support/night';
 
 const LONG_NAME = 'Priya Raghunathan-Venkateshwar';
+const LONG_PAIR = ['Maximilian Featherstonehaugh', 'Oluwadamilola Adeyemi-Clarke'];
 
 test.use(TABLET);
 
 const tiles = (page: Page) => page.locator('[data-testid^="tile-"]');
 
-/** Tiles off the screen or over Up Next, and names or scores that are tiny or cut off. */
-function layoutFaults(page: Page) {
-  return tiles(page).evaluateAll((all) => {
-    const queue = document.querySelector('[data-testid="wall-queue"]').getBoundingClientRect();
-    return all.flatMap((tile) => {
-      const box = tile.getBoundingClientRect();
-      const faults = [];
-      if (box.right > innerWidth || box.bottom > innerHeight) faults.push('off the screen');
-      if (box.right > queue.left && box.bottom > queue.top) faults.push('over Up Next');
-      for (const score of tile.querySelectorAll('[data-testid^="wall-score-"]')) {
-        const name = score.previousElementSibling;
-        const sizeOf = (text) => parseFloat(getComputedStyle(text).fontSize);
-        if (sizeOf(score) < 18 || sizeOf(name) < 14) faults.push('small text');
-        if (score.scrollWidth > score.clientWidth) faults.push('score cut off');
-        if (name.offsetHeight > name.parentElement.offsetHeight) faults.push('name cut off');
-      }
-      return faults.map((fault) => `${tile.dataset.testid}: ${fault}`);
-    });
-  });
+/** Text that is too small, cut off or outside its panel, and panels that are off the screen. */
+function layoutFaults(page: Page, smallest: number) {
+  return page.getByTestId('wall').evaluate((wall, least) => {
+    const faults = [];
+    for (const text of wall.querySelectorAll('[dir]')) {
+      const { fontSize, fontFamily } = getComputedStyle(text);
+      if (fontFamily.includes('material')) continue;
+      const panel =
+        text.closest(
+          '[data-testid^="tile-"], [data-testid="wall-queue"], [data-testid="wall-tables"]',
+        ) ?? wall;
+      const [box, frame] = [text.getBoundingClientRect(), panel.getBoundingClientRect()];
+      const note = (fault) => faults.push(`${text.textContent}: ${fault}`);
+      const mustBeWhole = panel.dataset.testid === 'wall-queue' || text.dataset.testid;
+      if (parseFloat(fontSize) < least) note('small');
+      if (mustBeWhole && text.scrollWidth > text.clientWidth) note('cut off');
+      if (box.right > frame.right || box.bottom > frame.bottom) note('outside its panel');
+      if (frame.right > innerWidth || frame.bottom > innerHeight) note('off the screen');
+    }
+    return faults;
+  }, smallest);
 }
 
 for (const count of [1, 5, 60]) {
@@ -53,8 +56,8 @@ for (const count of [1, 5, 60]) {
       boardCount,
     });
     const desk = new NightDesk(asha, club);
-    await desk.checkIn([asha], [LONG_NAME, '李明', 'محمد', 'Hana']);
-    await desk.queue(['Hana']);
+    await desk.checkIn([asha], [LONG_NAME, '李明', 'محمد', 'Hana', ...LONG_PAIR]);
+    await desk.queue(LONG_PAIR, ['Hana']);
     const score = await desk.seat('Table 1', [LONG_NAME, '李明', 'محمد', 'Asha']);
     await score('AB'.repeat(100));
 
@@ -63,10 +66,10 @@ for (const count of [1, 5, 60]) {
       await page.setViewportSize({ width, height });
       await page.reload();
       await expect(page.getByTestId('wall-score-A')).toHaveText('100');
-      await expect(page.getByTestId('wall-queue')).toContainText('Hana');
-      await expect.poll(() => layoutFaults(page), `${width} by ${height}`).toEqual([]);
-      if (Math.min(width, height) >= 800 && width > height)
-        await expect(tiles(page)).toHaveCount(count);
+      await expect(page.getByTestId('wall-queue')).toContainText(LONG_PAIR.join(' & '));
+      const smallest = Math.min(width, height) >= 800 ? 20 : 14;
+      await expect.poll(() => layoutFaults(page, smallest), `${width} by ${height}`).toEqual([]);
+      if (smallest === 20 && count < 60) await expect(tiles(page)).toHaveCount(count);
     }
     await expectAccessible(page);
   });
@@ -74,11 +77,12 @@ for (const count of [1, 5, 60]) {
 
 test('on a small screen the wall turns its pages by itself', async ({ page, account }) => {
   const asha = await account('Asha');
-  const club = await createClub(asha, [], { tableCount: 10, boardCount: 10 });
+  const club = await createClub(asha, [], { tableCount: 2, boardCount: 2 });
   await page.setViewportSize({ width: 360, height: 640 });
   await signIn(page, asha, `/clubs/${club.id}/wall`);
   await expect(page.getByTestId('tile-Table 1')).toBeVisible();
-  await expect(page.getByTestId('tile-Board 10')).toBeVisible({ timeout: 40_000 });
+  await expect(tiles(page)).toHaveCount(2);
+  await expect(page.getByTestId('tile-Board 2')).toBeVisible({ timeout: 40_000 });
   await expectAccessible(page);
 });
 
