@@ -19,7 +19,7 @@ const WORDS = {
   queen: 'queen red rani',
   /** Text about a match, and not who played it. */
   detail:
-    'venue location place city note notes comment comments remark remarks umpire referee ref scorer marker recorded entered submitted reported round stage phase event tournament competition league season group division category table court country nation nationality assoc association noc gender hand serve server served serving service toss break colour color type format mode status email mail url link weekday',
+    'venue location place city note notes comment comments remark remarks umpire referee ref scorer marker recorded entered submitted reported round stage phase event tournament competition league season group division category table court club school office department country nation nationality assoc association noc gender hand serve server served serving service toss break colour color type format mode status email mail url link weekday',
   /** Numbers that are not a score. */
   figure:
     'id no nr num number index idx row sl sr serial rating ratings elo ttr rank ranking seed margin diff difference delta change before after handicap age odds probability streak week year month minutes aces errors fouls',
@@ -44,8 +44,7 @@ const SIDE_WORDS = sidesOf(
   'away right opponent opponents opp their them against visitor visitors guest defender gast gegner visitante exterieur uit borta',
 );
 // H and F come first in H/A and F/A, whose A is not side A.
-const SIDE_LETTERS = sidesOf('a h f', 'b');
-const SIDE_NUMBERS = sidesOf('1 one first i', '2 two second ii');
+const SIDE_MARKS = sidesOf('a 1 one first i h f', 'b 2 two second ii');
 
 export interface Heading {
   text: string;
@@ -58,7 +57,7 @@ export interface Heading {
 function isMarker(word: string): boolean {
   const hint = HINTS.get(word);
   if (hint === 'winner' || hint === 'loser') return true;
-  return /^\d+$|^[a-dxy]$/.test(word) || SIDE_WORDS.has(word) || SIDE_NUMBERS.has(word);
+  return /^\d+$|^[a-dxy]$/.test(word) || SIDE_WORDS.has(word) || SIDE_MARKS.has(word);
 }
 
 export function readHeading(text: string): Heading {
@@ -99,14 +98,20 @@ export const SIDE_READINGS: ((words: string[]) => Side | undefined)[] = [
   (words) => {
     const team = words.findIndex((word) => HINTS.get(word) === 'team');
     const marker = team < 0 ? '' : (words[team + 1] ?? '');
-    return SIDE_LETTERS.get(marker) ?? SIDE_NUMBERS.get(marker);
+    return SIDE_MARKS.get(marker);
   },
-  (words) => firstIn(SIDE_LETTERS, words),
-  (words) => firstIn(SIDE_NUMBERS, words),
+  (words) => firstIn(SIDE_MARKS, words),
 ];
 
 export function sideIn(words: string[]): Side | undefined {
   return SIDE_READINGS.map((read) => read(words)).find(Boolean);
+}
+
+/** "2" for "Home set 2". */
+export function gameNumberIn({ words }: Heading): string | undefined {
+  return words.find(
+    (word, index) => /^\d+$/.test(word) && HINTS.get(words[index - 1] ?? '') === 'game',
+  );
 }
 
 /** The words of `heading` that `other` lacks: "2" for "Set 1 P2" beside "Set 1 P1". */

@@ -27,11 +27,15 @@ function toCandidate(column: Column): Candidate {
   return { ...column, keys, pool: new Set(keys.flat()) };
 }
 
-/** How often the column repeats a name from the same row. */
+/** How often the column repeats a name from the same row, perhaps with a note in brackets. */
 function echoRate(column: Candidate, all: Candidate[]): number {
   const rows = [...column.keys.entries()].filter(([, keys]) => keys.length > 0);
   return share(rows, ([row, [key = '']]) =>
-    all.some((other) => other !== column && other.keys[row]?.includes(key)),
+    all.some(
+      (other) =>
+        other !== column &&
+        other.keys[row]?.some((name) => key === name || key.startsWith(`${name} (`)),
+    ),
   );
 }
 
@@ -82,33 +86,38 @@ function playersAmong(all: Candidate[]): Candidate[] {
     heading.text !== '' &&
     (suggests(heading, 'person') || pair.some((main) => main.heading.stem === heading.stem));
   const rest = columns.filter((column) => !pair.includes(column) && !isDetail(column));
-  const partners = rest.filter(
-    (column) =>
-      isHeadedAlike(column) ||
-      overlap(column, pair) >= 0.3 ||
-      (column.heading.text === '' &&
-        pair.some(({ index }) => Math.abs(index - column.index) === 1) &&
-        (column.cells.length < 4 ||
-          overlap(
-            column,
-            rest.filter((other) => other !== column),
-          ) > 0)),
-  );
+  const partners = rest.filter((column) => {
+    const twins = rest.filter(({ heading }) => heading.stem === column.heading.stem);
+    if (isHeadedAlike(column) || twins.some((twin) => overlap(twin, pair) >= 0.2)) return true;
+    // Fixed pairs share no names with the first two columns, only with each other.
+    const isBeside = pair.some(({ index }) => Math.abs(index - column.index) === 1);
+    const recurs =
+      overlap(
+        column,
+        twins.filter((twin) => twin !== column),
+      ) > 0;
+    return column.heading.text === '' && isBeside && (recurs || column.cells.length < 4);
+  });
   // Three players make no match, and that is better said of each row than passed over.
   const more = partners.length === 1 ? partners.filter(isHeadedAlike) : bestPair(partners);
   return [...pair, ...more].sort((first, second) => first.index - second.index);
 }
 
 function sidesOf(players: Column[]): Side[] {
-  for (const read of SIDE_READINGS) {
+  const distinct = (part: 'text' | 'stem'): string[] => [
+    ...new Set(players.map(({ heading }) => heading[part])),
+  ];
+  // In "Red 1, Red 2, Blue 1, Blue 2" the numbers are places, and in "Player 1, Partner 1" sides.
+  const marksAreSides =
+    players.length === 2 ||
+    distinct('stem').some((stem) => /partner|mate/.test(stem)) ||
+    (distinct('stem').length === 1 && distinct('text').length > 2);
+  for (const read of marksAreSides ? SIDE_READINGS : SIDE_READINGS.slice(0, -1)) {
     const marked = players.map(({ heading }) => read(heading.words));
     const named = new Set(marked.filter((side) => side !== undefined));
     const [only] = named.size === 1 ? named : [];
     const sides = marked.map((side) => side ?? (only && otherSide(only)));
-    const onA = sides.filter((side) => side === 'A').length;
-    const headingsDiffer = new Set(players.map(({ heading }) => heading.text)).size > 2;
-    const isEven =
-      Math.abs(2 * onA - players.length) <= 1 && (players.length === 2 || headingsDiffer);
+    const isEven = Math.abs(2 * sides.filter((side) => side === 'A').length - players.length) <= 1;
     if (isEven && sides.every((side) => side !== undefined)) return sides;
   }
   const byPlace = (place: number, count: number): Side => (place < count / 2 ? 'A' : 'B');

@@ -40,6 +40,10 @@ function notesOn(columns: Column[], roles: ColumnRole[], results: Result[]): str
       winners.some(({ filled }) => filled.some((cell) => numberOf(cell) === 0)),
       "In the winner's column, 1 is read as a win for side A.",
     ],
+    [
+      results.length > 0 && results.every(({ games }) => games.length === 0),
+      'No scores were found, so each result is a win and a loss with no points.',
+    ],
     [results.some(lacksQueen), 'Carrom results with no queen are saved as "Not covered".'],
   ];
   return notes.filter(([applies]) => applies).map(([, note]) => note);

@@ -2,7 +2,7 @@ import { LIMITS, type Sport } from '@club-scoreboard/core';
 
 import { best, numberOf, share } from './cells';
 import { readDate } from './dates';
-import { ownWords, sideIn, suggests } from './headings';
+import { gameNumberIn, ownWords, sideIn, suggests } from './headings';
 import { MOST_GAMES_WON, readScore, type Score, sumsUp } from './scores';
 import type { Column } from './table';
 
@@ -15,6 +15,10 @@ export interface ScoreSource {
   columns: Column[];
   /** For each row of the sample. */
   games: Score[][];
+  /** How much its scores look like finished games, from 0 to 1. */
+  fit: number;
+  /** Its fit, and what its headings add. */
+  merit: number;
 }
 
 export interface ScoreColumns {
@@ -38,7 +42,7 @@ function likelihood([a, b]: Score): number {
   return high <= MOST_GAMES_WON ? 0.75 : high < 100 ? 0.6 : 0.2;
 }
 
-function fitOf({ games }: ScoreSource): number {
+function fitOf(games: Score[][]): number {
   const all = games.flat();
   return all.reduce((sum, game) => sum + likelihood(game), 0) / (all.length || 1);
 }
@@ -58,39 +62,41 @@ function holdsPoints(column: Column): boolean {
   return !countsRows && share(numbers, isPoints) >= 0.5;
 }
 
-interface Pair extends ScoreSource {
-  fit: number;
-  merit: number;
-}
-
-function pairOf(first: Column, second: Column): Pair {
+function pairOf(first: Column, second: Column): ScoreSource {
   const games = first.cells.map((cell, row): Score[] => {
     const game: Score = [numberOf(cell), numberOf(second.cells[row] ?? '')];
     return game[0] || game[1] ? [game] : [];
   });
-  const source = { columns: [first, second], games };
-  const fit = fitOf(source);
+  const played = games.flat();
+  const staysLow = (place: number): boolean =>
+    !played.some((game) => (game[place] ?? 0) > MOST_GAMES_WON);
+  // Such as a table's number beside a score.
+  const isLopsided = played.length > 5 && staysLow(0) !== staysLow(1);
+  const fit = fitOf(games) * (isLopsided ? 0.5 : 1);
+
   const [one, other] = [first.heading, second.heading];
   const [side, opposite] = [sideIn(ownWords(one, other)), sideIn(ownWords(other, one))];
+  const isOneGame = gameNumberIn(one) === gameNumberIn(other);
   const signs = [
     isHeadedAsScore(first) && (isHeadedAsScore(second) || other.text === ''),
     suggests(one, 'score') && suggests(other, 'score'),
-    one.stem === other.stem,
-    side !== opposite || suggests(one, 'winner') !== suggests(other, 'winner'),
+    isOneGame && (one.stem === other.stem || gameNumberIn(one)),
+    isOneGame && (side !== opposite || suggests(one, 'winner') !== suggests(other, 'winner')),
   ];
-  return { ...source, fit, merit: fit + 0.15 * signs.filter(Boolean).length };
+  return { columns: [first, second], games, fit, merit: fit + 0.15 * signs.filter(Boolean).length };
 }
 
-/** A further pair is a game if it looks like one, or is headed as the surest pair is. */
-function believable(pairs: Pair[]): Pair[] {
-  const surest = best(pairs, ({ merit }) => merit);
-  const stemOf = (pair?: Pair): string | undefined => pair?.columns[0]?.heading.stem;
-  return pairs.filter(
-    (pair) =>
-      pair === surest ||
-      pair.fit >= 0.8 ||
-      (isLow(pair) && pair.fit >= 0.7) ||
-      (stemOf(pair) === stemOf(surest) && pair.columns.some(({ heading }) => heading.text)),
+/** Beside the surest, a source counts if it looks like games, or is headed as the surest is. */
+function believable(sources: ScoreSource[]): ScoreSource[] {
+  const surest = best(sources, ({ merit }) => merit);
+  const stemOf = (source?: ScoreSource): string | undefined => source?.columns[0]?.heading.stem;
+  return sources.filter(
+    (source) =>
+      source === surest ||
+      source.fit >= (isLow(source) ? 0.7 : 0.8) ||
+      source.columns.every(({ heading }) => suggests(heading, 'score') || gameNumberIn(heading)) ||
+      (stemOf(source) === stemOf(surest) &&
+        (source.columns.length === 1 || source.columns[0]?.heading.text)),
   );
 }
 
@@ -99,10 +105,10 @@ function pairUp(columns: Column[]): ScoreSource[] {
   const pairs = columns.map((first, index) =>
     columns.slice(index + 1).map((second) => pairOf(first, second)),
   );
-  const arrangements: Pair[][] = [];
+  const arrangements: ScoreSource[][] = [];
   for (let distance = 1; distance < columns.length; distance += 1) {
     for (let start = 0; start + distance < columns.length; start += 1) {
-      const chosen = new Map<number, Pair>();
+      const chosen = new Map<number, ScoreSource>();
       for (let first = start; first < columns.length; first += 1) {
         const pair = pairs[first]?.[distance - 1];
         const isPlayed = pair?.games.some(({ length }) => length > 0);
@@ -127,7 +133,8 @@ function wholeScores(column: Column): ScoreSource[] {
   const holdsThem = suggests(heading, 'score')
     ? hasScores || share(filled, readDate) >= 0.5
     : hasScores && share(filled, (cell) => readScore(cell) ?? readDate(cell)) >= 0.5;
-  return holdsThem ? [{ columns: [column], games }] : [];
+  const fit = fitOf(games);
+  return holdsThem ? [{ columns: [column], games, fit, merit: 1 + fit }] : [];
 }
 
 function addsUpTheRest(source: ScoreSource, all: ScoreSource[]): boolean {
@@ -146,13 +153,13 @@ export function findScoreColumns(columns: Column[], sport: Sport): ScoreColumns 
   const found = [...whole, ...pairUp(unused.filter(holdsPoints).slice(0, MOST_CANDIDATES))];
   const mayBeTimes = ({ columns: [column] }: ScoreSource): boolean =>
     !!column && !isHeadedAsScore(column) && column.filled.every((cell) => CLOCK_TIME.test(cell));
-  const sources = found.every(mayBeTimes)
-    ? found.slice(-1)
-    : found.filter((one) => !mayBeTimes(one));
+  const sources = believable(
+    found.every(mayBeTimes) ? found.slice(-1) : found.filter((one) => !mayBeTimes(one)),
+  );
 
-  const gamesWon = best(sources.filter(isLow), fitOf);
+  const gamesWon = best(sources.filter(isLow), ({ merit }) => merit);
   const points = sources.filter((source) => !isLow(source));
-  const areGames = sport === 'carrom' || points.some((source) => fitOf(source) >= 0.7);
+  const areGames = sport === 'carrom' || points.length > 1 || points.some(({ fit }) => fit >= 0.7);
   if (gamesWon && (points.length === 0 || !areGames)) return { points: [gamesWon] };
 
   const isNumbered = ({ columns: [column] }: ScoreSource): boolean =>
