@@ -88,6 +88,7 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
   const played = games.some((game) => game.winner || game.scoreA + game.scoreB > 0);
   const listed =
     played && (games.length > 1 || setup.sport === 'carrom' || rulesOf(setup).bestOf > 1);
+  const gameList = listed && <GameList setup={setup} players={players} games={games} />;
   const finalScore = (
     <FinalScore
       players={players}
@@ -123,9 +124,10 @@ export function MatchResult({ match }: { match: MatchFacts }): ReactElement | nu
               <ScorerKey match={match} tone="light" grow />
             </View>
           )}
+          {fills && gameList}
         </>
         <>
-          {listed && <GameList setup={setup} players={players} games={games} />}
+          {!fills && gameList}
           {status !== 'corrected' && <LeadChart setup={setup} state={state} players={players} />}
           {!clubScreen && (
             <Button

@@ -62,8 +62,8 @@ export function PointsField({ values, errorOf, change, keySize }: FieldProps): R
           invalid={Boolean(errorOf('points'))}
           value={values.points ?? 0}
           onChange={onChange}
-          style={{ height: keySize }}
-          className="min-h-0 rounded-[12px] px-0 py-0 text-center text-[18px] font-bold"
+          style={{ height: keySize, fontSize: keySize * 0.4 }}
+          className="min-h-0 rounded-[12px] px-0 py-0 text-center font-bold"
         />
       </ChoiceKeys>
     </Labelled>

@@ -50,7 +50,9 @@ function fitTags(players: Players, zone: Box, largest: number): TagFit {
   if (players.length <= 2) return fit(1, 1);
 
   const [beside, stacked] = [fit(2, 1), fit(1, 2)];
-  const halved = stacked.size > beside.size ? stacked : beside;
+  const words = players.flatMap(({ name }) => name.split(' '));
+  const unbroken = Math.min(...words.map((word) => fitLine(word, beside.cell.width - edges)));
+  const halved = stacked.size > Math.min(beside.size, unbroken) ? stacked : beside;
   const lineSizes = SIDES.map((side) =>
     fitLine(`${sideName(players, side).replace(' & ', ' ')} ${duty}`, zone.width - 2 * edges),
   );

@@ -3,7 +3,6 @@ import {
   HOUSE_RULE_SCHEMAS,
   houseRulesOf,
   numberIn,
-  rulesOf,
   withHouseRules,
   type HouseRule,
   type Setup,
@@ -68,15 +67,15 @@ function typedRules(setup: Setup): z.input<typeof fieldsSchema> {
 /** Carrom's target, limits and queen, out of the way until they are asked for. */
 export function HouseRulesButton({ value, onChange }: SetupProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const { queen } = rulesOf(value);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3">
-      <Button variant="outline" icon="tune" label="House rules" onPress={() => setOpen(true)} />
-      {queen && (
-        <Text variant="caption">
-          {`Queen ${queen.points}${queen.upTo === null ? '' : `, up to ${queen.upTo}`}`}
-        </Text>
-      )}
+    <>
+      <Button
+        variant="text"
+        icon="tune"
+        label="House rules"
+        className="px-2"
+        onPress={() => setOpen(true)}
+      />
       <FormDialog
         open={open}
         title="House rules"
@@ -124,6 +123,6 @@ export function HouseRulesButton({ value, onChange }: SetupProps): ReactElement 
           );
         }}
       </FormDialog>
-    </View>
+    </>
   );
 }

@@ -20,7 +20,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceChips, Segmented } from '@/components/shared';
+import { Chip, Labelled, Segmented } from '@/components/shared';
 
 import { HeadStartButton } from './HeadStartButton';
 import { HouseRulesButton } from './HouseRulesButton';
@@ -61,6 +61,12 @@ function TableTennisFormat({ value, onChange }: SetupProps): ReactElement {
   );
 }
 
+function queenHint(setup: Setup): string | undefined {
+  const { queen } = rulesOf(setup);
+  if (!queen) return undefined;
+  return `Queen ${queen.points}${queen.upTo === null ? '' : `, up to ${queen.upTo}`}`;
+}
+
 function CarromFormat({ value, onChange }: SetupProps): ReactElement {
   const labelOf = (setup: Setup): string => formatLabel({ ...setup, carromVariant: 'standard' });
   // The setup in hand comes last: it replaces the format of its name, or adds its house rules' own.
@@ -68,13 +74,20 @@ function CarromFormat({ value, onChange }: SetupProps): ReactElement {
   const byLabel = new Map(offered.map((setup) => [labelOf(setup), setup]));
   return (
     <>
-      <ChoiceChips
-        label="Format"
-        options={[...byLabel.keys()].map((label) => ({ value: label, label }))}
-        value={labelOf(value)}
-        onChange={(label) => onChange(byLabel.get(label) ?? value)}
-      />
-      <HouseRulesButton value={value} onChange={onChange} />
+      <Labelled label="Format" hint={queenHint(value)}>
+        <View role="radiogroup" aria-label="Format" className="flex-row flex-wrap gap-2">
+          {[...byLabel].map(([label, setup]) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              checked={setup === value}
+              onPress={() => onChange(setup)}
+            />
+          ))}
+          <HouseRulesButton value={value} onChange={onChange} />
+        </View>
+      </Labelled>
       <Segmented
         label="Variant"
         options={CARROM_VARIANTS.map((variant) => ({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { anySetup } from '../testing/arbitraries';
-import { callScore } from './calls';
+import { callScore, umpireCall } from './calls';
 import { progressLabel, undoReach } from './commentary';
 import { leadsByGame } from './leads';
 import { replay } from './replay';
@@ -51,6 +51,31 @@ describe('the call for a screen reader', () => {
   });
 });
 
+describe("the umpire's call", () => {
+  it.each([
+    ['', '0 all. Asha to serve.'],
+    ['B', '0, 1.'],
+    ['BB', '2, 0. Chen to serve.'],
+    ['AB'.repeat(9), '9 all. Deuce. Chen to serve.'],
+    ['AB'.repeat(9) + 'B', '9, 10. Game point, Chen. Asha to serve.'],
+    ['A'.repeat(10), 'Game to Asha, 10 to 0. 0 all. Change ends. Chen to serve.'],
+    ['A'.repeat(20), 'Asha wins, 2 to 0.'],
+  ])('after "%s"', (rallies, call) => {
+    expect(umpireCall(bestOf3, singles, replay(bestOf3, points(rallies)))).toBe(call);
+  });
+
+  it("gives carrom's totals and who breaks", () => {
+    expect(umpireCall(to29, singles, replay(to29, [...points('AAB'), ...boardToA]))).toBe(
+      'Board to Asha, 2 to 1. Asha 2, Chen 1. Chen to break.',
+    );
+  });
+
+  it('names who gave up, and not a score that they may lead', () => {
+    const log = [...points('BB'), { type: 'retire', side: 'B' } as const];
+    expect(umpireCall(single, singles, replay(single, log))).toBe('Chen retired. Asha wins.');
+  });
+});
+
 it('gives the match score in the order of the halves', () => {
   const state = replay(bestOf3, points('A'.repeat(10)));
   expect(progressLabel(bestOf3, state)).toBe('Game 2 of 3 · 1–0');
@@ -83,7 +108,7 @@ it('keeps a setup valid whatever is picked', () => {
       fc.constantFrom(1 as const, 2 as const),
       fc.nat(99),
       (start, size, draw) => {
-        const setup = withTeamSize(start.sport === 'tt' ? start : defaultSetup('carrom'), size);
+        const setup = withTeamSize(start, size);
         const picks = seatsFor(size).map((seat) => withFirstServer(setup, seat));
         for (const picked of [setup, tossForServe(setup, () => draw / 100), ...picks]) {
           expect(setupSchema.safeParse(picked).error).toBeUndefined();

@@ -36,10 +36,11 @@ const FORMATS: Record<Format, FormatRules> = {
   points: { addsUp: true, capsTotal: true },
 };
 
+const LEVEL: Rules['headStart'] = { A: 0, B: 0 };
+
 export function rulesOf(setup: Omit<Setup, 'sport' | 'mode' | 'teamSize'>): Rules {
   const fixed = FORMATS[setup.format];
   const { queenPoints, queenUpTo, headStart } = setup;
-  const startOf = (side: Side): number => (headStart?.side === side ? headStart.points : 0);
   return {
     addsUp: fixed.addsUp ?? false,
     bestOf: fixed.bestOf ?? setup.bestOf ?? 1,
@@ -49,7 +50,7 @@ export function rulesOf(setup: Omit<Setup, 'sport' | 'mode' | 'teamSize'>): Rule
     minutes: setup.minutes ?? null,
     queen: queenPoints === undefined ? null : { points: queenPoints, upTo: queenUpTo ?? null },
     servesPerTurn: fixed.servesPerTurn ?? null,
-    headStart: { A: startOf('A'), B: startOf('B') },
+    headStart: headStart ? { ...LEVEL, [headStart.side]: headStart.points } : LEVEL,
   };
 }
 
