@@ -8,11 +8,17 @@ import {
   type PeriodName,
 } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 
-import { FormDialog, FormField, Menu, type MenuItem } from '@/components/shared';
+import { FormDialog, Menu, type MenuItem } from '@/components/shared';
+import { DateField } from '@/components/shared/DateField';
 import { Button } from '@/components/ui';
 
 const NAMES = Object.keys(PERIOD_LABELS) as PeriodName[];
+const ENDS = [
+  { name: 'from', label: 'First night' },
+  { name: 'to', label: 'Last night' },
+] as const;
 
 interface PeriodPickerProps {
   /** Its date, which stands for today until it closes. */
@@ -57,12 +63,23 @@ export function PeriodPicker({ openNight, value, onChange }: PeriodPickerProps):
         onSubmit={(period) => onChange(period)}
         onClose={onClose}
       >
-        {({ control }) => (
-          <>
-            <FormField control={control} name="from" label="First night" />
-            <FormField control={control} name="to" label="Last night" />
-          </>
-        )}
+        {({ control }) =>
+          ENDS.map(({ name, label: endLabel }) => (
+            <Controller
+              key={name}
+              control={control}
+              name={name}
+              render={({ field, fieldState: { error } }) => (
+                <DateField
+                  label={endLabel}
+                  value={field.value ?? ''}
+                  onChange={field.onChange}
+                  error={error?.message}
+                />
+              )}
+            />
+          ))
+        }
       </FormDialog>
     </>
   );

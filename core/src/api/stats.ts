@@ -10,7 +10,7 @@ export const LAST_RESULTS = 10;
 export const tallySchema = z.object({ wins: z.int(), losses: z.int() });
 export type Tally = z.infer<typeof tallySchema>;
 
-const daySchema = z.iso.date('Write the date as 2027-01-31').max(10);
+const daySchema = z.iso.date('Enter a whole date, such as 2027-01-31').max(10);
 
 export const periodSchema = z
   .object({

@@ -63,8 +63,8 @@ export async function addPlayers(
   }
 }
 
-/** Deletes those of these regulars who have no check-in, no seat and no part in a merge. */
-export async function removeUnusedRegulars(
+/** Deletes those of these regulars and guests who have no check-in, no seat and no part in a merge. */
+export async function removeUnusedPlayers(
   db: Database,
   clubId: string,
   playerIds: readonly string[],
@@ -72,7 +72,8 @@ export async function removeUnusedRegulars(
   for (const ids of batches(playerIds)) {
     await db
       .deleteFrom('players')
-      .where((eb) => eb.and({ clubId, kind: 'regular' }))
+      .where('clubId', '=', clubId)
+      .where('userId', 'is', null)
       .where('id', 'in', ids)
       .where('mergedInto', 'is', null)
       .where((eb) => eb.not(hasRecord('players')))
@@ -84,3 +85,5 @@ export async function removeUnusedRegulars(
       .execute();
   }
 }
+
+export { removeUnusedPlayers as removeUnusedRegulars };

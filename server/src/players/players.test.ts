@@ -37,7 +37,7 @@ async function clubWithRegulars() {
       const localDate = localDateOf(server.clock.now());
       const playerIds = ['Asha', ...names].map((name) => ids[name]);
       await owner.call(api.checkIn, { params, body: { localDate, playerIds } });
-      const night = await scoreNight(owner, club, members, { guests, localDate });
+      const night = await scoreNight(owner, club, members, { guests, now: server.clock.now });
       await list();
       return { ...night, beat: (...players) => night.play(QUICK, players, [final(11, 5)]) };
     },

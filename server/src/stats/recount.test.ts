@@ -7,6 +7,7 @@ import {
   playerStandings,
   replay,
   rulesOf,
+  setupSchema,
   startState,
   teamStandings,
 } from '@club-scoreboard/core';
@@ -68,7 +69,7 @@ function allowed(setup, before, actions) {
 }
 
 function typedResult(matchSetup, rolls) {
-  const setup = entrySetup(matchSetup);
+  const setup = setupSchema.parse(entrySetup(matchSetup));
   const { target } = rulesOf(setup);
   const entries = [];
   for (let game = 0, state = startState(setup); !state.finished; game++) {
@@ -283,7 +284,7 @@ it('keeps every figure equal to a recount from the logs, as results and players 
         .filter(({ name }) => present.lasting.includes(name))
         .map(({ playerId }) => playerId);
       await owner.call(api.checkIn, { params, body: { localDate, playerIds } });
-      const opened = await scoreNight(owner, club, [members[0]], { guests: [guest], localDate });
+      const opened = await scoreNight(owner, club, [members[0]], { guests: [guest] });
       const night = { ...opened, names: [...present.lasting, guest] };
       for (const planned of plans[index]) await take(night, matches, planned);
       await night.close();

@@ -1,4 +1,4 @@
-import { api, localDateOf } from '@club-scoreboard/core';
+import { api } from '@club-scoreboard/core';
 import { describe, expect, it } from 'vitest';
 
 import { riverside } from '../records/testing/riverside';
@@ -45,8 +45,9 @@ describe('stats', () => {
     await night.close();
     const first = (await night.read()).date;
     server.clock.advance(7 * 86_400_000);
-    const second = localDateOf(server.clock.now());
-    await (await nextNight(second)).play(SIMPLE, doubles, board('B', 3, 'A1'));
+    const next = await nextNight();
+    const second = (await next.read()).date;
+    await next.play(SIMPLE, doubles, board('B', 3, 'A1'));
     await night.add(SIMPLE, doubles, board('A', 3));
 
     const ashaIn = async (query) => {
