@@ -2,7 +2,6 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 
 import { storage } from '@/services/platform/deviceStorage';
-import type { Upgrades } from '@/services/platform/storage';
 
 import { device } from './device';
 
@@ -24,7 +23,6 @@ export function definePreference<Value>(
   name: string,
   schema: z.ZodType<Value>,
   fallback: Value,
-  upgrades?: Upgrades,
 ): Preference<Value> {
   const useStored = create<{ value: Value }>(() => ({ value: fallback }));
   const key = (): string =>
@@ -33,7 +31,7 @@ export function definePreference<Value>(
   async function load(): Promise<void> {
     useStored.setState({ value: fallback });
     const before = useStored.getState();
-    const value = await storage.read(key(), schema, upgrades);
+    const value = await storage.read(key(), schema);
     if (value !== null && useStored.getState() === before) useStored.setState({ value });
   }
   loaders.add(load);

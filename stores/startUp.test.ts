@@ -8,7 +8,8 @@ import { pointsForA, startCasualMatch } from '@/server/src/testing/evening';
 import { eventually } from '@/server/src/testing/process';
 import { soleTab } from '@/services/platform/tabLocks';
 
-import { SINGLES } from './sync/testing/Phone';
+import format1Night from './sync/fixtures/format-1-night.json';
+import { filesOf, SINGLES } from './sync/testing/Phone';
 
 /** The whole app below the screens, freshly started, with its real socket and timers. */
 async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
@@ -134,4 +135,25 @@ test('a launch leaves stored matches until the first screen is up, and then send
     expect(again.device.matches.getState().matches.get(id).sync).toBe('synced'),
   );
   expect((await asha.call(api.getMatch, { params: { id } })).events).toHaveLength(1);
+});
+
+test('the cached reads and preferences of format 1 open offline', async () => {
+  const { url, stop } = await setUp();
+  await stop();
+  const app = await launch(url, filesOf(format1Night), 'startUp');
+  const [, { value: reads }] = Object.entries(format1Night).find(([key]) => /^cache:/.test(key));
+  expect(app.queryClient.getQueryCache().getAll()).toHaveLength(reads.length);
+
+  const params = { clubId: app.cached(api.listMyClubs, {})[0].id };
+  const { clubName, people, queue } = app.cached(api.getTonight, { params });
+  expect([clubName, queue.length]).toEqual(['Riverside Club', 1]);
+  const [ben, sam] = ['Ben', 'Sam (2)'].map((name) => people.find((one) => one.name === name));
+  expect(ben).toMatchObject({ playerId: ben.userId, guest: false });
+  expect(sam).toMatchObject({ playerId: sam.checkInId, guest: true });
+
+  const { lastCasualForm } = await import('@/components/casual/casualForm');
+  await eventually(() =>
+    expect(lastCasualForm.get()).toMatchObject({ names: { B1: 'Esi' }, me: 'A1' }),
+  );
+  expect(app.device.matches.getState().storageProblem).toBeNull();
 });

@@ -17,7 +17,7 @@ export const queryClient = new QueryClient({
 export type ApiKey = readonly [path: string, request: object, paged?: 'pages'];
 
 export function apiKey<E extends Endpoint>(endpoint: E, request: RequestOf<E>): ApiKey {
-  return [endpoint.path, request];
+  return [endpoint.path, { query: {}, ...request }];
 }
 
 export function clubIdOf(request: unknown): string | undefined {

@@ -2,10 +2,11 @@ import { api, type Endpoint } from '@club-scoreboard/core';
 import type { Query } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { ApiError } from './ApiError';
 import { storage } from '../platform/deviceStorage';
-import { queryClient } from './queries';
 import { CACHE_PREFIX } from '../platform/storage';
+import { ApiError } from './ApiError';
+import { CACHE_UPGRADES } from './cacheUpgrades';
+import { queryClient } from './queries';
 
 /** A twelfth of what a browser allows. A score that needs the room takes even this. */
 const MAX_CHARACTERS = 400_000;
@@ -65,7 +66,7 @@ export async function switchQueryCache(userId: string | null): Promise<void> {
   const wanted = userId && CACHE_PREFIX + userId;
   cacheKey = null;
   queryClient.clear();
-  const reads = wanted ? await storage.read(wanted, cacheSchema) : null;
+  const reads = wanted ? await storage.read(wanted, cacheSchema, CACHE_UPGRADES) : null;
   for (const { key, data, updatedAt } of reads?.filter(fitsContract) ?? []) {
     if (queryClient.getQueryData(key) === undefined) {
       queryClient.setQueryData(key, data, { updatedAt });

@@ -61,6 +61,7 @@ export function createLogStorage(
     replaceLog(known, found.log);
     known.savedSeq = found.log.events.length;
     known.saveFailed = false;
+    if (found.rewrite) void writeInTurn(known);
     return true;
   }
 

@@ -36,8 +36,13 @@ const format2Log = format1Log.extend({
   declinedBy: z.string().nullable(),
 });
 
-/** Each write has a stamp of its own, so that a tab can tell that another has written. */
-export const storedLogSchema = z.object({ stamp: z.string(), log: storedAs<MatchLog>(format2Log) });
+export const storedLogSchema = z.object({
+  /** Each write has its own, so that a tab can tell that another has written. */
+  stamp: z.string(),
+  log: storedAs<MatchLog>(format2Log),
+  /** Set by an upgrade that would not come out the same another time. */
+  rewrite: z.boolean().optional(),
+});
 
 /** Format 1 did not record who had declined a game, so that is taken to be `userId`. */
 export function logUpgrades(userId: string | null): Upgrades {
@@ -46,6 +51,7 @@ export function logUpgrades(userId: string | null): Upgrades {
       const { offered, players, ...kept } = log;
       return {
         stamp,
+        rewrite: Boolean(offered),
         log: {
           ...kept,
           players: players.map((seated) => ({

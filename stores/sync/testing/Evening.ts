@@ -372,9 +372,9 @@ export class Evening extends Chance {
   }
 }
 
-/** Live messages keep up each match's `score`, which a panel shows, and not its games or its end. */
+/** Without what changes by the clock alone, and the details of matches that no message carries. */
 function asShown(tonight?: Tonight): unknown {
-  const hidden = ['serverTime', 'games', 'endedAt'];
+  const hidden = ['serverTime', 'reopenable', 'games', 'endedAt'];
   return JSON.parse(
     JSON.stringify({ tonight }, (key, value) => (hidden.includes(key) ? null : value)),
   );

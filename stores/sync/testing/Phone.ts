@@ -28,6 +28,13 @@ export const SINGLES: CasualMatch = {
   ],
 };
 
+/** A fixture as the disk holds it. */
+export function filesOf(fixture: Record<string, object>, changes = {}): Map<string, string> {
+  return new Map(
+    Object.entries(fixture).map(([key, kept]) => [key, JSON.stringify({ ...kept, ...changes })]),
+  );
+}
+
 export interface PhoneOptions {
   files?: Map<string, string>;
   random?: () => number;
