@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { button, dialog, expect, expectAccessible, test } from './support';
+import { button, dialog, expect, expectAccessible, field, test } from './support';
 import { expectScore, radio, startCasual, tapHalves } from './support/board';
+import { countTaps } from './support/taps';
 
 const QUEEN = 'Queen covered by';
 const wins = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -96,13 +97,125 @@ test('Advance mode counts for each player, wants the queen, and asks on a tie', 
   await expect(radio(page, 'Asha & Ben', 'Winner')).toBeChecked();
 });
 
-test('Undo brings a saved Simple game back into the form', async ({ page }) => {
+test('every Undo brings a saved Simple game back into the form', async ({ page }) => {
   await startCasual(page, ['Carrom', 'Best of 5']);
   await saveBoard(page, 'Chen', 12, 'Asha');
+  await saveBoard(page, 'Asha', 5, 'Not covered');
+  await button(page, 'Undo into game 2').click();
+  await expect(page.getByTestId('entry-points')).toHaveValue('5');
   await button(page, 'Undo into game 1').click();
   await expect(page.getByTestId('entry-points')).toHaveValue('12');
   await expect(radio(page, 'Asha', QUEEN)).toBeChecked();
   await radio(page, 'Asha', 'Winner').click();
   await button(page, 'Save game').click();
   await expectScore(page, 1, 0);
+});
+
+test('switching match keeps a half-entered form', async ({ page }) => {
+  await startCasual(page, ['Quick']);
+  await startCasual(page, ['Carrom']);
+  const switchMatch = () => button(page, /^Switch to/).click();
+  await radio(page, 'Chen', 'Winner').click();
+  await radio(page, '7').click();
+  await switchMatch();
+  await page.getByTestId('entry-B').fill('8');
+  await switchMatch();
+  await expect(radio(page, 'Chen', 'Winner')).toBeChecked();
+  await expect(page.getByTestId('entry-points')).toHaveValue('7');
+  await switchMatch();
+  await expect(page.getByTestId('entry-B')).toHaveValue('8');
+});
+
+for (const [format, points] of [
+  ['29 points', 9],
+  ['25 points · 8 boards', 12],
+] as const) {
+  test(`a Simple board of ${format} takes at most 4 taps, and passes the break`, async ({
+    page,
+  }) => {
+    const taps = await countTaps(page);
+    await startCasual(page, ['Carrom', format]);
+    await expect(page.getByTestId('server')).toContainText('Asha breaks');
+    await taps();
+    await radio(page, 'Asha', 'Winner').tap();
+    await radio(page, '9').tap();
+    await radio(page, 'Asha', QUEEN).tap();
+    await expect(page.getByText('9 coins + queen 3 = 12')).toHaveCount(points === 12 ? 1 : 0);
+    await expect(button(page, 'Save game')).toBeInViewport({ ratio: 1 });
+    await button(page, 'Save game').tap();
+    await expectScore(page, points, 0);
+    expect(await taps()).toBe(4);
+    await expect(page.getByTestId('server')).toContainText('Chen breaks');
+  });
+}
+
+test('a 9-point Advance board takes at most 6 taps, and one Undo takes its points back', async ({
+  page,
+}) => {
+  const taps = await countTaps(page);
+  await startCasual(page, ['Carrom', 'Doubles', '29 points', 'Advance']);
+  await taps();
+  await button(page, 'Add points').tap();
+  await radio(page, 'Ben', 'For').tap();
+  await radio(page, '9').tap();
+  await radio(page, 'Ben', QUEEN).tap();
+  await button(page, 'End game').tap();
+  await button(page, 'Save game').tap();
+  await expect(page.getByTestId('progress')).toHaveText('Board 2 · 9–0');
+  expect(await taps()).toBe(6);
+
+  for (const name of ['Undo into board 1', 'Undo', 'Undo']) await button(page, name).tap();
+  await expectScore(page, 0, 0);
+});
+
+test('the clock survives a reload and only prompts at zero; the board in play is finished first', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.goto('/casual');
+  await radio(page, 'Carrom').click();
+  await button(page, 'House rules').click();
+  await field(page, 'Minutes at most').fill('२०');
+  await button(page, 'Use these rules').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter the points that win a set');
+  await field(page, 'Target').fill('21');
+  await expectAccessible(page);
+  await button(page, 'Use these rules').click();
+  await expect(radio(page, '21 points · 20 min')).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Start').click();
+  await saveBoard(page, 'Player 1', 4, 'Not covered');
+
+  await page.clock.fastForward('10:00');
+  await page.reload();
+  await expect(page.getByTestId('clock')).toHaveText(/^[5-9]:/);
+  await page.clock.fastForward('10:00');
+  await expect(page.getByRole('alert')).toHaveText('Out of time');
+  await expectAccessible(page);
+  await button(page, "Time's up").click();
+  await expect(dialog(page)).toContainText('Player 1 wins at 4–0');
+  await button(page, 'Finish this board first').click();
+  await expect(page.getByTestId('progress')).toHaveText('Last board · 4–0');
+  await saveBoard(page, 'Player 2', 6, 'Not covered');
+  await expect(wins(page, 'Player 2 wins')).toBeVisible();
+  await expectScore(page, 4, 6);
+});
+
+test('a final score alone wants a queen and a winner, and says when it ended early', async ({
+  page,
+}) => {
+  await startCasual(page, ['Carrom', '25 points · 8 boards']);
+  await button(page, 'Final score alone').click();
+  for (const side of 'AB') await page.getByTestId(`entry-${side}`).fill('16');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('who covered the queen');
+  await radio(page, 'Asha', QUEEN).click();
+  await expect(page.getByRole('alert')).toContainText('A level score has no winner');
+  await page.getByTestId('entry-A').fill('23');
+  await expect(page.getByText('Ended early')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(wins(page, 'Asha wins')).toBeVisible();
+  await expectScore(page, 23, 16);
+  await button(page, 'Undo').click();
+  await expect(page.getByTestId('entry-A')).toHaveValue('23');
 });

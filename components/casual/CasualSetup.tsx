@@ -6,8 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Screen, TwoColumns } from '@/components/layout';
 import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
-import { Banner, Labelled } from '@/components/shared';
-import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
+import { Banner, ChoiceKeys, Labelled } from '@/components/shared';
 import { Button, Input, Text, useCramped } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
 import { useAccount } from '@/stores/account';

@@ -12,12 +12,7 @@ import { Card } from '@/components/layout';
 import { SIDE_COLORS } from '@/components/setup';
 import { Text } from '@/components/ui';
 
-import { gameDetails, gameTitle as titleOf } from './gameWording';
-
-export { queenLine } from './gameWording';
-
-export const gameTitle = (setup: Setup, players: Players, game: Game, index: number): string =>
-  titleOf(setup, players, Array<Game>(index + 1).fill(game), index);
+import { gameDetails, gameTitle } from './gameWording';
 
 interface GameListProps {
   setup: Setup;
@@ -34,7 +29,7 @@ export function GameList({ setup, players, games }: GameListProps): ReactElement
         <View key={index} className="flex-row items-center gap-3">
           <View className="flex-1">
             <Text variant="strong" style={game.winner && { color: SIDE_COLORS[game.winner] }}>
-              {titleOf(setup, players, games, index)}
+              {gameTitle(setup, players, games, index)}
             </Text>
             {setup.sport === 'carrom' && (
               <Text variant="caption">{gameDetails(setup, players, game)}</Text>

@@ -9,9 +9,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { SIDE_COLORS, sideOptions } from '@/components/setup';
-import { Labelled } from '@/components/shared';
-import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
-import { NumberInput } from '@/components/shared/NumberInput';
+import { ChoiceKeys, Labelled, NumberInput } from '@/components/shared';
 import { colors } from '@/constants/theme';
 
 import type { FieldProps } from './fieldProps';

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { SIDE_COLORS } from '@/components/setup';
 import { NameText, Stepper } from '@/components/shared';
 import { Button } from '@/components/ui';
+import { sizes } from '@/constants/theme';
 
 import type { FieldProps } from './fieldProps';
 
@@ -24,6 +25,8 @@ export function SideScore({ side, ...field }: FieldProps & { side: Side }): Reac
   const seats = seatsOfSide(side, setup.teamSize);
   const toldApart = setup.mode === 'advance' || seats.some((seat) => values[seat] !== 0);
   const ownSeats = toldApart && setup.teamSize === 2 && values.kind !== 'final' ? seats : [];
+  // Carrom's final score shares its row with the queen.
+  const stepperSize = setup.sport === 'tt' ? field.keySize : sizes.touch;
   const changeOwn = (seat: Seat, points: number): void => {
     const others = (values[score] || 0) - (values[seat] || 0);
     change({ [seat]: points, [score]: Math.max(0, others) + (points || 0) });
@@ -37,6 +40,7 @@ export function SideScore({ side, ...field }: FieldProps & { side: Side }): Reac
         <View className="shrink">
           <Stepper
             hideLabel
+            size={stepperSize}
             label={`${name}'s score`}
             testID={`entry-${side}`}
             value={values[score]}
@@ -50,6 +54,7 @@ export function SideScore({ side, ...field }: FieldProps & { side: Side }): Reac
             label={`To ${target}`}
             aria-label={`To ${target} for ${name}`}
             className="border-primary bg-primary-wash px-3"
+            style={{ minHeight: stepperSize, minWidth: stepperSize * 1.4 }}
             onPress={() => change({ [score]: target })}
           />
         )}

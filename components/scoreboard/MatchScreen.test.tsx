@@ -1,8 +1,9 @@
-import { defaultSetup, seatsFor } from '@club-scoreboard/core';
+import { defaultSetup, INTERNATIONAL_RULES, seatsFor } from '@club-scoreboard/core';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { speak } from 'expo-speech';
 import { StatusBar } from 'expo-status-bar';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 
@@ -25,6 +26,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -56,7 +58,7 @@ const score = () => ['A', 'B'].map((side) => screen.getByTestId(`score-${side}`)
 
 beforeEach(() => jest.clearAllMocks());
 
-describe('the table tennis board', () => {
+describe('the table tennis scoreboard', () => {
   it('scores, passes the serve, undoes, and tells the hand and the screen reader', async () => {
     await open('tt');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
@@ -102,7 +104,7 @@ describe('the table tennis board', () => {
   });
 });
 
-describe('the carrom board', () => {
+describe('the carrom scoreboard', () => {
   it("counts each player's points, and ends a game only with the queen answered", async () => {
     await open('carrom', { mode: 'advance', teamSize: 2, format: 'bo3' });
     for (const name of ['Asha', 'Ben', 'Ben', 'Dev']) await press(`Point for ${name}`);
@@ -134,6 +136,73 @@ describe('the carrom board', () => {
     expect(screen.getByRole('heading', { name: 'Chen wins' })).toBeOnTheScreen();
     expect(score()).toEqual([0, 7]);
   });
+});
+
+describe('a points game', () => {
+  it('takes several points at once, adds the queen, and ends on time', async () => {
+    await open('carrom', { ...INTERNATIONAL_RULES, mode: 'advance', teamSize: 2, minutes: 15 });
+    expect(screen.getByTestId('clock')).toHaveTextContent(/^1[45]:/);
+    await press('Add points');
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Ben' }).at(-1));
+    await press('5', 'radio');
+    await press('Asha', 'radio');
+    await press('End game');
+    expect(screen.getByText('5 + queen 3 = 8')).toBeOnTheScreen();
+    await press('Save game');
+    expect(screen.getByTestId('server')).toHaveTextContent('Chen breaks');
+    await press("Time's up");
+    await press('End now');
+    expect(score()).toEqual([8, 0]);
+    expect(screen.getByTestId('note-A')).toHaveTextContent('Asha 3, Ben 5');
+  });
+
+  it('takes the final score alone in Advance mode too', async () => {
+    await open('carrom', { ...INTERNATIONAL_RULES, mode: 'advance' });
+    await press('Match menu');
+    await press('Final score alone');
+    await press('To 25 for Chen');
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Not covered' }).at(-1));
+    await press('Save');
+    expect(score()).toEqual([0, 25]);
+  });
+
+  it('keeps the form through a corrected break, and never saves a cleared field as 0', async () => {
+    await open('carrom', { format: 'pts29' });
+    fireEvent.changeText(screen.getByTestId('entry-points'), '');
+    await press('Match menu');
+    await press('Correct the break');
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Chen' }).at(-1));
+    await press('Save');
+    expect(screen.getByTestId('server')).toHaveTextContent(/Chen breaks/);
+    await press('Save game');
+    expect(screen.getByText('Enter a whole number from 0 to 999')).toBeOnTheScreen();
+  });
+});
+
+it('gives a walkover when nothing was played', async () => {
+  await open('tt');
+  await press('Match menu');
+  await press('Retire or walkover');
+  await press('Asha', 'radio');
+  await press('Give a walkover');
+  expect(screen.getByRole('heading', { name: 'Chen wins' })).toBeOnTheScreen();
+  expect(screen.getByTestId('note-B')).toHaveTextContent('Walkover');
+});
+
+it('calls the score aloud, but not over a screen reader', async () => {
+  const screenReader = jest.mocked(AccessibilityInfo.isScreenReaderEnabled);
+  screenReader.mockResolvedValue(false);
+  await open('tt');
+  await press('Match menu');
+  await press('Call the score');
+  expect(speak).toHaveBeenLastCalledWith('0 all. Asha to serve.', { language: 'en' });
+
+  screenReader.mockResolvedValue(true);
+  await tap('B');
+  await screen.findByText('Asha 0, Chen 1. Asha to serve.');
+  await press('Match menu');
+  await press('Stop calling the score');
+  expect(speak).toHaveBeenCalledTimes(1);
 });
 
 describe('the landscape lock', () => {

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { numberOptions, USUAL_BOARD_POINTS } from '@/components/scoreForms';
 import { seatOptions, SIDE_COLORS } from '@/components/setup';
-import { Banner, Labelled } from '@/components/shared';
-import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
+import { Banner, ChoiceKeys, Labelled } from '@/components/shared';
 import { Button, Dialog } from '@/components/ui';
 import { useMatch } from '@/hooks/device/useMatch';
 import { play } from '@/hooks/scoreboard/play';

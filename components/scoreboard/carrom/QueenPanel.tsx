@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QUEEN_LABEL, queenOptions } from '@/components/scoreForms';
-import { useSpoken } from '@/components/shared';
-import { ChoiceKeys } from '@/components/shared/ChoiceKeys';
+import { ChoiceKeys, useSpoken } from '@/components/shared';
 import { colors } from '@/constants/theme';
 import { useMatch } from '@/hooks/device/useMatch';
 import { play } from '@/hooks/scoreboard/play';

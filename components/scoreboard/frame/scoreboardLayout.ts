@@ -41,7 +41,7 @@ function panelFor(mode: Mode, { width, height }: Box, keySize: number): Scoreboa
   if (mode === 'advance')
     return { place: 'below', size: landscape ? keySize + 12 : 2 * keySize + 52 };
   if (width >= WIDE_FORM && height >= sizes.tablet) {
-    return { place: 'below', size: mode === 'quick' ? 224 : 2 * keySize + 156 };
+    return { place: 'below', size: mode === 'quick' ? keySize + 172 : 2 * keySize + 156 };
   }
   return landscape
     ? { place: 'beside', size: Math.min(width / 2, WIDEST_NARROW_FORM) }
@@ -69,7 +69,8 @@ function halfBeside(
 export function scoreboardLayout(window: Box, mode: Mode, strips: number): ScoreboardLayout {
   const { width, height } = window;
   const landscape = width > height;
-  const keySize = clamp(Math.min(width, height) * (mode === 'advance' ? 0.085 : 0.07), 48, 88);
+  const keyShare = mode === 'simple' ? 0.07 : 0.09;
+  const keySize = clamp(Math.min(width * 0.7, height) * keyShare, sizes.touch, 88);
   const panel = panelFor(mode, window, keySize);
   const bars = BAR * (landscape ? 1 : 1 + strips);
   const half = halfBeside(panel, { width, height: height - bars }, landscape);

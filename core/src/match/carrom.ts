@@ -55,12 +55,21 @@ export function answerQueen(setup: Setup, position: Position, queen: Queen): Pos
   return game.winner ? closeBoard(setup, position, game) : { ...position, game };
 }
 
-/** Advance mode. The queen's value goes to the player who covered it. */
+/** In Advance mode the queen's value goes to the player who covered it, as the board ends. */
+export function queenPoints(
+  setup: Setup,
+  position: Position,
+  winner: Side,
+): ActionOf<'point'> | null {
+  const seat = position.game.queen;
+  const count = queenBonus(setup, position, winner);
+  return seat && seat !== 'none' && count > 0 ? { type: 'point', side: winner, seat, count } : null;
+}
+
 export function endBoard(setup: Setup, position: Position, winner: Side): Position {
-  const { game } = position;
-  const bonus = queenBonus(setup, position, winner);
-  const coveredBy = bonus > 0 && game.queen !== 'none' ? game.queen : null;
-  return closeBoard(setup, position, { ...addPoints(game, winner, bonus, coveredBy), winner });
+  const queen = queenPoints(setup, position, winner);
+  const game = addPoints(position.game, winner, queen?.count ?? 0, queen?.seat);
+  return closeBoard(setup, position, { ...game, winner });
 }
 
 export function typedBoard(setup: Setup, position: Position, action: ActionOf<'board'>): Game {

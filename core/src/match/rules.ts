@@ -70,11 +70,6 @@ export function entrySetup(setup: Setup): Setup {
   return { ...setup, mode: setup.sport === 'tt' ? 'quick' : 'simple' };
 }
 
-/** @deprecated Use `rulesOf(setup).target`. */
-export function targetOf(format: Format): number {
-  return rulesOf({ format }).target ?? 0;
-}
-
 /** @deprecated Use `rulesOf(setup)`. */
 export function bestOf(setup: Setup): number | null {
   const rules = rulesOf(setup);

@@ -5,8 +5,6 @@ import { rulesOf } from './rules';
 import type { Seat, Side } from './seats';
 import type { Setup } from './setup';
 
-export * from './game';
-
 export interface ServePair {
   /** In carrom, who breaks. */
   server: Seat;

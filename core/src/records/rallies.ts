@@ -1,6 +1,7 @@
-import { pocketedBy } from '../match/carrom';
+import { pocketedBy, queenPoints } from '../match/carrom';
+import type { ActionOf } from '../match/events';
 import { addPoints } from '../match/game';
-import { standingSteps } from '../match/replay';
+import { standingSteps, type Step } from '../match/replay';
 import { sideOf, type Seat, type Side } from '../match/seats';
 import { serveCorrection } from '../match/serve';
 import type { Setup } from '../match/setup';
@@ -23,6 +24,11 @@ export interface Rally {
 
 const OWN_SEATS: Record<Seat, Seat> = { A1: 'A1', A2: 'A2', B1: 'B1', B2: 'B2' };
 
+function pointsIn(setup: Setup, { action, before }: Step): ActionOf<'point'> | null {
+  if (action.type === 'end') return queenPoints(setup, before, action.winner);
+  return action.type === 'point' ? action : null;
+}
+
 /**
  * The points that stand, oldest first. A corrected serve says that the scoreboard had the wrong
  * player from the start of that game, so the game's earlier rallies follow it too.
@@ -31,7 +37,8 @@ export function ralliesOf(setup: Setup, state: MatchState): Rally[] {
   const rallies: Rally[] = [];
   let game = -1;
   let rightSeats = OWN_SEATS;
-  for (const { action, before } of standingSteps(state).reverse()) {
+  for (const step of standingSteps(state).reverse()) {
+    const { action, before } = step;
     if (gameNumber(before) - 1 !== game) rightSeats = OWN_SEATS;
     game = gameNumber(before) - 1;
     if (action.type === 'serve') {
@@ -39,15 +46,16 @@ export function ralliesOf(setup: Setup, state: MatchState): Rally[] {
       const right = (seat: Seat): Seat => rightSeats[corrected(seat)];
       rightSeats = { A1: right('A1'), A2: right('A2'), B1: right('B1'), B2: right('B2') };
     }
-    if (action.type !== 'point') continue;
-    const { side, count = 1 } = action;
+    const point = pointsIn(setup, step);
+    if (!point) continue;
+    const { side, count = 1 } = point;
     const { scoreA, scoreB } = addPoints(before.game, side, count);
     rallies.push({
       game,
       side,
       points: count,
       server: setup.sport === 'tt' ? rightSeats[before.server] : null,
-      scoredBy: setup.sport === 'carrom' ? pocketedBy(setup, action) : null,
+      scoredBy: setup.sport === 'carrom' ? pocketedBy(setup, point) : null,
       scoreA,
       scoreB,
     });

@@ -1,2 +1,0 @@
-export * from './outcome';
-export * from './rules';
