@@ -1,4 +1,4 @@
-import { workbook } from '../server/src/imports/sheet/testing';
+import { workbook } from '../server/src/imports/testing/sheets';
 import {
   button,
   createClub,

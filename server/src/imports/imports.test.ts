@@ -9,7 +9,7 @@ import { readFixture } from '../database/testing/fixtures';
 import * as unseated from '../records/unseated';
 import { createTestClub, TestClient, TestClock, testFolder, testServer } from '../testing';
 import { eventually, serveInProcess } from '../testing/process';
-import { workbook } from './sheet/testing';
+import { workbook } from './testing/sheets';
 
 const SHEET = `Date,Home,Away,Score
 2025-03-14,asha,Jo,11-7

@@ -24,10 +24,9 @@ export interface ImportRequest {
   body: ImportChanges & { file: string };
 }
 
-export interface Plan
-  extends
-    Omit<Reading, 'results'>,
-    Pick<ImportPreview, 'questions' | 'answered' | 'sheet' | 'sheets'> {
+type FileReading = Reading & Pick<ImportPreview, 'sheet' | 'sheets'>;
+
+export interface Plan extends FileReading, Pick<ImportPreview, 'questions' | 'answered'> {
   /** Those that saving would add. */
   results: (Result & { fingerprint: Fingerprint })[];
   /** By the key of each name in the sheet. */
@@ -40,7 +39,10 @@ export function namedIn({ sides }: Result): Named[] {
 }
 
 /** Reads the chosen sheet, or else the one with the most results. */
-async function readFile({ query, body }: ImportRequest) {
+async function readFile({
+  query,
+  body,
+}: ImportRequest): Promise<FileReading & { unedited: Result[] }> {
   const sheets = await readCells(body.file);
   const readings = [];
   for (const sheet of sheets.filter(({ name }) => name === (body.sheet ?? name))) {

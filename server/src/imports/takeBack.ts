@@ -1,7 +1,7 @@
 import { type Context, write } from '../context';
 import { batches } from '../database/batches';
 import { lockClub, tellClub } from '../live/changes';
-import { removeUnusedRegulars } from '../players/add';
+import { removeUnusedPlayers } from '../players/add';
 import { removeMatches } from '../records/unseated';
 import type { ImportedName } from './earlier';
 
@@ -35,7 +35,7 @@ export async function takeBack(context: Context, clubId: string, id: string): Pr
   const added = (JSON.parse(marked.players) as ImportedName[]).filter((name) => name.added);
   await write(context, async (tx) => {
     await lockClub(tx, clubId);
-    await removeUnusedRegulars(
+    await removeUnusedPlayers(
       tx.db,
       clubId,
       added.map(({ playerId }) => playerId),

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { readSheet } from './readSheet';
-import { rowsOf, told } from './testing';
+import { rowsOf, told } from '../testing/sheets';
 
 const RUNS = { seed: Number(process.env.SEED ?? 18), numRuns: Number(process.env.RUNS ?? 300) };
 

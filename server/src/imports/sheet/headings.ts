@@ -34,8 +34,8 @@ const HINTS = new Map(
 );
 
 function sidesOf(sideA: string, sideB: string): Map<string, Side> {
-  const entries = (words: string, side: Side) =>
-    words.split(' ').map((word) => [word, side] as const);
+  const entries = (words: string, side: Side): [string, Side][] =>
+    words.split(' ').map((word) => [word, side]);
   return new Map([...entries(sideA, 'A'), ...entries(sideB, 'B')]);
 }
 

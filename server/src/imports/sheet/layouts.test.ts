@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { readDate } from './dates';
 import { readSheet } from './readSheet';
-import { rowsOf, told } from './testing';
+import { rowsOf, told } from '../testing/sheets';
 
 async function read(text, answers = {}) {
   const { results, skipped } = await readSheet(rowsOf(text), { sport: 'tt', ...answers });

@@ -1,9 +1,9 @@
 import { otherSide, type Side } from '@club-scoreboard/core';
 import { strToU8, zipSync } from 'fflate';
 
-import type { Row } from './cells';
-import type { Result } from './reading';
-import { flipped } from './scores';
+import type { Row } from '../sheet/cells';
+import type { Result } from '../sheet/reading';
+import { flipped } from '../sheet/scores';
 
 /** A line for each row, with "|" between its cells. */
 export function rowsOf(text: string): Row[] {
