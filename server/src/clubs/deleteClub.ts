@@ -28,6 +28,7 @@ const OWNERSHIP: Record<keyof Tables, 'clubId' | 'sessionId' | 'id' | 'cascade' 
   clubs: 'id',
 
   groups: 'cascade',
+  imports: 'cascade',
   matchChanges: 'cascade',
   matchEvents: 'cascade',
   matchPlayers: 'cascade',

@@ -71,7 +71,7 @@ test('a late arrival is added once, and a withdrawal gives walkovers in the grid
   await start(['Asha', 'Ben', 'Chen']);
   await play('Asha', 'Ben');
   const body = { checkInIds: [night.checkInOf('Dev')] };
-  for (const _ of [1, 2]) await owner.call(api.addEntrant, { params, body });
+  await Promise.all([1, 2].map(() => owner.call(api.addEntrant, { params, body })));
   const before = await read();
   expect(before.fixtures).toHaveLength(6);
 
