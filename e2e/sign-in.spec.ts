@@ -47,6 +47,28 @@ test('a phone code signs in, 000000 does not, and then a name is asked for', asy
   await expect(page.getByText('Hello, आशा 🏓')).toBeVisible();
 });
 
+test("a number takes the device's country code, and its code step survives a restart", async ({
+  server,
+  openDevice,
+}) => {
+  const phone = newPhone();
+  const page = await openDevice(null, '/', { locale: 'en-GB' });
+  await page.getByRole('radio', { name: 'Phone' }).click();
+  await expect(field(page, 'Country code')).toHaveValue('+44');
+  const national = phone.replace('+44', '0');
+  const { code } = await printedSignIn(server, phone, () => askForCode(page, national));
+  await expect(field(page, '6-digit code')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText(`The code for ${phone} is printed`)).toBeVisible();
+  await field(page, '6-digit code').fill(code);
+  await button(page, 'Sign in').click();
+  await field(page, 'Display name').fill('Asha');
+  await button(page, 'Continue').click();
+  await openTab(page, 'Profile');
+  await expect(page.getByText(phone)).toBeVisible();
+});
+
 test('a link signs in once, and only on a tap', async ({ page, server, openDevice }) => {
   const email = `ben${newPhone()}@example.com`;
   await page.goto('/sign-in');

@@ -7,6 +7,7 @@ import { press, renderWithOverlay, type } from '@/test/render';
 import { SignInScreen } from './SignInScreen';
 
 jest.mock('@/services/accounts');
+jest.mock('@/hooks/account/useCountryCode', () => ({ useCountryCode: () => '+44' }));
 
 function open(serverUrl) {
   accountStore.setState({ serverUrl });
@@ -30,15 +31,19 @@ test('a refused code is shown, and the number can be corrected', async () => {
   open('http://club.test');
 
   await press('Phone', 'radio');
-  await type('Phone number', '+44 (7700) 900-123');
+  await type('Phone number', '(07700) 900-123');
   await press('Send code');
   expect(screen.getByText(/Ask whoever runs the server/)).toBeOnTheScreen();
 
   await type('6-digit code', '123 456');
   await press('Sign in');
-  expect(verifySignIn).toHaveBeenCalledWith({ phone: '+447700900123', code: '123456' });
+  expect(verifySignIn).toHaveBeenCalledWith({
+    phone: '07700900123',
+    countryCode: '+44',
+    code: '123456',
+  });
   expect(screen.getByText('Code not found')).toBeOnTheScreen();
 
   await press('Change number');
-  expect(screen.getByDisplayValue('+447700900123')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('07700900123')).toBeOnTheScreen();
 });

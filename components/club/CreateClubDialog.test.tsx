@@ -8,15 +8,14 @@ import { CreateClubDialog } from './CreateClubDialog';
 jest.mock('@/services/clubs');
 
 test('only the chosen sports need a number of stations', async () => {
-  jest
-    .mocked(createClub)
-    .mockResolvedValue({
-      id: 'club',
-      name: 'Riverside',
-      inviteCode: 'ABCD2345',
-      inviteLink: '/join',
-    });
-  renderWithOverlay(<CreateClubDialog open onClose={() => {}} />);
+  jest.mocked(createClub).mockResolvedValue({
+    id: 'club',
+    name: 'Riverside',
+    inviteCode: 'ABCD2345',
+    inviteLink: '/join',
+  });
+  const close = () => screen.rerender(<CreateClubDialog open={false} onClose={close} />);
+  renderWithOverlay(<CreateClubDialog open onClose={close} />);
   await type('Club name', 'Riverside');
   await type('Tables', '31');
   await press('Create');

@@ -61,7 +61,9 @@ function Join({ code, server }: InvitationProps): ReactElement {
           <EmptyState
             icon="groups"
             title={`Join ${clubName}`}
-            message={signedIn ? undefined : 'Sign in first. New here? That makes your account.'}
+            message={
+              signedIn ? undefined : 'Sign in first. If you are new, that makes your account.'
+            }
           />
           {signedIn ? (
             <Button label="Join" needsConnection busy={join.busy} onPress={join.run} />

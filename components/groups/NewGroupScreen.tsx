@@ -32,13 +32,13 @@ function NewGroupForm({ night }: { night: Night }): ReactElement {
   const [groupId] = useState(newId);
   const [setup, setSetup] = useState<Setup>(() => usualGame(night, club.sports[0] ?? 'tt'));
   const [chosen, setChosen] = useState<string[]>([]);
+  const [tried, setTried] = useState(false);
   const here = people.filter(isHere);
   const everyone = checkInIdsOf(here);
   const picked = chosen.filter((id) => everyone.includes(id));
   const entrants = inTeams(picked, setup.teamSize);
   const problem = checkEntrants(setup, entrants);
   const start = useTask(async () => {
-    if (problem) throw new Error(problem);
     await startGroup({ clubId: club.id, groupId }, { setup, entrants });
     returnToClub();
   });
@@ -50,12 +50,12 @@ function NewGroupForm({ night }: { night: Night }): ReactElement {
       {...HEADER}
       footer={
         <>
-          <Banner tone="error" text={start.error} />
+          <Banner tone="error" text={tried && problem ? problem : start.error} />
           <Button
             label={problem ? 'Start' : `Start · ${matches} matches`}
             needsConnection
             busy={start.busy}
-            onPress={start.run}
+            onPress={problem ? () => setTried(true) : start.run}
           />
         </>
       }

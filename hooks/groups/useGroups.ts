@@ -16,12 +16,16 @@ export function useGroups(
   return useApiQuery(api.listGroups, request);
 }
 
+function useGroupsTonight(clubId: string): UseQueryResult<Group[], ApiError> {
+  const sessionId = useTonight((state) => state.feeds[clubId]?.tonight?.session?.id);
+  return useGroups(clubId, sessionId);
+}
+
 /** The fixture that a free station of this sport offers. The caller must be following tonight. */
 export function useNextFixture(clubId: string, sport: Sport): NextFixture | null {
-  const sessionId = useTonight((state) => state.feeds[clubId]?.tonight?.session?.id);
   const people = useTonight((state) => state.feeds[clubId]?.tonight?.people);
   const played = useTonight((state) => state.feeds[clubId]?.tonight?.played);
-  const query = useGroups(clubId, sessionId);
+  const query = useGroupsTonight(clubId);
   const groups = query.data;
   const next = useMemo(
     () => (groups && people && played ? nextFixture(groups, { people, played }, sport) : null),
@@ -32,4 +36,10 @@ export function useNextFixture(clubId: string, sport: Sport): NextFixture | null
     played?.[played.length - 1]?.players.some((player) => player.checkInId === checkInId),
   );
   return justPlayed && query.isFetching ? null : next;
+}
+
+/** Whether a finished match of tonight is a fixture of a round robin. */
+export function useIsFixture(clubId: string, matchId: string): boolean {
+  const groups = useGroupsTonight(clubId).data ?? [];
+  return groups.some(({ fixtures }) => fixtures.some(({ result }) => result?.matchId === matchId));
 }

@@ -7,8 +7,6 @@ import { readUser } from './users';
 
 export const TOKEN_LIFE_MS = 30 * 24 * 60 * 60_000;
 
-export type { Caller } from '../http/authenticate';
-
 export async function openSignIn(context: Context, user: User): Promise<SignedIn> {
   const id = randomUUID();
   const claims = { userId: user.id, signInId: id, expiresAt: context.now() + TOKEN_LIFE_MS };
