@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -39,18 +38,17 @@ function WaysIn({ night, listIcon, onList }: WaysInProps): ReactElement {
   );
 }
 
-/** Staff's check-in on the Club tab. On each visit the list starts open if nobody else has come yet. */
+/** Staff's check-in on the Club tab. The list opens by itself for each new night. */
 export function CheckInSection({ night }: { night: Night }): ReactElement {
   const nobodyYet = night.people.every((person) => person === night.me);
-  const focused = useIsFocused();
-  const [list, setList] = useState({ open: nobodyYet, focused });
-  if (list.focused !== focused) setList({ open: nobodyYet, focused });
+  const [list, setList] = useState({ open: nobodyYet, nobodyYet });
+  if (list.nobodyYet !== nobodyYet) setList({ open: list.open || nobodyYet, nobodyYet });
   return (
     <View testID="check-in" className="gap-2 pb-1">
       <WaysIn
         night={night}
         listIcon={list.open ? 'expand-less' : 'expand-more'}
-        onList={() => setList({ open: !list.open, focused })}
+        onList={() => setList({ open: !list.open, nobodyYet })}
       />
       {list.open && (
         <Card className="gap-3">

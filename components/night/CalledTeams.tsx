@@ -2,7 +2,9 @@ import { checkInIdsOf, queueFor, type LineUp } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { NameText } from '@/components/shared';
+import { Button, Icon } from '@/components/ui';
+import { colors } from '@/constants/theme';
 import type { Night } from '@/hooks/night/useNight';
 import { useTask } from '@/hooks/shared/useTask';
 import { markGone } from '@/stores/nightActions';
@@ -32,8 +34,13 @@ export function CalledTeams({ night, lineUp, afterMatchId }: CalledTeamsProps): 
       const team = checkInIds.filter((checkInId) => seated.includes(checkInId));
       const name = teamName(night.people, team);
       return (
-        <View key={id} className="flex-row items-center rounded-lg bg-surface pl-4">
-          <Text className="flex-1 py-1">Called: {name}</Text>
+        <View key={id} className="flex-row items-center rounded-lg bg-surface pl-3">
+          <Icon name="campaign" size={20} color={colors.muted} />
+          <View className="min-w-0 flex-1 pl-2">
+            {team.map((checkInId) => (
+              <NameText key={checkInId} name={teamName(night.people, [checkInId])} />
+            ))}
+          </View>
           <Button
             variant="text"
             label="Pass"

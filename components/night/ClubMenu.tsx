@@ -47,6 +47,7 @@ export function ClubMenu({ night, open, onClose }: ClubMenuProps): ReactElement 
           { label: 'Announcements', icon: 'campaign', onPress: page('announcements') },
           { label: 'Players', icon: 'groups', onPress: page('players') },
           { label: 'Members', icon: 'badge', onPress: page('members') },
+          staff && { label: 'Import results', icon: 'upload-file', onPress: page('import') },
           staff && { label: 'Club settings', icon: 'settings', onPress: page('settings') },
           staff &&
             session && {

@@ -142,7 +142,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
         needsConnection
         variant="outline"
         label="Rematch"
-        className="flex-1 px-2"
+        className="grow px-2"
         busy={pending === 'rematch'}
         onPress={() => choose('rematch')}
       />
@@ -150,14 +150,14 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
         <Button
           variant="outline"
           label="Random doubles"
-          className="flex-1 px-2"
+          className="shrink grow px-2"
           onPress={() => choose('draw')}
         />
       )}
       <Button
         variant="outline"
         label="Free board"
-        className="flex-1 px-2"
+        className="shrink grow px-2"
         onPress={() => choose('free')}
       />
     </View>

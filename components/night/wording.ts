@@ -1,12 +1,8 @@
 import {
-  bestOf,
   isHere,
-  isPointByPoint,
-  type LiveScore,
   type Person,
   type Players,
   type SeatedPerson,
-  type Setup,
   type Tonight,
   type Turns,
 } from '@club-scoreboard/core';
@@ -47,20 +43,4 @@ export function turnsLine({ games, waitingSince }: Turns, now: number): string {
 export function whereabouts(person: Person, stations: Tonight['stations']): string {
   if (person.matchId === null) return 'Free';
   return stations.find((station) => station.matchId === person.matchId)?.label ?? 'Playing';
-}
-
-/** How far a match of several games has come, such as "Game 2 · 1–0"; null for any other. */
-export function progress(setup: Setup, score: LiveScore): string | null {
-  const length = bestOf(setup);
-  if (length === null || length === 1 || score.winner) return null;
-  const game = `Game ${score.gameNumber}`;
-  return isPointByPoint(setup)
-    ? `${game} · ${score.games.A}–${score.games.B}`
-    : `${game} of ${length}`;
-}
-
-/** The pair of numbers to show large: games where points are not followed, or the match is won. */
-export function shownScore(setup: Setup, score: LiveScore): LiveScore['points'] {
-  const pointsTell = isPointByPoint(setup) && !score.winner;
-  return (bestOf(setup) ?? 1) > 1 && !pointsTell ? score.games : score.points;
 }

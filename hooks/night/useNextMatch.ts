@@ -2,8 +2,7 @@ import {
   checkInIdsOf,
   fillsEverySeat,
   fixtureLineUp,
-  freePeople,
-  queuedIds,
+  othersWait,
   rematchLineUp,
   WINNER_STAYS_SECONDS,
   type LineUp,
@@ -13,7 +12,7 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useNextFixture } from '@/hooks/groups/useGroups';
+import { useIsFixture, useNextFixture } from '@/hooks/groups/useGroups';
 import { useConnection } from '@/stores/connection';
 import { stopCountdown, useStoppedCountdowns } from '@/stores/countdowns';
 import type { DeviceMatch } from '@/stores/matches';
@@ -88,16 +87,16 @@ export function useNextMatch(night: Night, match: DeviceMatch, station: TonightS
   const pending = seating.busy && chosen ? chosen.choice : null;
   const offlineLineUp = lineUp && chosen?.choice !== 'rematch' ? lineUp : rematchLineUp(match);
   const { error } = seating;
-  return { lineUp, secondsLeft, pending, error, offlineLineUp, choose, stopCountdown: stop };
-}
-
-/** Nothing starts by itself while the only ones waiting are those who have just played. */
-function othersWait(night: Night, match: DeviceMatch, passing: string[]): boolean {
-  const waiting = queuedIds(night, match.setup.sport);
-  const leftOut = [...checkInIdsOf(match.players), ...passing];
-  return checkInIdsOf(freePeople(night)).some(
-    (id) => waiting.includes(id) && !leftOut.includes(id),
-  );
+  return {
+    fixture,
+    lineUp,
+    secondsLeft,
+    pending,
+    error,
+    offlineLineUp,
+    choose,
+    stopCountdown: stop,
+  };
 }
 
 function useCountdownDue(night: Night, match: DeviceMatch, station: TonightStation): boolean {
@@ -106,5 +105,7 @@ function useCountdownDue(night: Night, match: DeviceMatch, station: TonightStati
   const inForeground = useInForeground();
   const held = useStationState(station) === 'held' && station.matchId === match.id;
   const syncedHere = match.role === 'scorer' && match.sync === 'synced';
-  return night.winnerStays && syncedHere && held && online && inForeground && !stopped;
+  const wasFixture = useIsFixture(night.club.id, match.id);
+  const wanted = night.winnerStays && !wasFixture && !stopped;
+  return wanted && syncedHere && held && online && inForeground;
 }

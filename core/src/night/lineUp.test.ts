@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { fillsEverySeat } from '../match/seats';
 import type { Setup, Sport } from '../match/setup';
 import { fillFromQueue, rematchLineUp, stationSetup, type LineUp } from './lineUp';
 import { winnerStaysLineUp } from './winnerStays';

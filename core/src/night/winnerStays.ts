@@ -46,6 +46,19 @@ export function teamsToRejoin(tonight: CrowdWithRules, match: WonMatch, winner: 
     .filter((team) => team.length > 0);
 }
 
+/** Whether anyone free waits who was not in the match. Otherwise nothing should start by itself. */
+export function othersWait(
+  crowd: Crowd,
+  match: WonMatch,
+  passing: readonly string[] = [],
+): boolean {
+  const waiting = queuedIds(crowd, match.setup.sport);
+  const leftOut = [...checkInIdsOf(match.players), ...passing];
+  return checkInIdsOf(freePeople(crowd)).some(
+    (id) => waiting.includes(id) && !leftOut.includes(id),
+  );
+}
+
 /**
  * The winners keep their seats, and the next team takes the other side and serves or breaks first.
  * Winners at the cap come off if two teams are waiting. Seats stay empty where nobody suitable
