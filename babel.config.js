@@ -6,5 +6,7 @@ module.exports = (api) => {
       ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
       'nativewind/babel',
     ],
+    // Jest cannot run `import()`, by which some screens load.
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };
 };

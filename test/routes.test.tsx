@@ -74,6 +74,8 @@ async function press(name, role = 'button') {
 async function visits() {
   const [{ id: clubId, name }] = await call(api.listMyClubs);
   const params = { clubId };
+  const { inviteCode } = await call(api.getClub, { params });
+  const me = await call(api.getMe);
   const { stations, matches } = await call(api.getTonight, { params });
   const sessionId = (await call(api.listNights, { params, query: {} })).items[1].id;
   const played = (await call(api.getNight, { params: { clubId, sessionId } })).matches;
@@ -90,6 +92,13 @@ async function visits() {
     ['casual', '/casual', 'Which one is you?'],
     ['sign-in', '/sign-in?linkToken=unused', 'Finish signing in'],
     ['clubs/[clubId]/announcements', `${club}/announcements`, 'Pinned'],
+    ['games', '/games', /on this device/i],
+    ['join', `/join?code=${inviteCode}`, new RegExp(name)],
+    ['clubs/[clubId]/import', `${club}/import`, /Choose a file/],
+    ['clubs/[clubId]/offline', `${club}/offline`, 'Start'],
+    ['clubs/[clubId]/players/index', `${club}/players`, /Members and regulars/],
+    ['clubs/[clubId]/players/[playerId]', `${club}/players/${me.id}`, 'Head to head'],
+    ['clubs/[clubId]/round-robin', `${club}/round-robin`, /^(Players|Pairs) · 0/],
     ['clubs/[clubId]/members', `${club}/members`, 'Approve'],
     ['clubs/[clubId]/seat', `${club}/seat?stationId=${free.id}`, 'Free to play'],
     ['clubs/[clubId]/settings', `${club}/settings`, 'Auto-approve'],

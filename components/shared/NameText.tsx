@@ -1,16 +1,16 @@
+import { unnumbered } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui';
 
-const NAMESAKE_NUMBER = / \(\d+\)$/;
-
 /** A name on one line. Where it is cut short, its "(2)" stays, since that tells two people apart. */
 export function NameText({ name, style, ...text }: TextProps & { name: string }): ReactElement {
-  const number = NAMESAKE_NUMBER.exec(name)?.[0];
+  const plain = unnumbered(name);
+  const number = name.slice(plain.length);
   const start = (
     <Text {...text} numberOfLines={1} style={[style, { flexShrink: 1 }]}>
-      {name.replace(NAMESAKE_NUMBER, '')}
+      {plain}
     </Text>
   );
   if (!number) return start;

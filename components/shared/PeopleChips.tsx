@@ -1,3 +1,4 @@
+import { nameMatches } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -26,11 +27,6 @@ interface PeopleChipsProps {
 
 const MOST_SHOWN = 60;
 
-/** Without case or accents, so that "jose" finds "José". */
-function searchable(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
-}
-
 export function toggled(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 }
@@ -45,7 +41,7 @@ export function PeopleChips({
   keepOrder = false,
 }: PeopleChipsProps): ReactElement {
   const [search, setSearch] = useState('');
-  const found = candidates.filter(({ name }) => searchable(name).includes(searchable(search)));
+  const found = candidates.filter(({ name }) => nameMatches(name, search));
   if (!keepOrder) found.sort(byName);
   const hidden = found.length - MOST_SHOWN;
 
