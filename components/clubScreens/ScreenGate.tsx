@@ -18,6 +18,7 @@ const MAKE_WAY_SECONDS = 3;
 
 /** Leaves a match that is no longer in play at the station, once nothing has happened for a while. */
 function ReturnToStation({ place, matchId }: { place: ScreenPlace; matchId: string }): null {
+  // Keeps the panel live, which says what is on the station.
   useNight(place.clubId);
   const currentId = useStationMatchId(place);
   const due = useInForeground() && currentId !== matchId;

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 
 import { OfflineChoices } from '@/components/offline/OfflineNextMatch';
 import { Spinner } from '@/components/shared';
+import { Button } from '@/components/ui';
 import { catchUpQueue, playerIdsOf, seatAtStation } from '@/hooks/clubScreens/stationActions';
 import { useCarriedOnNight } from '@/hooks/clubScreens/useCarriedOnNight';
-import { seatingHref } from '@/hooks/night/navigation';
+import { returnToClub, seatingHref } from '@/hooks/night/navigation';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import type { Night } from '@/hooks/night/useNight';
 import { playOffline, type OfflineLineUp } from '@/hooks/offline/playOffline';
@@ -49,5 +50,8 @@ export function StationNextMatch({ night, match, stationId }: StationNextMatchPr
   }, showFailure);
 
   if (play.busy) return <Spinner />;
+  // Going on by itself would open a new night, perhaps just after staff closed one.
+  if (!cutOff && !night.session)
+    return <Button variant="outline" label="Done" onPress={returnToClub} />;
   return <OfflineChoices clubId={clubId} night={carriedOn} match={match} onPlay={play.run} />;
 }

@@ -11,8 +11,10 @@ import { queueTeam } from '@/hooks/clubScreens/stationActions';
 import { useWalkUps } from '@/hooks/clubScreens/useWalkUps';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import { useNight, type Night } from '@/hooks/night/useNight';
+import { useOfflineNight } from '@/hooks/offline/useOfflineNight';
 import { useTask } from '@/hooks/shared/useTask';
 import { useClubScreen, type ScreenPlace } from '@/stores/clubScreen';
+import { useIsCutOff } from '@/stores/connection';
 
 import { NameTiles } from './NameTiles';
 
@@ -21,14 +23,30 @@ const SHARE_OF_BAR = 0.24;
 /** On a station's screen, the scoreboard's key that says who is next and lets anyone join them. */
 export function UpNextKey(): ReactElement | null {
   const place = useClubScreen();
-  return place ? <Key place={place} /> : null;
+  const cutOff = useIsCutOff();
+  if (!place) return null;
+  return cutOff ? <OfflineKey {...place} /> : <LiveKey {...place} />;
 }
 
-function Key({ place }: { place: ScreenPlace }): ReactElement | null {
+function LiveKey({ clubId, stationId }: ScreenPlace): ReactElement {
+  return <Key night={useNight(clubId).data} stationId={stationId} />;
+}
+
+/** Apart from the live one, as it draws again at every point. */
+function OfflineKey({ clubId, stationId }: ScreenPlace): ReactElement {
+  return <Key night={useOfflineNight(clubId).data} stationId={stationId} />;
+}
+
+function Key({
+  night,
+  stationId,
+}: {
+  night?: Night;
+  stationId: string | null;
+}): ReactElement | null {
   const [joining, setJoining] = useState(false);
   const { width } = useWindowDimensions();
-  const night = useNight(place.clubId).data;
-  const sport = night?.stations.find(({ id }) => id === place.stationId)?.sport;
+  const sport = night?.stations.find(({ id }) => id === stationId)?.sport;
   if (!night || !sport) return null;
 
   const teams = queueFor(night, sport).map(({ checkInIds }) => teamName(night.people, checkInIds));

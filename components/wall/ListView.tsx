@@ -1,4 +1,3 @@
-import { isolated } from '@club-scoreboard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -44,7 +43,7 @@ export function ListView({ list, size }: { list: WallList; size: number }): Reac
         )}
       </View>
       {gridLine(columns)}
-      {rows.map(({ place, names, figure, cells }, index) => (
+      {rows.map(({ place, name, figure, cells }, index) => (
         <View key={index}>
           <View className="flex-row" style={{ gap }}>
             <View className="items-end" style={{ width: places }}>
@@ -53,7 +52,7 @@ export function ListView({ list, size }: { list: WallList; size: number }): Reac
               </WallDigits>
             </View>
             <WallText {...wrapping} className="min-w-0 flex-1">
-              {names.map(isolated).join(' &\n')}
+              {name}
             </WallText>
             {figure && <WallDigits size={size}>{figure}</WallDigits>}
           </View>

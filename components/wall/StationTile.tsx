@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { fitLine, fitText, linesIn, type Box } from '@/components/scoreboard/text/fitText';
+import { scoreType } from '@/components/scoreboard/text/scoreType';
 import { SIDE_COLORS } from '@/components/setup';
 import { NameText } from '@/components/shared';
 import { Icon, type IconName } from '@/components/ui';
@@ -136,7 +137,7 @@ function SideRow({ match, side, type, smallest }: PlayProps & { side: Side }): R
         {team.map(({ seat, name }) => {
           const mark = markOf(match, seat);
           return (
-            <View key={seat} className="flex-row items-center" style={{ gap: padding / 2 }}>
+            <View key={seat} className="flex-row items-center" style={{ gap: padding }}>
               <View style={{ width: type.mark }}>
                 {mark && <Icon {...mark} size={type.mark} color={colors.surface} />}
               </View>
@@ -151,7 +152,7 @@ function SideRow({ match, side, type, smallest }: PlayProps & { side: Side }): R
           );
         })}
       </View>
-      <WallDigits testID={`wall-score-${side}`} size={type.score}>
+      <WallDigits testID={`wall-score-${side}`} size={type.score} style={scoreType(type.score)}>
         {shownScore(match.setup, match.score)[side]}
       </WallDigits>
     </View>

@@ -12,6 +12,8 @@ import { groupList, queueLists, standingsLists } from './tonightLists';
 import { useMeasuredSize } from './useMeasuredSize';
 
 const PADDING = 12;
+/** How much larger the text is while there is little of it. */
+const LARGE = 1.25;
 
 /** In ems: a title and three rows. */
 const SMALLEST_TABLE = 7.5;
@@ -31,12 +33,14 @@ export function WallLists(props: WallListsProps): ReactElement {
   );
 }
 
-function Panels({ night, smallest: size, area }: WallListsProps & { area: Box }): ReactElement {
+function Panels({ night, smallest, area }: WallListsProps & { area: Box }): ReactElement {
+  const roundRobins = useGroups(night.club.id, night.session?.id).data ?? [];
   const queues = queueLists(night);
   const width = area.width - 2 * PADDING;
-  const groups = (useGroups(night.club.id, night.session?.id).data ?? []).map((group) =>
-    groupList(group, width / size),
-  );
+  const large = Math.round(smallest * LARGE);
+  const isShort = totalHeight(queues, width, large) <= area.height * 0.45;
+  const size = isShort && roundRobins.length === 0 ? large : smallest;
+  const groups = roundRobins.map((group) => groupList(group, width / size));
   // What two panels have between them, inside their padding and the gap.
   const shared = area.height - 5 * PADDING;
   const spare = shared - totalHeight(queues, width, size);

@@ -2,11 +2,11 @@ import { LINE_HEIGHT, linesOf, type Box } from '@/components/scoreboard/text/fit
 
 export interface WallRow {
   place: number;
-  /** A pair's names are never cut: each starts a line, and may take several. */
-  names: string[];
+  /** Never cut: it takes as many lines as it needs. */
+  name: string;
   /** Such as "3–1". */
   figure?: string;
-  /** Its line of the grid, below its names. */
+  /** Its line of the grid, below its name. */
   cells?: string[];
 }
 
@@ -32,14 +32,12 @@ export function placeWidth(rows: readonly WallRow[]): number {
 export function listHeight(list: WallList, width: number, size: number): number {
   const { title, legend = '', columns, rows, note } = list;
   const beside = (text: string): number => text.length && text.length * LIST.digit + LIST.columnGap;
-  const namesWidth = width - (placeWidth(rows) + LIST.columnGap) * size;
+  const nameWidth = width - (placeWidth(rows) + LIST.columnGap) * size;
   const lines = [
     linesOf(title, width - beside(legend) * size, size),
-    ...rows.map(({ names, figure = '' }) =>
-      names.reduce(
-        (sum, name) => sum + linesOf(`${name} &`, namesWidth - beside(figure) * size, size),
-        columns ? 1 : 0,
-      ),
+    ...rows.map(
+      ({ name, figure = '' }) =>
+        linesOf(name, nameWidth - beside(figure) * size, size) + (columns ? 1 : 0),
     ),
     ...[columns, note].filter(Boolean).map(() => 1),
   ];

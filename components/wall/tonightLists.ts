@@ -1,5 +1,6 @@
 import {
   byWins,
+  entrantName,
   fixtureBetween,
   gridCell,
   queueFor,
@@ -31,7 +32,7 @@ export function queueLists(night: Night): WallList[] {
   const lists = bySport(night, 'Up Next', (sport) =>
     queueFor(night, sport).map(({ checkInIds }, index) => ({
       place: index + 1,
-      names: checkInIds.map((id) => teamName(night.people, [id])),
+      name: teamName(night.people, checkInIds),
     })),
   );
   return lists.length > 0 ? lists : [{ title: 'Up Next', rows: [], note: 'Nobody waiting' }];
@@ -50,7 +51,7 @@ export function standingsLists(night: Night): WallList[] {
     }
     return ranked([...tallies.values()], byWins).map(({ rank, checkInId, wins, losses }) => ({
       place: rank,
-      names: [teamName(night.people, [checkInId])],
+      name: teamName(night.people, [checkInId]),
       figure: `${wins}–${losses}`,
     }));
   });
@@ -78,12 +79,14 @@ export function groupList(group: Group, ems: number): WallList {
     return (scoresFit && cell.score) || (cell.won ? 'W' : 'L');
   };
   const letters = Math.floor(cellWidth / NARROWEST_CELL);
-  const rows = table.map(({ place, players, matchPoints }, index) => ({
-    place,
-    names: players.map(({ name }) => name),
-    figure: String(matchPoints),
+  const rows = table.map((row, index) => ({
+    place: row.place,
+    name: entrantName(row),
+    figure: String(row.matchPoints),
     cells: letters > 0 ? results[index]?.map(textOf) : undefined,
   }));
-  const columns = rows.map(({ names: [name = ''] }) => [...name].slice(0, letters).join(''));
+  const columns = table.map(({ players }) =>
+    [...(players[0]?.name ?? '')].slice(0, letters).join(''),
+  );
   return { title, legend: 'Pts', rows, columns: letters > 0 ? columns : undefined };
 }

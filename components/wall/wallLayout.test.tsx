@@ -36,7 +36,7 @@ const pairs = (count) => ({
   title: 'Up Next',
   rows: Array.from({ length: count }, (_, index) => ({
     place: index + 1,
-    names: ['Maximilian Featherstonehaugh', 'Bo'],
+    name: 'Maximilian Featherstonehaugh & Oluwadamilola',
   })),
 });
 

@@ -70,7 +70,7 @@ export function tileType({ width, height }: Box, smallest: number, digits = 2): 
   const label = Math.max(smallest, Math.floor(Math.min(height * 0.08, width * 0.055)));
   const padding = Math.round(Math.min(height, width) * 0.03);
   const side = (height - 2 * label * LINE_HEIGHT - 3.5 * padding) / 2;
-  const score = Math.floor(Math.min(side / LINE_HEIGHT, (width * 0.3) / (digits * DIGIT_WIDTH)));
+  const score = Math.floor(Math.min(side, (width * 0.3) / (digits * DIGIT_WIDTH)));
   const mark = Math.round(label * 0.8);
   return {
     padding,
@@ -78,6 +78,6 @@ export function tileType({ width, height }: Box, smallest: number, digits = 2): 
     score,
     mark,
     largestName: Math.max(smallest, Math.min(side * 0.4, width * 0.085)),
-    names: { width: width - 5.5 * padding - mark - score * digits * DIGIT_WIDTH, height: side },
+    names: { width: width - 6 * padding - mark - score * digits * DIGIT_WIDTH, height: side },
   };
 }

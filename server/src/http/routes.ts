@@ -53,7 +53,7 @@ function addUploadRoute(app: FastifyInstance, context: Context, route: Route): v
   void app.register(async (scope) => {
     scope.removeAllContentTypeParsers();
     const asBytes = { parseAs: 'buffer', bodyLimit: UPLOAD_BYTES } as const;
-    scope.addContentTypeParser('*', asBytes, (_request, bytes, done) =>
+    scope.addContentTypeParser<Buffer>('*', asBytes, (_request, bytes, done) =>
       done(null, { file: bytes.toString('base64') }),
     );
     // Base64 takes a third more, and the other fields need room too.
