@@ -85,5 +85,3 @@ export async function removeUnusedPlayers(
       .execute();
   }
 }
-
-export { removeUnusedPlayers as removeUnusedRegulars };

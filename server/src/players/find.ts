@@ -27,7 +27,7 @@ export function isActive(table: string): RawBuilder<boolean> {
 export function hasRecord(table: string): RawBuilder<boolean> {
   const player = sql.table(table);
   return sql`(exists (select 1 from players as merged where merged."keptId" = ${player}.id
-      and merged."clubId" = ${player}."clubId" and merged."mergedInto" is not null)
+      and merged."clubId" = ${player}."clubId" and merged.id <> merged."keptId")
     or exists (select 1 from "checkIns" as visit where visit."playerId" = ${player}.id
       and (select "clubId" from sessions where id = visit."sessionId") = ${player}."clubId"))`;
 }

@@ -34,14 +34,14 @@ async function readTopPairs(
   sport: Sport,
   period: Period,
 ): Promise<(Tally & { player: number; partner: number })[]> {
-  // Without `max`, SQLite would test the partner first, by looking up every possible pair.
+  // Without the `case`, SQLite would test the partner first, by looking up every possible pair.
   const { rows } = await sql<Tally & { player: number; partner: number }>`
     with listed as ${listed(db, clubId).select('resultKey')}
     select player, partner, sum(won) as wins, count(*) - sum(won) as losses from results
     where sport = ${sport} and player in (select * from listed) and player < partner
       ${inPeriod(period)}
     group by player, partner
-    having count(*) >= ${CHEMISTRY_MIN_MATCHES} and max(partner) in (select * from listed)
+    having case when count(*) >= ${CHEMISTRY_MIN_MATCHES} then partner in (select * from listed) end
     order by sum(won) * 1.0 / count(*) desc, wins desc, player, partner
     limit ${CHEMISTRY_PAIRS}`.execute(db);
   return rows;
