@@ -26,7 +26,7 @@ function layoutFaults(page: Page) {
       x: Math.min(a.right, b.right) - Math.max(a.left, b.left),
       y: Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top),
     });
-    const faults = texts.length < 6 ? ['the board is not there'] : [];
+    const faults = texts.length < 6 ? ['the scoreboard is not there'] : [];
     for (const [index, { node, box, text }] of texts.entries()) {
       const line = parseFloat(getComputedStyle(node).lineHeight) || box.height;
       const cut =
@@ -138,7 +138,7 @@ test('carrom fits every screen with long names, three digits and large text', as
   await expectCleanEverywhere(page);
 });
 
-test('the boards and the result pass axe, stacked and side by side', async ({ page }) => {
+test('the scoreboards and the result pass axe, stacked and side by side', async ({ page }) => {
   const checkBothShapes = async () => {
     for (const viewport of [{ width: 390, height: 844 }, TABLET.viewport]) {
       await page.setViewportSize(viewport);
@@ -184,7 +184,7 @@ test('keys and clickers score for the half on their side, once however long they
   await expectScore(page, 9, 3);
 });
 
-test('keys do not score a board that another screen covers', async ({ page }) => {
+test('keys do not score a scoreboard that another screen covers', async ({ page }) => {
   await startCasual(page);
   await chooseFromMenu(page, 'Match record');
   await expect(page.getByTestId('record')).toBeVisible();

@@ -13,9 +13,11 @@ const advance = { ...defaultSetup('carrom'), format: 'bo3', mode: 'advance', tea
 function edit(setup, log) {
   const onSave = jest.fn(async (_actions) => {});
   const players = seatsFor(setup.teamSize).map((seat) => ({ seat, name: NAMES[seat] }));
+  const { games, game, finished } = replay(setup, log);
+  const stoppedAt = finished ? undefined : game;
   function Editor() {
-    const [value, onChange] = useState(typedGames(setup, replay(setup, log).games));
-    return <ResultEditor {...{ setup, players, value, onChange, onSave }} />;
+    const [value, onChange] = useState(typedGames(setup, games));
+    return <ResultEditor {...{ setup, players, value, stoppedAt, onChange, onSave }} />;
   }
   renderWithOverlay(<Editor />);
   return () => replay(entrySetup(setup), onSave.mock.lastCall[0]).games;
@@ -57,8 +59,7 @@ it("removes a board, and moves a side's points with its player's", async () => {
 });
 
 it('takes a retirement with the score as it stood', async () => {
-  const saved = edit(defaultSetup('tt'), []);
-  await type("Asha's score", '7');
+  const saved = edit(defaultSetup('tt'), Array(7).fill({ type: 'point', side: 'A' }));
   await press('Retire or walkover');
   await press('Save result');
   expect(screen.getByText('Choose who gives up')).toBeOnTheScreen();

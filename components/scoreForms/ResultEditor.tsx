@@ -5,6 +5,7 @@ import {
   scoresLabel,
   startState,
   tryActions,
+  type Game,
   type MatchState,
   type Players,
   type Setup,
@@ -30,6 +31,8 @@ interface ResultEditorProps {
   players: Players;
   /** The actions of each game, as `typedGames` gives them. */
   value: readonly TypedAction[][];
+  /** The game in which an unfinished match stopped. The next game's form starts from it. */
+  stoppedAt?: Game;
   onChange: (games: TypedAction[][]) => void;
   /** Hears of every change to the open form, before its game is kept. */
   onTyping?: () => void;
@@ -49,9 +52,20 @@ function statesThrough(setup: Setup, games: readonly TypedAction[][]): MatchStat
   return states;
 }
 
+/** A points game opens on the final score alone, unless it has boards or part of one. */
+function newGameValues(setup: Setup, earlier: readonly TypedAction[][], begun?: Game): GameValues {
+  const empty = valuesOf(setup);
+  if (begun && begun.scoreA + begun.scoreB > 0) {
+    const { scoreA, scoreB, queen, seatPoints } = begun;
+    return { ...empty, scoreA, scoreB, queen, ...seatPoints };
+  }
+  const finalsOnly = earlier.every((actions) => actions.at(-1)?.type === 'final');
+  return rulesOf(setup).addsUp && finalsOnly ? { ...empty, kind: 'final' } : empty;
+}
+
 /** Takes a whole match, game by game. Any game can be opened again or removed. */
 export function ResultEditor(props: ResultEditorProps): ReactElement {
-  const { setup, players, value, onChange, onTyping, onSave } = props;
+  const { setup, players, value, stoppedAt, onChange, onTyping, onSave } = props;
   const { addsUp, bestOf } = rulesOf(setup);
   const states = statesThrough(entrySetup(setup), value);
   const played = value.slice(0, states.length - 1);
@@ -61,10 +75,10 @@ export function ResultEditor(props: ResultEditorProps): ReactElement {
   const before = states[editing] as MatchState;
   const save = useTask(() => onSave(played.flat()));
 
-  const typed = valuesOf(setup, value[editing]);
-  const finalsOnly = played.every((actions) => actions.at(-1)?.type === 'final');
-  const initial: GameValues =
-    addsUp && !value[editing] && finalsOnly ? { ...typed, kind: 'final' } : typed;
+  const [stoppedIndex] = useState(value.length);
+  const initial = value[editing]
+    ? valuesOf(setup, value[editing])
+    : newGameValues(setup, played, editing === stoppedIndex ? stoppedAt : undefined);
   const isWholeResult = ({ kind }: GameValues): boolean =>
     editing === 0 &&
     (kind === 'retire' || kind === 'written' || (bestOf === 1 && (kind === 'final' || !addsUp)));

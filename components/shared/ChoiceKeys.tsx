@@ -35,7 +35,7 @@ interface ChoiceKeysProps<Value> {
 /** Two lines, parted between a pair's names or else between words: text that wraps splits a word. */
 function linesOf(label: string): string[] {
   if (label.length <= FITS_ONE_LINE) return [label];
-  const parts = /^(.+ & )(.+)$/.exec(label) ?? /^(\S+ )(?!\(\d+\)$)(.+)$/.exec(label);
+  const parts = /^(.+)( & .+)$/.exec(label) ?? /^(\S+)(?! \(\d+\)$)( .+)$/.exec(label);
   return parts ? parts.slice(1) : [label];
 }
 
