@@ -115,6 +115,25 @@ test("a station's screen runs ten Winner Stays matches through a reload and a ne
   expect(refused).toEqual([]);
 });
 
+test('with nobody waiting, the winner stays picked for whoever walks up, offline too', async ({
+  page,
+  account,
+}) => {
+  const desk = await clubWithRegulars(await account('Asha'));
+  await desk.checkIn([desk.staff]);
+  await turnIntoScreen(page, desk, 'Table 1');
+  await startMatch(page, 'Ben', 'Chen');
+  await tapHalves(page, WIN);
+  await button(page, 'Winner Stays: choose who is next').click();
+  await expect(page.getByRole('checkbox', { name: 'Ben' })).toBeChecked();
+  await page.context().setOffline(true);
+  await pick(page, 'Asha');
+  await button(page, 'Play on offline').click();
+  await tapHalves(page, WIN);
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await desk.tonight()).played).toHaveLength(2);
+});
+
 test('a screen keeps nothing of the staff who set it up, and cannot be led away', async ({
   page,
   account,

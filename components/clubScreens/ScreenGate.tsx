@@ -41,11 +41,13 @@ export function ScreenGate({ route, children }: ScreenGateProps): ReactElement {
   if (!place) return <>{children}</>;
   if (removed) return <RemovedScreen />;
   if (!place.stationId) return <WallScreen clubId={place.clubId} />;
-  if (!route.name.startsWith('match/')) return <StationScreen place={place} />;
+  const { matchId = '', afterMatchId }: Partial<Record<string, string>> = { ...route.params };
+  if (!route.name.startsWith('match/'))
+    return <StationScreen place={place} afterMatchId={afterMatchId} />;
   return (
     <>
       {children}
-      <ReturnToStation place={place} matchId={(route.params as { matchId: string }).matchId} />
+      <ReturnToStation place={place} matchId={matchId} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { matchWinner, sideOf } from '@club-scoreboard/core';
-import { Redirect, useGlobalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout';
@@ -25,8 +25,13 @@ function winnersOf(matchId = ''): string[] {
 }
 
 /** A station's screen between matches. It leads to the station's match as soon as there is one. */
-export function StationScreen({ place }: { place: ScreenPlace }): ReactElement {
-  const { afterMatchId } = useGlobalSearchParams<{ afterMatchId?: string }>();
+export function StationScreen({
+  place,
+  afterMatchId,
+}: {
+  place: ScreenPlace;
+  afterMatchId?: string;
+}): ReactElement {
   const [live, carriedOn] = [useNight(place.clubId), useOfflineNight(place.clubId)];
   const query = useIsCutOff() ? carriedOn : live;
   const matchId = useStationMatchId(place);

@@ -26,7 +26,6 @@ const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000
 
 beforeEach(() => jest.useFakeTimers({ now: EVENING }));
 afterEach(async () => {
-  screen.unmount();
   forgetMatch(matchId);
   await pass(1);
   jest.useRealTimers();
