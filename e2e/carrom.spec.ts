@@ -1,7 +1,18 @@
+import { api, INTERNATIONAL_RULES } from '@club-scoreboard/core';
 import type { Page } from '@playwright/test';
 
-import { button, dialog, expect, expectAccessible, field, test } from './support';
-import { expectScore, radio, startCasual, tapHalves } from './support/board';
+import {
+  button,
+  createClub,
+  dialog,
+  expect,
+  expectAccessible,
+  field,
+  signIn,
+  test,
+} from './support';
+import { chooseFromMenu, expectScore, radio, startCasual, tapHalves } from './support/board';
+import { NightDesk } from './support/night';
 import { countTaps } from './support/taps';
 
 const QUEEN = 'Queen covered by';
@@ -218,4 +229,38 @@ test('a final score alone wants a queen and a winner, and says when it ended ear
   await expectScore(page, 23, 16);
   await button(page, 'Undo').click();
   await expect(page.getByTestId('entry-A')).toHaveValue('23');
+});
+
+test('staff take over a points game that closing left unfinished, and a side retires offline', async ({
+  page,
+  context,
+  account,
+}) => {
+  const owner = await account('Asha');
+  const desk = new NightDesk(owner, await createClub(owner));
+  await desk.checkIn([owner], ['Chen']);
+  await desk.seat('Board 1', ['Asha', 'Chen'], INTERNATIONAL_RULES);
+  const { id } = (await desk.tonight()).matches[0];
+  await desk.close();
+
+  await signIn(page, owner, `/match/${id}`);
+  await button(page, 'Take over').click();
+  await button(dialog(page), 'Take over').click();
+  await radio(page, 'Asha', 'Winner').click();
+  await context.setOffline(true);
+  await radio(page, '5').click();
+  await radio(page, 'Asha', QUEEN).click();
+  await button(page, 'Save game').click();
+  await chooseFromMenu(page, 'Retire or walkover');
+  await radio(page, 'Asha', 'Who gives up').click();
+  await button(page, 'Retire').click();
+  await expect(wins(page, 'Chen wins')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => owner.call(api.getMatch, { params: { id } }))
+    .toMatchObject({
+      status: 'finished',
+      score: { points: { A: 8, B: 0 }, winner: 'B', ending: 'retired' },
+    });
 });

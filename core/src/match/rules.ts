@@ -69,9 +69,3 @@ export function isPointByPoint(setup: Setup): boolean {
 export function entrySetup(setup: Setup): Setup {
   return { ...setup, mode: setup.sport === 'tt' ? 'quick' : 'simple' };
 }
-
-/** @deprecated Use `rulesOf(setup)`. */
-export function bestOf(setup: Setup): number | null {
-  const rules = rulesOf(setup);
-  return rules.addsUp ? null : rules.bestOf;
-}
