@@ -196,22 +196,27 @@ test('staff drag the queue, and a member joins and leaves it', async ({
   const member = await openDevice(hall.ben, '/club');
   await signIn(page, hall.asha, '/club');
   const { land } = await touchscreen(page);
-  const drag = async (name, rows, order) => {
-    const row = page.getByTestId('queue-entry').filter({ hasText: name });
+  const row = (name) => page.getByTestId('queue-entry').filter({ hasText: name });
+  const tops = () =>
+    Promise.all(['Asha', 'Chen'].map(async (name) => (await row(name).boundingBox()).y));
+  const dragDev = async (rows) => {
     await page.getByRole('heading', { name: 'Checked in' }).scrollIntoViewIfNeeded();
-    const { x, y } = await centreOf(row.getByTestId('drag-handle'));
+    const { x, y } = await centreOf(row('Dev').getByTestId('drag-handle'));
+    const before = await tops();
     const finger = await land({ x, y }, 2000);
     for (let step = 1; step <= 10; step += 1) await finger.moveTo({ x, y: y + step * rows * 8 });
-    await expectQueue(page, order);
+    const othersMadeRoom = async () =>
+      (await tops()).every((top, index) => Math.abs(top - before[index]) > 40);
+    await expect.poll(othersMadeRoom).toBe(true);
     await finger.lift();
   };
-  await drag('Dev', -2, ['Dev', 'Asha', 'Chen']);
+  await dragDev(-2);
   await expectQueue(member, ['Dev', 'Asha', 'Chen']);
   await expect(button(page, /^1 Dev/)).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(button(page, 'Play on offline')).toBeVisible();
-  await drag('Dev', 2, ['Asha', 'Chen', 'Dev']);
+  await dragDev(2);
   await expect(page.getByTestId('toast')).toContainText('No connection');
   await expectQueue(page, ['Dev', 'Asha', 'Chen']);
   await page.context().setOffline(false);
