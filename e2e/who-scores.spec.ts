@@ -13,6 +13,7 @@ import {
   type Account,
 } from './support';
 import { expectScore, loseScoreMessages, startCasual, tapHalves } from './support/board';
+import { NightDesk, seatSingles } from './support/night';
 
 const banner = (page: Page) => page.getByTestId('board-banner');
 const synced = (page: Page) => expect(button(page, 'Synced')).toBeVisible();
@@ -160,4 +161,24 @@ test("a refused sync says why, keeps the points, and can go on from the server's
   await tapHalves(page, 'A');
   await synced(page);
   await expect(banner(page)).toBeEmpty();
+});
+
+test('a scorer is told that the night closed, and plays on from Home', async ({
+  page,
+  account,
+}) => {
+  const [asha, ben] = [await account('Asha'), await account('Ben')];
+  const desk = new NightDesk(asha, await createClub(asha, [ben]));
+  await desk.checkIn([asha, ben]);
+  await signIn(page, ben, '/club');
+  await seatSingles(page, 'Table 1', ['Asha', 'Ben']);
+  await tapHalves(page, 'AAA');
+  await desk.close();
+  await expect(banner(page)).toContainText('The night is closed');
+
+  await page.goto('/');
+  await button(page.getByTestId('unfinished-games'), /Asha vs Ben/).click();
+  await expectScore(page, 3, 0);
+  await tapHalves(page, 'A'.repeat(7));
+  await expect(page.getByText('Saved to the club')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { isHere, queuedIds, SPORT_LABELS, type Sport } from '@club-scoreboard/core';
+import { isHere, isolated, queuedIds, SPORT_LABELS, type Sport } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 
 import { DialogFailure, PeopleChips, Segmented, toggled } from '@/components/shared';
@@ -45,7 +45,7 @@ export function JoinQueueDialog({ night, sport, onClose }: JoinQueueDialogProps)
     onClose();
   });
   const joinLabel = picked.length > 0 ? 'Join as a pair' : 'Join alone';
-  const order = teams.map((team) => teamName(night.people, team)).join(', ');
+  const order = teams.map((team) => isolated(teamName(night.people, team))).join(', ');
 
   return (
     <Dialog

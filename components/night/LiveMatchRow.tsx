@@ -6,7 +6,7 @@ import { Row } from '@/components/layout';
 import { Menu, Pill, type PillTone } from '@/components/shared';
 import { IconButton, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { openBoard } from '@/hooks/night/navigation';
+import { openScoreboard } from '@/hooks/night/navigation';
 import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
 import type { Night } from '@/hooks/night/useNight';
 
@@ -37,7 +37,7 @@ export function LiveMatchRow({ night, matchId, label }: LiveMatchRowProps): Reac
       testID={`station-${label}`}
       title={label}
       subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
-      onPress={() => openBoard(matchId)}
+      onPress={() => openScoreboard(matchId)}
       trailing={
         <View className={`items-end gap-0.5 ${night.staff ? '-mr-4' : ''}`}>
           <Text variant="score" className="text-2xl leading-7" maxFontSizeMultiplier={1.4}>
@@ -85,7 +85,7 @@ function StationMenu({ night, match, label }: StationMenuProps): ReactElement {
             label: 'Open the scoreboard',
             icon: 'scoreboard',
             hint: match.scorer ? `${match.scorer.name} keeps the score` : undefined,
-            onPress: () => openBoard(match.id),
+            onPress: () => openScoreboard(match.id),
           },
         ]}
       />

@@ -14,7 +14,7 @@ import { StationNextMatch } from '@/components/clubScreens/StationNextMatch';
 import { OfflineNextMatch } from '@/components/offline/OfflineNextMatch';
 import { Button, Text } from '@/components/ui';
 import { sizes } from '@/constants/theme';
-import { openBoard, returnToClub } from '@/hooks/night/navigation';
+import { openScoreboard, returnToClub } from '@/hooks/night/navigation';
 import { useNextMatch } from '@/hooks/night/useNextMatch';
 import { useNight, type Night } from '@/hooks/night/useNight';
 import { useRejoin } from '@/hooks/night/useRejoin';
@@ -96,7 +96,7 @@ function Choices({ night, match, station }: ChoicesProps): ReactElement {
         <RejoinButton night={night} match={match} />
         <Button
           label={`Open the next match on ${station.label}`}
-          onPress={() => openBoard(successorId, 'replace')}
+          onPress={() => openScoreboard(successorId, 'replace')}
         />
         <WayBack />
       </View>

@@ -9,7 +9,7 @@ import { getMatch } from '@/stores/matches';
 
 import { useReleaseActions, type StationActions } from './useReleaseActions';
 
-function leaveBoard(previousMatchId: string | null): void {
+function leaveScoreboard(previousMatchId: string | null): void {
   const previous = previousMatchId && getMatch(previousMatchId);
   if (!previous) return returnToClub();
   // Or the countdown would seat the cancelled match again.
@@ -36,6 +36,6 @@ export function useStationActions(matchId: string): StationActions {
     started: match?.started ?? true,
     staff,
     scoredHere: match?.scoredHere ?? false,
-    onReleased: leaveBoard,
+    onReleased: leaveScoreboard,
   });
 }

@@ -1,5 +1,6 @@
 import {
   isHere,
+  isolated,
   type Person,
   type Players,
   type SeatedPerson,
@@ -19,9 +20,10 @@ export function attendanceLine({ session, people, heardAt }: Night): string {
 
 /** Such as "Gita & Sam". */
 export function teamName(people: readonly Person[], checkInIds: readonly string[]): string {
-  return checkInIds
-    .flatMap((id) => people.find((person) => person.checkInId === id)?.name ?? [])
-    .join(' & ');
+  const names = checkInIds.flatMap(
+    (id) => people.find((person) => person.checkInId === id)?.name ?? [],
+  );
+  return (names.length > 1 ? names.map(isolated) : names).join(' & ');
 }
 
 export function withNames(people: readonly Person[], players: readonly SeatedPerson[]): Players {

@@ -10,10 +10,12 @@ export function drawHref(clubId: string, stationId: string, afterMatchId: string
   return `/clubs/${clubId}/seat?stationId=${stationId}&afterMatchId=${afterMatchId}&draw=doubles`;
 }
 
-export function openBoard(matchId: string, how: 'navigate' | 'replace' = 'navigate'): void {
+export function openScoreboard(matchId: string, how: 'navigate' | 'replace' = 'navigate'): void {
   router[how](`/match/${matchId}`);
 }
 
 export function returnToClub(): void {
   router.dismissTo('/club');
 }
+
+export const openBoard = openScoreboard;

@@ -34,13 +34,15 @@ async function listMatches(
   return presentSummaries(db, [...live, ...held]);
 }
 
-export async function listPlayed({ db }: Context, sessionId: string): Promise<TonightResult[]> {
+/** A spreadsheet's rows may be dated today, and say nothing of whose turn it is. */
+async function listPlayed({ db }: Context, sessionId: string): Promise<TonightResult[]> {
   const seats = await db
     .selectFrom('matches')
     .innerJoin('matchPlayers', 'matchPlayers.matchId', 'matches.id')
     .select(['id', 'sport', 'stationId', 'winner', 'endedAt', 'seat', 'checkInId'])
     .where('sessionId', '=', sessionId)
     .where('status', 'in', COUNTED_STATUSES)
+    .where('origin', 'is distinct from', 'imported')
     .orderBy('endedAt')
     .orderBy('startedAt')
     .orderBy('id')
@@ -64,6 +66,8 @@ async function findReopenable({ db, now }: Context, clubId: string): Promise<Ton
     .selectFrom('sessions')
     .selectAll()
     .where('clubId', '=', clubId)
+    // A night that was added afterwards was never open.
+    .whereRef('closedAt', '>', 'openedAt')
     .orderBy('openedAt', 'desc')
     .limit(1)
     .executeTakeFirst();

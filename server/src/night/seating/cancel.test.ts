@@ -1,4 +1,5 @@
 import { api, type Match } from '@club-scoreboard/core';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { type Night, openNight, WIN_FOR_A } from '../../testing/night';
@@ -23,6 +24,15 @@ test('cancelling puts the hall back as it was, and a repeat gives the same answe
   expect(await cancel(night, second)).toEqual({ previousMatchId: first.id });
   expect({ ...(await night.tonight()), version: before.version }).toEqual(before);
   await expect(night.read(second)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a cancelled match is told apart from one that the server never had', async () => {
+  const { night, second } = await afterWinnerStays();
+  await cancel(night, second);
+  const removed = (match) =>
+    night.score(match, WIN_FOR_A).catch(({ body }) => [body.code, body.removed]);
+  expect(await removed(second)).toEqual(['not_found', true]);
+  expect(await removed({ id: randomUUID() })).toEqual(['not_found', undefined]);
 });
 
 test('a delayed repeat of the seating does not bring it back', async () => {
