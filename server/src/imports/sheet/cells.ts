@@ -12,7 +12,8 @@ export class LeftOut {
 }
 
 // Letter case matters, since Na and Nan are names.
-const NO_VALUE = /^([\p{Pd}?.:_ ]+|#?[nN]\/[aA]|NA|NaN|nan|NaT|null|NULL|None|undefined|\\N)$/u;
+const NO_VALUE =
+  /^([\p{Pd}?.:_ ]+|#?[nN]\/[aA]|NA|NaN|nan|NaT|null|NULL|None|undefined|```\w*|\\N)$/u;
 
 export function cellAt({ cells }: Row, column: number): string {
   const cell = cells[column] ?? '';

@@ -95,7 +95,7 @@ export function readDate(cell: string): WrittenDate | null {
     .replace(TIME_OF_DAY, '')
     .replace(/(?<=^\d{8})[t_ -]\d{4,6}z?$/, '')
     .replace(/^[ ,]+|[ ,]+$/g, '');
-  const value = numberOf(text);
+  const value = numberOf(text.replace(/^(\d\d)[,. ](\d{3})[,. ](\d{3})$/, '$1$2$3'));
   if (!Number.isNaN(value)) return fromNumber(value, text);
   const yearLast = numbersIn(text, YEAR_LAST) ?? numbersIn(text, NO_YEAR);
   if (yearLast) return inEitherOrder(yearLast);

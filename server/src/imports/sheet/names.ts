@@ -7,7 +7,8 @@ import { share } from './cells';
 /** Longer than a player's name may be: such a name is shortened, and its results are kept. */
 const writtenNameSchema = lineSchema('name', 1, 80);
 
-const PARTNERS = / ?[&+/|;＆、] ?| (?:and|und|et|och|og|with) /i;
+// "A/L" and "S/O" are part of many Malaysian and Indian names.
+const PARTNERS = /[&+|;＆、]|\/(?!(?<= [adsw]\/)[lop] )| (?:and|und|et|och|og|with) /i;
 /** These also occur within one name: "Lee, Ann", "Jean-Luc". */
 const DOUBTFUL_PARTNERS = [/, ?/, / ?\p{Pd} ?/u, /\n/];
 

@@ -74,11 +74,13 @@ export async function readSheet(
     cells: roles.map((role, column) => (role === 'ignore' ? '' : cellAt(row, column))),
   }));
 
+  const usesColumns = roles.some((role) => role !== 'ignore');
   const reader = new RowReader(columns, roles, answers.sport);
   const written = rows.map((row) => dateHeading(row) ?? dateCell(reader, row));
   const dates = dateCells(written, answers);
   const { results, skipped } = await readEach(rows, (row, index) => {
-    if (dateHeading(row)) return null;
+    const isBlank = usesColumns && !inUse[index]?.cells.some(Boolean);
+    if (isBlank || dateHeading(row)) return null;
     const found = reader.read(row);
     return {
       row: row.row,
