@@ -323,6 +323,19 @@ test("an invitation's link survives sign-in, and approval attaches a regular", a
   ]);
 });
 
+test('every pinned announcement shows on the Club tab', async ({ page, account }) => {
+  const asha = await account('Asha');
+  const params = { clubId: (await createClub(asha)).id };
+  for (const body of ['Pinned first', 'Pinned second']) {
+    await asha.call(api.postAnnouncement, {
+      params,
+      body: { id: randomUUID(), body, pinned: true },
+    });
+  }
+  await signIn(page, asha, '/club');
+  await expect(page.getByRole('link', { name: 'Pinned' })).toHaveCount(2);
+});
+
 test('a member renames themselves, leaves a club and deletes the account', async ({
   page,
   account,

@@ -109,6 +109,18 @@ test('a link to a club page leads there after sign-in', async ({ page, account }
   await expect(page.getByText('Asha (you)')).toBeVisible();
 });
 
+test('an invitation survives a restart at the code step', async ({ page, server, account }) => {
+  const [asha, ben] = [await account('Asha'), await account('Ben')];
+  await page.goto((await createClub(asha)).inviteLink);
+  const { code } = await printedSignIn(server, ben.phone, () => askForCode(page, ben.phone));
+  await expect(field(page, '6-digit code')).toBeVisible();
+  await page.goto('/');
+  await field(page, '6-digit code').fill(code);
+  await button(page, 'Sign in').click();
+  await button(page, 'Join').click();
+  await expect(page.getByTestId('my-clubs')).toContainText('Riverside Club');
+});
+
 test('a game played signed out is offered once, and then shows on another device', async ({
   page,
   account,

@@ -60,7 +60,13 @@ export function CodeStep({ sent, onBack }: { sent: SentCode; onBack: () => void 
           label={'email' in sent.address ? 'Change address' : 'Change number'}
           onPress={onBack}
         />
-        <Button variant="text" label="Send again" busy={resend.busy} onPress={resend.run} />
+        <Button
+          variant="text"
+          label="Send again"
+          needsConnection
+          busy={resend.busy}
+          onPress={resend.run}
+        />
       </View>
     </>
   );

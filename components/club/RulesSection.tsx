@@ -42,7 +42,12 @@ function RulesDialog({ club, onClose }: { club: Club; onClose: () => void }): Re
 export function RulesSection({ club }: { club: Club }): ReactElement {
   const { rulesText, myRole } = club;
   const [editing, setEditing] = useState(false);
-  const edit = { label: 'Edit', 'aria-label': 'Edit rules', onPress: () => setEditing(true) };
+  const edit = {
+    label: 'Edit',
+    'aria-label': 'Edit rules',
+    needsConnection: true,
+    onPress: () => setEditing(true),
+  };
   return (
     <Section title="Club rules" action={isStaff(myRole) ? edit : undefined}>
       <Card>

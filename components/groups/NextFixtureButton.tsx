@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui';
 import { useNextFixture } from '@/hooks/groups/useGroups';
-import { openBoard } from '@/hooks/night/navigation';
+import { openScoreboard } from '@/hooks/night/navigation';
 import { useAttemptId } from '@/hooks/night/useAttemptId';
 import { useTask } from '@/hooks/shared/useTask';
 import { isClubScreen } from '@/stores/clubScreen';
@@ -27,14 +27,14 @@ export function NextFixtureButton({
     const id = idFor(seating);
     await seatPlayers(clubId, id, seating);
     // A club screen opens its station's match by itself.
-    if (!isClubScreen()) openBoard(id);
+    if (!isClubScreen()) openScoreboard(id);
   }, showFailure);
   if (!next) return null;
   return (
     <Button
       testID={`fixture-${station.label}`}
       icon="play-arrow"
-      label={`Next fixture: ${matchTitle(next.players)}`}
+      label={`Next fixture on ${station.label}: ${matchTitle(next.players)}`}
       needsConnection
       busy={start.busy}
       onPress={() => start.run(next)}

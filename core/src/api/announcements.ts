@@ -2,7 +2,14 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { endpoint } from './endpoint';
-import { clubParams, idSchema, okSchema, paragraphsSchema, timeSchema } from './fields';
+import {
+  boundedText,
+  clubParams,
+  idSchema,
+  okSchema,
+  paragraphsSchema,
+  timeSchema,
+} from './fields';
 
 export const announcementDraftSchema = z.object({
   body: paragraphsSchema('announcement', 1, LIMITS.announcement),
@@ -45,8 +52,8 @@ export const announcementApi = {
     access: 'staff',
     params: announcementParams,
     body: announcementDraftSchema.partial().extend({
-      was: announcementDraftSchema
-        .pick({ body: true })
+      was: z
+        .object({ body: boundedText(2 * LIMITS.announcement) })
         .optional()
         .describe("The text that the edit started from. With it, nobody else's edit is undone."),
     }),

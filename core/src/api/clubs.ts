@@ -110,11 +110,11 @@ export type Club = z.infer<typeof clubSchema>;
 
 const TOO_MANY_STATIONS = `A sport can have ${LIMITS.stationsPerSport} stations at most`;
 
-const stationsSchema = z
-  .array(stationSchema.extend({ label: stationLabelSchema }))
-  .max(SPORTS.length * LIMITS.stationsPerSport, { error: TOO_MANY_STATIONS, abort: true });
+const MOST_STATIONS = SPORTS.length * LIMITS.stationsPerSport;
 
-export const stationListSchema = stationsSchema
+export const stationListSchema = z
+  .array(stationSchema.extend({ label: stationLabelSchema }))
+  .max(MOST_STATIONS, TOO_MANY_STATIONS)
   .min(1, 'Choose at least one sport')
   .superRefine((stations, context) => {
     const countOf = (sport: Sport): number => stations.filter((one) => one.sport === sport).length;
@@ -139,9 +139,17 @@ export type ClubSettings = z.infer<typeof clubSettingsSchema>;
 
 const changeableSchema = clubSettingsSchema.extend({ rulesText: rulesTextSchema }).partial();
 
+// Compared as it is stored: an earlier release took names that are refused today.
+const storedText = boundedText(2 * LIMITS.rulesText);
+
 const clubChangesSchema = changeableSchema.extend({
   was: changeableSchema
-    .extend({ stations: stationsSchema.optional() })
+    .extend({
+      name: storedText,
+      rulesText: storedText,
+      stations: z.array(stationSchema.extend({ label: storedText })).max(MOST_STATIONS),
+    })
+    .partial()
     .optional()
     .describe("The values that the changes started from. With it, nobody else's change is undone."),
 });

@@ -51,22 +51,22 @@ export function nextFixture(
     return (fixtures.filter(({ result }) => result).length + inPlay.length / 2) / fixtures.length;
   };
 
-  const candidates = groups
+  const behindFirst = groups
     .filter(({ setup }) => setup.sport === sport)
-    .sort((first, second) => progressOf(first) - progressOf(second))
-    .flatMap((group) => {
-      const teams = freeTeams(group, free);
-      return group.fixtures.flatMap(({ a, b, result }) => {
-        const [teamA, teamB] = [teams.get(a), teams.get(b)];
-        return !result && teamA && teamB ? { group, teamA, teamB } : [];
-      });
-    });
-  const next =
-    candidates.find(({ teamA, teamB }) =>
-      [...teamA, ...teamB].every(({ checkInId }) => !justOff.includes(checkInId)),
-    ) ?? candidates[0];
-  if (!next) return null;
-  return { group: next.group, players: seatTeams(next.teamA, next.teamB) };
+    .map((group) => ({ group, progress: progressOf(group) }))
+    .sort((first, second) => first.progress - second.progress);
+  let withoutRest: NextFixture | null = null;
+  for (const { group } of behindFirst) {
+    const teams = freeTeams(group, free);
+    for (const { a, b, result } of group.fixtures) {
+      const [teamA, teamB] = [teams.get(a), teams.get(b)];
+      if (result || !teamA || !teamB) continue;
+      const next = { group, players: seatTeams(teamA, teamB) };
+      if (next.players.every(({ checkInId }) => !justOff.includes(checkInId))) return next;
+      withoutRest ??= next;
+    }
+  }
+  return withoutRest;
 }
 
 export function fixtureLineUp({ group, players }: NextFixture): Pick<Seating, 'setup' | 'players'> {

@@ -36,8 +36,8 @@ export const accounts: Feature = {
       return renewSignIn(context, caller);
     }),
     serve(api.signOut, async ({ context, caller }) => {
-      await rememberDevice(context, caller.userId, deviceFrom(caller.deviceId));
       await revokeSignIn(context, caller);
+      await rememberDevice(context, caller.userId, deviceFrom(caller.deviceId));
       return OK;
     }),
     serve(api.getMe, ({ context, caller }) => readUser(context, caller.userId)),

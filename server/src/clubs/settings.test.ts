@@ -121,6 +121,15 @@ test('edits from old forms add up, and only a real conflict is refused', async (
   expect(await owner.call(api.getClub, { params })).toEqual(saved);
 });
 
+test('a name that is refused today can still be replaced', async () => {
+  const server = await testServer();
+  const { owner, params } = await createTestClub(server, []);
+  const was = { name: '\u3164\u3164' };
+  await server.context.db.updateTable('clubs').set(was).execute();
+  const body = { name: 'Hall', was };
+  expect(await owner.call(api.changeClub, { params, body })).toMatchObject({ name: 'Hall' });
+});
+
 test('a new club has no cap and rejoins the queue, and keeps a usual game for each sport', async () => {
   const { owner, club, params } = await createTestClub(await testServer(), []);
   expect(club).toMatchObject({ winnerStaysCap: null, rejoinQueue: true, usualGames: {} });

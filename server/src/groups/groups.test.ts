@@ -35,7 +35,7 @@ async function setUp() {
 
 const final = (scoreA, scoreB) => [{ type: 'final', scoreA, scoreB }];
 
-test('the table follows matches since the start, through a correction and a void', async () => {
+test('the table follows matches since the start, through a correction, a void and a new name', async () => {
   const { night, owner, start, play, table } = await setUp();
   await play('Chen', 'Asha');
   await start(['Asha', 'Ben', 'Chen']);
@@ -47,6 +47,8 @@ test('the table follows matches since the start, through a correction and a void
   expect(await table()).toEqual(['Ben 2', 'Asha 1', 'Chen 0']);
   await owner.call(api.setVoided, { ...night.onMatch(first), body: { voided: true } });
   expect(await table()).toEqual(['Asha 2', 'Ben 1', 'Chen 0']);
+  await night.members[0].call(api.renameMe, { body: { displayName: 'Ash' } });
+  expect(await table()).toEqual(['Ash 2', 'Ben 1', 'Chen 0']);
 });
 
 test('a result that is typed after the night has closed fills its fixture', async () => {

@@ -9,6 +9,7 @@ import {
   type Setup,
   type Side,
 } from '@club-scoreboard/core';
+import { LRUCache } from 'lru-cache';
 
 import { findOpenSession } from '../clubs/openSession';
 import type { Database } from '../database/open';
@@ -64,10 +65,11 @@ function presentEntrant({ checkInIds, withdrawn }: StoredEntrant, people: Checke
   return { id: checkInIds[0] ?? '', players, withdrawn };
 }
 
-/** The groups must be of one night. */
-async function presentGroups(db: Database, groups: GroupRow[]): Promise<Group[]> {
-  const sessionId = groups[0]?.sessionId;
-  if (!sessionId) return [];
+async function presentGroups(
+  db: Database,
+  sessionId: string,
+  groups: GroupRow[],
+): Promise<Group[]> {
   const people = await selectPeople(db).where('checkIns.sessionId', '=', sessionId).execute();
   const matches = await countedMatches(db, sessionId);
   return groups.map((group) => {
@@ -81,17 +83,39 @@ async function presentGroups(db: Database, groups: GroupRow[]): Promise<Group[]>
 }
 
 export async function presentGroup(db: Database, group: GroupRow): Promise<Group> {
-  return (await presentGroups(db, [group]))[0] as Group;
+  return (await presentGroups(db, group.sessionId, [group]))[0] as Group;
 }
+
+/** Differs after any change to a night's matches, or to the names of the club's players. */
+async function nightStamp(db: Database, clubId: string, sessionId: string): Promise<object> {
+  return db
+    .selectFrom('matches')
+    .select((eb) => [
+      eb.fn.countAll().as('matches'),
+      eb.fn.sum('version').as('changes'),
+      eb.selectFrom('clubs').select('clubs.version').where('clubs.id', '=', clubId).as('club'),
+    ])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Every device in the hall asks after each result, and one answer serves them all. */
+const answersByNight = new LRUCache<string, { stamp: string; groups: Group[] }>({ max: 100 });
 
 export async function listGroups(db: Database, clubId: string, nightId?: string): Promise<Group[]> {
   const sessionId = nightId ?? (await findOpenSession(db, clubId))?.id;
   if (!sessionId) return [];
-  const groups = await db
+  const rows = await db
     .selectFrom('groups')
     .selectAll()
     .where((eb) => eb.and({ clubId, sessionId }))
     .orderBy('number')
     .execute();
-  return presentGroups(db, groups);
+  if (rows.length === 0) return [];
+  const stamp = JSON.stringify([rows, await nightStamp(db, clubId, sessionId)]);
+  const known = answersByNight.get(sessionId);
+  if (known?.stamp === stamp) return known.groups;
+  const groups = await presentGroups(db, sessionId, rows);
+  answersByNight.set(sessionId, { stamp, groups });
+  return groups;
 }
