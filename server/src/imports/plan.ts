@@ -6,13 +6,14 @@ import {
   type ImportPreview,
   LEFT_OUT_BY_HAND,
 } from '@club-scoreboard/core';
+import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../context';
 import { datesAt } from '../records/pastNights';
 import { Refusal } from '../Refusal';
-import { type EarlierImports, type Fingerprint, readEarlierImports } from './earlier';
+import { digestOf, type EarlierImports, type Fingerprint, readEarlierImports } from './earlier';
 import { identify, type Identity } from './identify';
-import { fileRefusal, readCells } from './readCells';
+import { fileRefusal, KEEP_THE_LAST, readCells } from './readCells';
 import { findOwnMatches, findRepeats, fingerprintOf } from './repeats';
 import { best } from './sheet/cells';
 import { questionsOf } from './sheet/dating';
@@ -68,6 +69,9 @@ async function readFile({
   };
 }
 
+/** A file is saved just as it was last previewed. */
+const lastReading = new LRUCache<string, Awaited<ReturnType<typeof readFile>>>(KEEP_THE_LAST);
+
 /** What importing this file would do to the club. */
 export async function planImport(
   { db }: Context,
@@ -80,7 +84,10 @@ export async function planImport(
     ...request.query,
     year: request.query.year ?? (parseInt(request.query.undated ?? '') || undefined),
   };
-  const { unedited, ...reading } = await readFile({ query, body });
+  const digest = digestOf(JSON.stringify(request));
+  const read = lastReading.get(digest) ?? (await readFile({ query, body }));
+  lastReading.set(digest, read);
+  const { unedited, ...reading } = read;
   const earlier = await readEarlierImports(db, clubId);
   const identities = await identify(
     db,
@@ -113,16 +120,17 @@ export async function planImport(
   }
 
   const results: Plan['results'] = [];
+  const skipped = [...reading.skipped];
   for (const result of all) {
     const reason = reasonToLeaveOut(result);
-    if (reason) reading.skipped.push({ row: result.row, reason });
+    if (reason) skipped.push({ row: result.row, reason });
     else results.push(result);
   }
   const asked = questionsOf(results);
   return {
     ...reading,
     results,
-    skipped: reading.skipped.sort((first, second) => first.row - second.row),
+    skipped: skipped.sort((first, second) => first.row - second.row),
     questions: asked.filter(({ id }) => !query[id]),
     answered: asked.filter(({ id }) => query[id]),
     identities,

@@ -1,8 +1,7 @@
 import { seatsFor } from '@club-scoreboard/core';
-import { randomUUID } from 'node:crypto';
 
 import { type Context, type Transaction, write } from '../context';
-import { batches } from '../database/batches';
+import { adjacentIds } from '../database/insertRows';
 import type { ImportRow } from '../database/tables';
 import type { Membership } from '../http/access';
 import { lockClub, tellClub } from '../live/changes';
@@ -15,6 +14,9 @@ import type { Identity } from './identify';
 import { type ImportRequest, namedIn, type Plan, planImport } from './plan';
 import type { Result } from './sheet/reading';
 import { takeBack } from './takeBack';
+
+/** A live point may have to wait for one batch, and each batch costs a commit. */
+const RESULTS_PER_BATCH = 1000;
 
 type NewImport = Pick<ImportRow, 'id' | 'clubId' | 'userId' | 'digest'>;
 
@@ -98,6 +100,7 @@ async function addResults(
 ): Promise<void> {
   await advance(tx, given, 'saving');
   const nights = await nightsOn(tx, given, results.map(dateOf));
+  const nextId = adjacentIds();
   const matches = results.map((result) => {
     const { setup, entries } = result;
     const ids = namedIn(result).map(({ key }) => identities.get(key)?.playerId);
@@ -105,7 +108,7 @@ async function addResults(
       seat,
       playerId: ids[index] ?? '',
     }));
-    return { id: randomUUID(), night: nights.get(dateOf(result))!, setup, players, entries };
+    return { id: nextId(), night: nights.get(dateOf(result))!, setup, players, entries };
   });
   await addUnseatedMatches(
     tx,
@@ -145,9 +148,10 @@ export async function saveImport(
   try {
     // By date, so that a batch touches few nights.
     const inOrder = plan.results.toSorted(
-      (first, second) => Date.parse(dateOf(first)) - Date.parse(dateOf(second)),
+      (a, b) => Number(dateOf(a) > dateOf(b)) - Number(dateOf(a) < dateOf(b)),
     );
-    for (const results of batches(inOrder)) {
+    while (inOrder.length > 0) {
+      const results = inOrder.splice(0, RESULTS_PER_BATCH);
       await write(context, (tx) => addResults(tx, given, plan, results));
     }
     await write(context, async (tx) => {

@@ -13,6 +13,8 @@ export interface WrittenDate {
 
 const LANGUAGES = 'en de fr es it pt nl sv da nb fi pl cs hu ro tr id ru uk hi bn ta ar'.split(' ');
 const LEAP_YEAR = 2000;
+export const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const ENGLISH_MONTH = new RegExp(MONTHS.join('|'), 'i');
 
 let monthNames: Map<string, number> | undefined;
 
@@ -73,8 +75,9 @@ function fromNumber(value: number, text: string): WrittenDate | null {
 
 function withMonthName(text: string): WrittenDate | null {
   const numbers = text.match(/\d+/g) ?? [];
-  // "Set 1" is no day of September, though Italian would write one so.
-  if (numbers.length < 1 || numbers.length > 2 || /set ?\d$/.test(text)) return null;
+  if (numbers.length < 1 || numbers.length > 2) return null;
+  // Only English puts the month first, so "Set 1" is no day of an Italian September.
+  if (/^\D+\d+$/.test(text) && !ENGLISH_MONTH.test(text)) return null;
   // The last, since a weekday comes first and may look like a month: "mar. 3 nov."
   const month = (text.match(/[\p{L}\p{M}]{2,}/gu) ?? []).map(monthNamed).findLast(Boolean);
   const [day, year] = (numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers).map(Number);

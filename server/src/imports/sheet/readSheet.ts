@@ -2,7 +2,7 @@ import type { ColumnRole, ImportAnswers, ImportChanges } from '@club-scoreboard/
 
 import { Refusal } from '../../Refusal';
 import { cellAt, numberOf, type Row } from './cells';
-import { monthNamed } from './dates';
+import { monthNamed, MONTHS } from './dates';
 import { dateCells } from './dating';
 import { inFormat } from './formats';
 import { guessRoles } from './guessRoles';
@@ -12,8 +12,6 @@ import { isOwnExport, readOwnExport } from './ownExport';
 import { type Named, readEach, type Reading, requireDate, type Result } from './reading';
 import { RowReader } from './RowReader';
 import { type Column, dateHeading, findTable } from './table';
-
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 function dateCell(reader: RowReader, row: Row): string {
   const [day, month, year = ''] = (['day', 'month', 'year'] as const).map(
