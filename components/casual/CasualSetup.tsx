@@ -5,7 +5,13 @@ import { Controller } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Screen, TwoColumns } from '@/components/layout';
-import { seatOptions, SeatsLayout, ServePicker, SetupPickers } from '@/components/setup';
+import {
+  HeadStartButton,
+  seatOptions,
+  SeatsLayout,
+  ServePicker,
+  SetupPickers,
+} from '@/components/setup';
 import { Banner, ChoiceKeys, Labelled } from '@/components/shared';
 import { Button, Input, Text, useCramped } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/shared/useSchemaForm';
@@ -122,12 +128,13 @@ export function CasualSetup(): ReactElement {
     >
       <TwoColumns of="cards" sideBySide={twoColumns}>
         <Card>
-          <SetupPickers sports={SPORTS} players={players} value={setup} onChange={changeSetup} />
+          <SetupPickers usual sports={SPORTS} value={setup} onChange={changeSetup} />
         </Card>
         <Card>
           <Text variant="label">Names</Text>
           <SeatsLayout setup={setup} renderSeat={nameField} />
           <ServePicker value={setup} onChange={changeSetup} players={players} />
+          <HeadStartButton value={setup} onChange={changeSetup} players={players} />
         </Card>
       </TwoColumns>
     </Screen>

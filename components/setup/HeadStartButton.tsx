@@ -49,9 +49,11 @@ function HeadStartDialog({
   );
 }
 
-export function HeadStartButton(props: HeadStartProps): ReactElement {
+export function HeadStartButton(props: HeadStartProps): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const { headStart } = props.value;
+  const { sport, headStart } = props.value;
+  if (sport !== 'tt') return null;
+
   const favoured = sideOptions(props.players).find(({ value }) => value === headStart?.side);
   return (
     <>

@@ -106,7 +106,7 @@ interface SetupPickersProps extends SetupProps {
   sports?: readonly Sport[];
   hideMode?: boolean;
   hideTeamSize?: boolean;
-  /** For a club's usual game, which has no head start. */
+  /** Leaves out the head start, which belongs to one pairing. */
   usual?: boolean;
   /** Whoever is seated so far, to name the side that gets a head start. */
   players?: Players;
@@ -151,9 +151,7 @@ export function SetupPickers({
           onChange={(mode) => onChange({ ...value, mode })}
         />
       )}
-      {value.sport === 'tt' && !usual && (
-        <HeadStartButton value={value} onChange={onChange} players={players} />
-      )}
+      {!usual && <HeadStartButton value={value} onChange={onChange} players={players} />}
     </View>
   );
 }

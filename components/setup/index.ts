@@ -1,3 +1,4 @@
+export { HeadStartButton } from './HeadStartButton';
 export { SeatsLayout } from './SeatsLayout';
 export { SERVE_ICONS, ServeChoices, ServePicker } from './ServePicker';
 export { SetupPickers } from './SetupPickers';
