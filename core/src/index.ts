@@ -1,4 +1,5 @@
 export * from './api';
+export * from './clubs/stations';
 export * from './groups';
 export * from './limits';
 export * from './match';

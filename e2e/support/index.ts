@@ -5,7 +5,6 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount, signInByApi, type Account } from './accounts';
 import { AppServer } from './server';
-import { separateTaps } from './touch';
 
 export { Account, createAccount, newPhone, printedSignIn } from './accounts';
 export { AppServer, expect };
@@ -57,10 +56,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await server.start();
     await use(server.url);
   },
-  context: async ({ context }, use) => {
-    await separateTaps(context);
-    await use(context);
-  },
   pageErrors: [
     async ({ context }, use) => {
       const errors: Error[] = [];
@@ -75,7 +70,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const pages: Page[] = [];
     await use(async (account, path = '/', options = {}) => {
       const context = await browser.newContext(options);
-      await separateTaps(context);
       context.on('weberror', (error) => pageErrors.push(error.error()));
       const page = await context.newPage();
       pages.push(page);

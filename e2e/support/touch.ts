@@ -1,15 +1,4 @@
-import type { BrowserContext, Locator, Page } from '@playwright/test';
-
-/**
- * A test taps faster than a person, so two of its steps could pass for one double tap. Typing ends
- * a gesture, so each touch is preceded by the event that typing makes. `touchscreen` turns this off.
- */
-export function separateTaps(context: BrowserContext) {
-  return context.addInitScript(() => {
-    const separate = () => 'realTaps' in window || dispatchEvent(new Event('input'));
-    addEventListener('pointerdown', separate, true);
-  });
-}
+import { expect, type Locator, type Page } from '@playwright/test';
 
 interface Place {
   x: number;
@@ -25,6 +14,8 @@ export async function centreOf(target: Locator): Promise<Place> {
 /** Touches that carry their own times, so that a busy machine cannot stretch the gaps. */
 export async function touchscreen(page: Page) {
   const session = await page.context().newCDPSession(page);
+  const gestureEnd = () => expect(page.getByTestId('tap-guard')).toHaveCount(0);
+  await gestureEnd();
   let now = Date.now();
   let down: (Place & { id: number })[] = [];
   const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: typeof down) =>
@@ -32,7 +23,7 @@ export async function touchscreen(page: Page) {
 
   /** Puts a finger down, `after` ms after the last touch event. */
   async function land(place: Place, after = 0) {
-    await page.evaluate(() => Object.assign(window, { realTaps: true }).realTaps);
+    if (after > 500) await gestureEnd();
     now += after;
     const finger = { ...place, id: Math.max(-1, ...down.map(({ id }) => id)) + 1 };
     down.push(finger);

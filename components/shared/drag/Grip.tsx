@@ -8,7 +8,7 @@ export function Grip({ ready }: { ready: boolean }): ReactElement {
   return (
     <View
       testID={ready ? 'drag-handle' : undefined}
-      className="h-12 w-12 items-center justify-center"
+      className="h-12 w-12 items-center justify-center web:touch-none"
     >
       <Icon name="drag-handle" color={ready ? colors.muted : colors.line} />
     </View>

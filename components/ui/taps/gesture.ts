@@ -8,26 +8,29 @@ export interface Landing {
 }
 
 /** Taps belong to one gesture while they are this close in time and, in dp, in place. */
-const GAP_MS = 500;
-const FINGER_REACH = 36;
-const MOUSE_REACH = 8;
+export const GAP_MS = 500;
+export const reachOf = ({ mouse }: Landing): number => (mouse ? 8 : 36);
 /** Someone who still taps after this long means it. */
 const LONGEST_MS = 1200;
+
+type OnAct = (repeatable: boolean) => void;
 
 /** The last tap that did something. */
 let acted: { landing: Landing; lastTouchAt: number; repeatKey?: string } | null = null;
 /** The last landing, until a press uses it. */
-let pending: { landing: Landing; repeats: boolean } | null = null;
+let pending: { landing: Landing; repeats: boolean; onAct?: OnAct } | null = null;
 
-function repeats({ x, y, at, mouse }: Landing): boolean {
+function repeats(next: Landing): boolean {
   if (!acted) return false;
+  const { x, y, at } = next;
   const { landing, lastTouchAt } = acted;
-  const near = Math.hypot(x - landing.x, y - landing.y) < (mouse ? MOUSE_REACH : FINGER_REACH);
-  return near && at - lastTouchAt < GAP_MS && at - landing.at < LONGEST_MS;
+  const near = Math.hypot(x - landing.x, y - landing.y) < reachOf(next);
+  return near && Math.abs(at - lastTouchAt) < GAP_MS && at - landing.at < LONGEST_MS;
 }
 
-export function noteLanding(landing: Landing): void {
-  pending = { landing, repeats: repeats(landing) };
+/** `onAct` is called if a press that acts comes of it. */
+export function noteLanding(landing: Landing, onAct?: OnAct): void {
+  pending = { landing, repeats: repeats(landing), onAct };
   if (acted && pending.repeats) acted.lastTouchAt = landing.at;
 }
 
@@ -48,5 +51,6 @@ export function acceptPress(repeatKey?: string): boolean {
   if (!tap) return true;
   if (tap.repeats && (!repeatKey || repeatKey !== acted?.repeatKey)) return false;
   acted = { landing: tap.landing, lastTouchAt: tap.landing.at, repeatKey };
+  tap.onAct?.(repeatKey !== undefined);
   return true;
 }
