@@ -42,8 +42,10 @@ function Tiles({ night, smallest, area }: StationGridProps & { area: Box }): Rea
     ...night.stations.map((station) => ({ key: station.id, station, matchId: station.matchId })),
     ...stationless.map((matchId) => ({ key: matchId, station: undefined, matchId })),
   ];
-  const paged = wallLayout(places.length, area, smallest).pages > 1;
-  const room = { width: area.width, height: area.height - (paged ? PAGER_HEIGHT : 0) };
+  // A measured width may have been rounded up, and a row that is too wide by any amount wraps.
+  const width = area.width - 1;
+  const paged = wallLayout(places.length, { ...area, width }, smallest).pages > 1;
+  const room = { width, height: area.height - (paged ? PAGER_HEIGHT : 0) };
   const { tile, gap, perPage, pages } = wallLayout(places.length, room, smallest);
 
   return (
