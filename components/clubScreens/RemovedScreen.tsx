@@ -24,6 +24,9 @@ function UnsentScore({ id }: { id: string }): ReactElement | null {
         <Text variant="strong">{matchTitle(players)}</Text>
         <Text className="font-digits text-2xl">{scoreLine(setup, games)}</Text>
         <Text variant="caption">{facts.join(' · ')}</Text>
+        {match.sync === 'waiting' && (
+          <Text>Staff need only accept this one: it reached the club.</Text>
+        )}
       </Card>
       {setup.sport === 'carrom' && <GameList setup={setup} players={players} games={games} />}
     </>

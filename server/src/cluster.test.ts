@@ -65,6 +65,25 @@ describe.runIf(TEST_DATABASE_URL)('two processes on PostgreSQL', { timeout: 120_
     await eventually(() => expect(feeds[1].socket.connected).toBe(false));
   });
 
+  test("pass on a message of every size around NOTIFY's limit of 8,000 bytes", async () => {
+    const env = { DATABASE_URL: await testSchema() };
+    const [first, second] = [await testServer({ env }), await testServer({ env })];
+    const asha = await second.signIn('Asha');
+    const feed = await asha.connect();
+    const send = (text) => first.context.live.toUser(asha.id).emit('club:announced', { text });
+    const lengthsHeard = async () =>
+      (await feed.heard('club:announced')).map(({ text }) => text.length);
+    await eventually(async () => {
+      send('');
+      expect(await lengthsHeard()).toContain(0);
+    });
+    const lengths = Array.from({ length: 300 }, (_, index) => 7700 + index);
+    for (const length of lengths) send('x'.repeat(length));
+    await eventually(async () =>
+      expect((await lengthsHeard()).filter(Boolean).sort()).toEqual(lengths),
+    );
+  });
+
   test.runIf(RESTART)('survive a database restart', async () => {
     const { first, second, feeds, score, linked } = await twoProcesses();
     await score(4);

@@ -110,6 +110,15 @@ test('removal ends the token and the socket at once, and for good', async () => 
   expect(await screen.send(api.renewToken)).toMatchObject({ status: 401 });
 });
 
+test("a deleted club's screen is signed out, and never passes for an account", async () => {
+  const { add, owner, params } = await setUp();
+  const screen = await add();
+  await owner.call(api.deleteClub, { params });
+  for (const route of [api.getTonight, api.renewToken, api.listMyClubs]) {
+    expect(await screen.send(route, { params })).toMatchObject({ status: 401 });
+  }
+});
+
 test('a screen is shown no address, invitation code or announcement', async () => {
   const { add, seat, owner, club, params, queue } = await setUp();
   const screen = await add();
