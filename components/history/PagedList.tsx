@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RowGap } from '@/components/layout';
+import { LongList } from '@/components/records/LongList';
 import { QueryState } from '@/components/shared';
 import { Button } from '@/components/ui';
 import type { Pages } from '@/hooks/records/reads';
-import { useKeptScroll } from '@/hooks/records/useKeptScroll';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
@@ -25,7 +24,6 @@ export function PagedList<Item extends { id: string }>({
   omit = [],
   empty,
 }: PagedListProps<Item>): ReactElement {
-  const keptScroll = useKeptScroll<Item>();
   const items = (pages.data?.pages ?? [])
     .flatMap((page) => page.items)
     .filter((item) => !omit.some(({ id }) => id === item.id));
@@ -39,8 +37,7 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
-      {...keptScroll}
+    <LongList
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={(item) => item.id}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,13 @@ export function StaffTools({ clubId }: { clubId: string }): ReactElement {
           icon="add"
           label="Add a past night"
           onPress={() => setAdding(true)}
+        />
+        <Button
+          variant="text"
+          icon="upload-file"
+          label="Import"
+          aria-label="Import results"
+          onPress={() => router.navigate(`/clubs/${clubId}/import`)}
         />
       </View>
       {adding && (

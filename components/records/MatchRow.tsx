@@ -3,6 +3,7 @@ import {
   ENDING_LABELS,
   endingOf,
   formatLabel,
+  hasScore,
   headlineScore,
   matchTitle,
   nightLabel,
@@ -23,7 +24,7 @@ import { Icon, Pressable, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { RecordedMatch } from '@/hooks/records/useMatchRecord';
 
-import { hasFormat, hasScore, statusPill } from './wording';
+import { hasFormat, statusPill } from './wording';
 
 interface MatchRowProps {
   match: RecordedMatch;
@@ -51,7 +52,7 @@ export function MatchRow({ match, dated = false, unsynced }: MatchRowProps): Rea
   const { id, setup, players, games } = match;
   // Lists are not fetched again at each point, so a live score from the server would be old.
   const isOld = match.status === 'live' && !unsynced;
-  const score = isOld || !hasScore(match) ? null : headlineScore(setup, games);
+  const score = isOld || !hasScore(games) ? null : headlineScore(setup, games);
   const winner = countedWinner(match);
   const pill = statusPill(match);
   const spoken = [

@@ -23,10 +23,6 @@ export function correctionLabel({ status }: RecordedMatch): string {
   return status === 'live' || status === 'abandoned' ? 'Enter the result' : 'Correct the result';
 }
 
-export function hasScore({ games }: RecordedMatch): boolean {
-  return endingOf(games) !== 'noScore' && endingOf(games) !== 'walkover';
-}
-
 /** A result that is kept as written was played by rules that nobody knows. */
 export function hasFormat({ games }: RecordedMatch): boolean {
   return endingOf(games) !== 'noScore' && endingOf(games) !== 'asWritten';

@@ -1,4 +1,10 @@
-import type { CasualResultEdit, MatchRecord, Seat, Setup } from '@club-scoreboard/core';
+import {
+  correctedState,
+  type CasualResultEdit,
+  type MatchRecord,
+  type Seat,
+  type Setup,
+} from '@club-scoreboard/core';
 
 import { correctCasualMatch, deleteCasualMatch, markMySeat } from '@/services/records';
 import { amendGame, deleteGame, getMatch } from '@/stores/matches';
@@ -12,10 +18,16 @@ export async function correctCasualGame(
   id: string,
   edit: CasualResultEdit & { setup: Setup },
 ): Promise<MatchRecord | void> {
+  if (!isScoredHere(id)) return correctCasualMatch(id, edit);
   const { setup, entries, names } = edit;
-  return isScoredHere(id)
-    ? amendGame(id, { correction: { setup, entries }, names })
-    : correctCasualMatch(id, edit);
+  const held = getMatch(id);
+  const before = [
+    held?.setup,
+    held?.games,
+    held?.players.map(({ seat, name }) => ({ seat, name })),
+  ];
+  if (JSON.stringify(before) === JSON.stringify([setup, correctedState(edit).games, names])) return;
+  await amendGame(id, { names, correction: { setup, entries } });
 }
 
 export function markAsMine(id: string, mySeat: Seat | null): Promise<void> {

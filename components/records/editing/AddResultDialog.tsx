@@ -1,6 +1,7 @@
 import {
   correctedState,
   entrySetup,
+  fillsEverySeat,
   matchTitle,
   scoreLine,
   seatsFor,
@@ -61,19 +62,30 @@ export function AddResultDialog({
     return (
       <>
         <Banner icon="check" text={last?.summary} />
-        <SportSwitch
+        {/* Once the players are chosen, the score needs the room. */}
+        {!fillsEverySeat(players, setup.teamSize) && (
+          <>
+            <SportSwitch
+              sports={club.sports}
+              value={setup.sport}
+              onChange={(to) => to !== setup.sport && changeGame(startingSetup(club, night, to))}
+            />
+            <Segmented
+              hideLabel
+              label="Team size"
+              options={TEAM_SIZES}
+              value={setup.teamSize}
+              onChange={(size) => changeGame(withTeamSize(setup, size))}
+            />
+          </>
+        )}
+        <FormatRow
+          hideMode
           sports={club.sports}
-          value={setup.sport}
-          onChange={(to) => to !== setup.sport && changeGame(startingSetup(club, night, to))}
+          value={setup}
+          onChange={changeGame}
+          players={players}
         />
-        <Segmented
-          hideLabel
-          label="Team size"
-          options={TEAM_SIZES}
-          value={setup.teamSize}
-          onChange={(size) => changeGame(withTeamSize(setup, size))}
-        />
-        <FormatRow hideMode hideTeamSize value={setup} onChange={changeGame} players={players} />
         <SeatPicker
           clubId={night.clubId}
           people={night.people}

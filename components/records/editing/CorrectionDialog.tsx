@@ -1,4 +1,5 @@
 import {
+  currentGame,
   personNameSchema,
   TakenNames,
   typedGames,
@@ -40,6 +41,7 @@ function CorrectionDialog(props: CorrectionDialogProps): ReactElement {
   const [showsLineUp, setShowsLineUp] = useState(false);
   const save = useVersionedSave(match);
   const { setup, players } = match;
+  const last = currentGame({ games });
 
   const above = ({ draft, change }: DraftProps): ReactElement => (
     <>
@@ -69,6 +71,7 @@ function CorrectionDialog(props: CorrectionDialogProps): ReactElement {
     <ResultDialog
       title={correctionLabel(match)}
       initial={{ setup, players, games: typedGames(setup, games) }}
+      stoppedAt={last.winner || last.ending ? undefined : last}
       above={above}
       onSave={(draft, entries) => save((version) => onSave(draft, entries, version))}
       onSaved={() => {

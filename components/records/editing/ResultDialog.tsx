@@ -2,6 +2,7 @@ import {
   fillsEverySeat,
   type ChosenSeat,
   type Entry,
+  type Game,
   type Seated,
   type Setup,
 } from '@club-scoreboard/core';
@@ -29,6 +30,8 @@ export function chosenSeats(players: Draft['players']): ChosenSeat[] {
 interface ResultDialogProps {
   title: string;
   initial: Draft;
+  /** The game that was in play, in a match that has no result. */
+  stoppedAt?: Game;
   above?: (props: DraftProps) => ReactNode;
   closeLabel?: string;
   onSave: (draft: Draft, entries: Entry[]) => Promise<unknown>;
@@ -70,10 +73,11 @@ export function ResultDialog(props: ResultDialogProps): ReactElement {
         {above?.({ draft, change })}
         {fillsEverySeat(players, setup.teamSize) && (
           <ResultEditor
-            key={JSON.stringify(setup)}
+            key={setup.sport + setup.teamSize}
             setup={setup}
             players={players}
             value={games}
+            stoppedAt={props.stoppedAt}
             onChange={(typed) => change({ games: typed })}
             onTyping={noteEdit}
             onSave={save}

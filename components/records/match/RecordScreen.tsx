@@ -1,13 +1,16 @@
 import {
   correctedState,
   countedWinner,
+  hasScore,
   headlineScore,
   matchTitle,
   nightLabel,
+  playersOfSide,
   ralliesOf,
   replay,
   scoreLine,
   scoreSheet,
+  SIDES,
   winnerLabel,
   type MatchState,
   type MatchStatus,
@@ -30,7 +33,7 @@ import { openNight } from '@/hooks/records/navigation';
 import { useMatchRecord, type RecordView } from '@/hooks/records/useMatchRecord';
 import { useAccount } from '@/stores/account';
 
-import { hasScore, statusPill } from '../wording';
+import { statusPill } from '../wording';
 import { CasualActions } from './CasualActions';
 import { ChangeList } from './ChangeList';
 import { MatchDetails } from './MatchDetails';
@@ -85,17 +88,20 @@ function Links({ record: { match, night } }: { record: RecordView }): ReactEleme
   if (!club || !night) return null;
   return (
     <>
-      <View className="-mx-2 flex-row flex-wrap justify-around">
-        {players.map(({ seat, playerId, name }) => (
-          <Button
-            key={seat}
-            variant="text"
-            icon="person"
-            label={name}
-            aria-label={`${name}'s page`}
-            className="basis-1/2"
-            onPress={() => playerId && openPlayer(club.id, playerId)}
-          />
+      <View className="flex-row">
+        {SIDES.map((side) => (
+          <View key={side} className="flex-1">
+            {playersOfSide(players, side).map(({ seat, playerId, name }) => (
+              <Button
+                key={seat}
+                variant="text"
+                icon="person"
+                label={name}
+                aria-label={`${name}'s page`}
+                onPress={() => playerId && openPlayer(club.id, playerId)}
+              />
+            ))}
+          </View>
         ))}
       </View>
       <Row
@@ -118,7 +124,7 @@ function RecordBody({ record }: { record: RecordView }): ReactElement {
   return (
     <TwoColumns>
       <>
-        {hasScore(match) ? (
+        {hasScore(games) ? (
           <FinalScore
             players={players}
             score={headlineScore(setup, games)}
@@ -143,7 +149,7 @@ function RecordBody({ record }: { record: RecordView }): ReactElement {
         )}
         <Links record={record} />
         <Actions record={record} />
-        {setup.sport === 'carrom' && hasScore(match) && (
+        {setup.sport === 'carrom' && hasScore(games) && (
           <ScoreSheet setup={setup} players={players} lines={sheetOf(match, state)} />
         )}
         {setup.sport === 'tt' && games.length > 1 && (

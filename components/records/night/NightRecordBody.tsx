@@ -1,5 +1,4 @@
 import { isolated, SPORTS, type MatchSummary, type NightRecord } from '@club-scoreboard/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,13 +11,13 @@ import { Button } from '@/components/ui';
 import { useClub } from '@/hooks/club/useClubs';
 import { deleteEmptyNight } from '@/hooks/records/actions';
 import type { NightOptions } from '@/hooks/records/navigation';
-import { useKeptScroll } from '@/hooks/records/useKeptScroll';
 import { useUnsyncedMatches } from '@/hooks/records/useUnsyncedMatches';
 import { goBack } from '@/hooks/shared/goBack';
 import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
 import { AddResultDialog } from '../editing/AddResultDialog';
+import { LongList } from '../LongList';
 import { MatchRow } from '../MatchRow';
 import { NightStandings } from './NightStandings';
 
@@ -61,7 +60,6 @@ export function NightRecordBody({
   const [adding, setAdding] = useState(options.add === 'result');
   const club = useClub(night.clubId).data;
   const unsynced = useUnsyncedMatches();
-  const keptScroll = useKeptScroll<MatchSummary>();
   const columns = useWindowDimensions().width >= SIDE_BY_SIDE_FROM ? 2 : 1;
 
   const player = night.people.find((person) => person.playerId === playerId);
@@ -116,8 +114,7 @@ export function NightRecordBody({
 
   return (
     <>
-      <FlashList
-        {...keptScroll}
+      <LongList
         data={matches.filter(hasPlayer).reverse()}
         numColumns={columns}
         renderItem={renderItem}

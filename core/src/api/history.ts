@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { sportSchema } from '../match/setup';
 import { endpoint } from './endpoint';
-import { clubParams, idSchema, okSchema, timeSchema } from './fields';
+import { boundedText, clubParams, idSchema, okSchema, timeSchema } from './fields';
 import { matchSummarySchema } from './matches';
 import { playerParams } from './players';
 import { personSchema } from './tonight';
@@ -17,11 +17,11 @@ export const historyFilterSchema = z.object({
 });
 export type HistoryFilter = z.infer<typeof historyFilterSchema>;
 
+const BAD_CURSOR = 'Send the cursor that the page before gave';
+
 const historyQuerySchema = historyFilterSchema.extend({
-  cursor: z
-    .string()
-    .max(60)
-    .regex(/^\d{1,16}_[\da-f-]{36}$/, 'Send the cursor that the page before gave')
+  cursor: boundedText(60, BAD_CURSOR)
+    .regex(/^\d{1,16}_[\da-f-]{36}$/, BAD_CURSOR)
     .optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;

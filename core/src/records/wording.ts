@@ -5,6 +5,7 @@ import type { HistoryFilter, NightRecord } from '../api/history';
 import type { MatchOrigin } from '../api/matches';
 import type { Game } from '../match/game';
 import { SPORT_LABELS } from '../match/labels';
+import { endingOf } from '../match/outcome';
 import { SPORTS, type Sport } from '../match/setup';
 import { countsInStats, type MatchStatus } from '../match/status';
 import { isolated } from '../text';
@@ -26,6 +27,11 @@ export function gamesPlayed(games: readonly Game[]): Game[] {
     (game, index) =>
       index === 0 || game.winner || game.queen || game.ending || game.scoreA + game.scoreB > 0,
   );
+}
+
+export function hasScore(games: readonly Game[]): boolean {
+  const ending = endingOf(games);
+  return ending !== 'noScore' && ending !== 'walkover';
 }
 
 /** It was typed in or imported afterwards, so nobody knows where or when it was played. */

@@ -5,8 +5,8 @@ import { countCasualUsage, sizeOf } from './casualQuota';
 import { findMatch, lockOwnMatch } from './rows';
 
 // A SQLite write blocks the process, so one step is as long as a point may have to wait.
-const MATCHES_PER_STEP = 50;
-const EVENTS_PER_STEP = 2000;
+const MATCHES_PER_STEP = 25;
+const EVENTS_PER_STEP = 1000;
 
 export async function deleteCasualMatch(
   tx: Transaction,

@@ -24,6 +24,7 @@ import { selectPeople } from '../players/people';
 import { readSeats } from '../players/seats';
 import { Refusal } from '../Refusal';
 import { readSession } from './nights';
+import { dropUnusedVisits } from './pastNights';
 import { addUnseatedMatches, checkInsFor } from './unseated';
 
 type Seated = { seat: Seat; playerId: string };
@@ -83,6 +84,7 @@ async function amend(
     userId: null,
   }));
   const after = await correctMatch(tx, before, { ...edit, seats });
+  if (reseated) await dropUnusedVisits(tx, [night.id]);
   if (after !== before) await logChange(tx, { kind, userId, before, after, reseated });
   return after;
 }

@@ -4,17 +4,20 @@ import {
   formatLabel,
   type Game,
   gamesPlayed,
+  hasScore,
   MODE_LABELS,
+  placeOfGame,
+  type Rules,
   rulesOf,
   type Seat,
   SEATS,
-  setsOf,
+  seatsFor,
+  type Setup,
   shownStatus,
   SPORT_LABELS,
   wasTyped,
 } from '@club-scoreboard/core';
 import { stringify } from 'csv-stringify/sync';
-import { LRUCache } from 'lru-cache';
 
 import type { MatchRow } from '../database/tables';
 import { setupOf } from '../matches/log';
@@ -37,7 +40,7 @@ export interface ExportedMatch extends Pick<MatchRow, (typeof EXPORTED_COLUMNS)[
   scorer: string | null;
 }
 
-export type ExportedPlayers = Partial<Record<Seat, { id: string; name: string }>>;
+export type ExportedPlayers = Map<Seat, { id: string; name: string }>;
 
 // Each side's score has a column of its own, since a spreadsheet reads "11-9" as a date.
 const COLUMNS = [
@@ -81,49 +84,58 @@ function toTextCell(typed: string): string {
   return stringify([[marked.replace(FORMULA_AFTER_SEMICOLON, ";'")]], options);
 }
 
-// A club has few names and setups, and each fills thousands of cells.
-const textCells = new LRUCache<string, string>({ max: 10_000, memoMethod: toTextCell });
-
-function text(typed: string | null | undefined): string {
-  return typed ? textCells.memo(typed) : '';
+function remembering<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => made.get(key) ?? (made.set(key, make(key)).get(key) as Value);
 }
 
-function utc(time: number | null): string {
-  return time === null ? '' : new Date(time).toISOString().slice(0, 19).replace('T', ' ');
-}
-
-/** One row for each game. */
-export function csvRows(match: ExportedMatch, players: ExportedPlayers): string {
-  const setup = setupOf(match);
-  const games = gamesPlayed(JSON.parse(match.games) as Game[]);
-  const ending = endingOf(games);
-  const { addsUp, bestOf } = rulesOf(setup);
-  const setOf = (index: number): number =>
-    bestOf === 1 ? 1 : setsOf(setup, games.slice(0, index + 1)).length;
-  const start = [
-    match.night,
-    ...(wasTyped(match) ? ['', ''] : [utc(match.startedAt), utc(match.endedAt)]),
-    text(match.stationLabel),
+function describeSetup(json: string): { setup: Setup; rules: Rules; labels: string; cell: string } {
+  const setup = setupOf({ setup: json });
+  const labels = [
     SPORT_LABELS[setup.sport],
-    text(formatLabel(setup)),
+    toTextCell(formatLabel(setup)),
     MODE_LABELS[setup.mode],
-    ...SEATS.map((seat) => text(players[seat]?.name)),
-    shownStatus(match),
-    countsInStats(match.status) ? match.winner : '',
-  ].join();
-  const playerIds = SEATS.flatMap((seat) => players[seat]?.id ?? []).join(' ');
-  const rows = games.map(({ scoreA, scoreB, winner, queen }, index) => [
-    start,
-    index + 1,
-    ...(ending === 'noScore' || ending === 'walkover' ? ['', ''] : [scoreA, scoreB]),
-    winner,
-    queen === 'none' ? 'Not covered' : text(queen && players[queen]?.name),
-    text(match.scorer),
-    match.id,
-    addsUp ? setOf(index) : '',
-    ending === 'retired' || ending === 'walkover' ? ending : '',
-    text(match.setup),
-    playerIds,
-  ]);
-  return `${rows.join('\r\n')}\r\n`;
+  ];
+  return { setup, rules: rulesOf(setup), labels: labels.join(), cell: toTextCell(json) };
+}
+
+const DAY_SECONDS = 86_400;
+
+/** Writes a row for each game. It remembers names, setups and times, as each fills many cells. */
+export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) => string {
+  const text = remembering((typed: string | null | undefined) => (typed ? toTextCell(typed) : ''));
+  const described = remembering(describeSetup);
+  const iso = (seconds: number): string => new Date(seconds * 1000).toISOString();
+  const date = remembering((days: number) => iso(days * DAY_SECONDS).slice(0, 10));
+  const time = remembering((seconds: number) => iso(seconds).slice(11, 19));
+  const utc = (ms: number | null): string => {
+    const seconds = Math.floor((ms ?? 0) / 1000);
+    return ms === null
+      ? ''
+      : `${date(Math.floor(seconds / DAY_SECONDS))} ${time(seconds % DAY_SECONDS)}`;
+  };
+
+  return (match, players) => {
+    const { setup, rules, labels, cell } = described(match.setup);
+    const games = gamesPlayed(JSON.parse(match.games) as Game[]);
+    const ending = endingOf(games);
+    const times = wasTyped(match) ? ',' : `${utc(match.startedAt)},${utc(match.endedAt)}`;
+    const names = SEATS.map((seat) => text(players.get(seat)?.name));
+    const outcome = `${shownStatus(match)},${countsInStats(match.status) ? match.winner : ''}`;
+    const start = `${match.night},${times},${text(match.stationLabel)},${labels},${names},${outcome}`;
+    const ids = seatsFor(setup.teamSize)
+      .map((seat) => players.get(seat)?.id)
+      .join(' ');
+    const end = `${ending === 'retired' || ending === 'walkover' ? ending : ''},${cell},${ids}`;
+
+    let rows = '';
+    for (const [index, { scoreA, scoreB, winner, queen }] of games.entries()) {
+      const scores = hasScore(games) ? `${scoreA},${scoreB}` : ',';
+      const covered = queen === 'none' ? 'Not covered' : text(queen && players.get(queen)?.name);
+      const set = rules.addsUp ? placeOfGame(setup, games, index).set : '';
+      const game = `${index + 1},${scores},${winner ?? ''},${covered}`;
+      rows += `${start},${game},${text(match.scorer)},${match.id},${set},${end}\r\n`;
+    }
+    return rows;
+  };
 }

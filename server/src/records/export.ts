@@ -10,7 +10,7 @@ import { withKept } from '../players/find';
 import { nameInClub } from '../players/names';
 import {
   CSV_HEAD,
-  csvRows,
+  csvWriter,
   EXPORTED_COLUMNS,
   type ExportedMatch,
   type ExportedPlayers,
@@ -63,23 +63,27 @@ async function readPlayers(
     .where('clubId', '=', clubId)
     .where('alias', 'is not', null)
     .execute();
-  const byId = new Map(players.map((player) => [player.id, player]));
+  const byId = new Map(
+    players.map(({ id, keptId, kind, shownName: name }) => [
+      id,
+      { id: kind === 'guest' ? `guest:${keptId}` : keptId, name: shownName(name) },
+    ]),
+  );
   const aliases = new Map(visits.map(({ id, alias }) => [id, alias]));
-  return (seats) => {
-    const named: ExportedPlayers = {};
-    for (const seated of seats.split(',')) {
-      const [seat, playerId, checkInId] = seated.split(' ') as [Seat, string, string];
-      const { keptId = playerId, kind, shownName: name = '' } = byId.get(playerId) ?? {};
-      const id = kind === 'guest' ? `guest:${keptId}` : keptId;
-      named[seat] = { id, name: aliases.get(checkInId) ?? shownName(name) };
-    }
-    return named;
-  };
+  return (seats) =>
+    new Map(
+      seats.split(',').map((seated) => {
+        const [seat, playerId, checkInId] = seated.split(' ') as [Seat, string, string];
+        const { id = playerId, name = '' } = byId.get(playerId) ?? {};
+        return [seat, { id, name: aliases.get(checkInId) ?? name }];
+      }),
+    );
 }
 
 async function* csvPages(db: Database, clubId: string, query: ExportQuery): AsyncGenerator<string> {
   yield CSV_HEAD;
   const playersIn = await readPlayers(db, clubId);
+  const csvRows = csvWriter();
   let page = await readPage(db, clubId, query, undefined);
   while (page.length > 0) {
     yield page.map((match) => (match.seats ? csvRows(match, playersIn(match.seats)) : '')).join('');

@@ -112,7 +112,7 @@ export async function deleteEmptyNight(tx: Transaction, clubId: string, id: stri
 }
 
 /** Drops what unseated matches had made in these nights, and no match needs any more. */
-export async function dropEmptyNights({ db }: Transaction, sessionIds: string[]): Promise<void> {
+export async function dropUnusedVisits({ db }: Transaction, sessionIds: string[]): Promise<void> {
   if (sessionIds.length === 0) return;
   await db
     .deleteFrom('checkIns')

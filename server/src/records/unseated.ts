@@ -9,7 +9,7 @@ import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
 import { appendToLog } from '../matches/log';
 import { ensureCheckIns } from '../players/checkIns';
 import { storeResults } from '../players/results';
-import { dropEmptyNights } from './pastNights';
+import { dropUnusedVisits } from './pastNights';
 
 /** A match that names its players and its night, and was never seated here. */
 export interface UnseatedMatch extends Omit<NewMatch, 'players' | 'startedAt'> {
@@ -124,7 +124,7 @@ export async function removeMatches(
       .where('id', 'in', ids)
       .returning('sessionId')
       .execute();
-    await dropEmptyNights(tx, [...new Set(removed.flatMap(({ sessionId }) => sessionId ?? []))]);
+    await dropUnusedVisits(tx, [...new Set(removed.flatMap(({ sessionId }) => sessionId ?? []))]);
   }
   tellClub(tx, clubId, 'records');
   await tx.reactions.clubChanged(tx, clubId);

@@ -1,8 +1,9 @@
 import { api, type Setup } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
+import type { TestClient } from './client';
 import { createTestClub, type TestClub } from './club';
-import type { TestServer, TestUser } from './server';
+import type { TestServer } from './server';
 
 export const SINGLES: Setup = { sport: 'tt', format: 'tt10', mode: 'player', teamSize: 1 };
 
@@ -15,7 +16,7 @@ export function pointsForA(count: number, firstSeq = 1) {
   }));
 }
 
-export async function startCasualMatch(user: TestUser): Promise<string> {
+export async function startCasualMatch(user: TestClient): Promise<string> {
   const id = randomUUID();
   const players = [
     { seat: 'A1' as const, name: 'Me', isMe: true },
