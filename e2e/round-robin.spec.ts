@@ -54,6 +54,6 @@ test('a round robin seats each fixture in one tap, and takes typed results and c
   await button(page, 'Share Round robin').click();
   await expect(page.getByTestId('toast')).toContainText('Round robin copied');
   const shared = await page.evaluate(() => navigator.clipboard.readText());
-  expect(shared).toContain('5 of 10 played\n1. Asha: 4 pts, won 2, lost 0');
+  expect(shared).toContain('5 of 10 played\n1. Asha: won 2, lost 0, points 4');
   expect(shared).toContain('Dev beat Ben 12–10');
 });

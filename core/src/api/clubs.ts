@@ -16,8 +16,6 @@ import {
   timeSchema,
 } from './fields';
 
-export { firstStations, mergeStations } from '../clubs/stations';
-
 export const roleSchema = z.enum(['owner', 'staff', 'member']);
 export type Role = z.infer<typeof roleSchema>;
 

@@ -162,9 +162,9 @@ describe('fixtures', () => {
     ).toBe(
       [
         'Round robin · Table tennis · To 11 · 1 of 3 played',
-        '1. q: 2 pts, won 1, lost 0',
-        '2. p: 1 pts, won 0, lost 1',
-        '3. r: 0 pts, won 0, lost 0',
+        '1. q: won 1, lost 0, points 2',
+        '2. p: won 0, lost 1, points 1',
+        '3. r: won 0, lost 0, points 0',
         '',
         'q beat p 11–7',
       ].join('\n'),

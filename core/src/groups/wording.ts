@@ -43,7 +43,7 @@ export function groupProgress({ setup, fixtures, table }: Group): string {
 export function groupText(group: Group): string {
   const table = group.table.map(
     (row) =>
-      `${row.place}. ${entrantName(row)}${row.withdrawn ? ' (withdrawn)' : ''}: ${row.matchPoints} pts, won ${row.won}, lost ${row.lost}`,
+      `${row.place}. ${entrantName(row)}${row.withdrawn ? ' (withdrawn)' : ''}: won ${row.won}, lost ${row.lost}, points ${row.matchPoints}`,
   );
   const results = group.table.flatMap((row) =>
     group.table.flatMap((other) => {

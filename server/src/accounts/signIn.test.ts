@@ -1,7 +1,10 @@
 import { api } from '@club-scoreboard/core';
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 
-import { TestClient, testServer } from '../testing';
+import { readFixture } from '../database/testing/fixtures';
+import { TestClient, TestClock, testFolder, testServer } from '../testing';
 import { ensureUser } from './users';
 
 const MINUTE = 60_000;
@@ -221,6 +224,27 @@ describe('a phone number', () => {
     expect(await signInAs(server, { phone })).toEqual(withCode);
     expect((await signInAs(server, { phone: '+447700900456' })).address).toBe('+447700900456');
   });
+});
+
+test('on data that format 1 wrote, numbers reach their accounts and a scoring device is known', async () => {
+  const { backup, at, accounts } = readFixture(1);
+  const DATA_DIR = testFolder();
+  copyFileSync(backup, join(DATA_DIR, 'club-scoreboard.sqlite'));
+  const server = await testServer({ env: { DATA_DIR }, clock: new TestClock(at) });
+  const typings = {
+    ben: { phone: '07700 900123', countryCode: '+44' },
+    chen: { phone: '+44 (0)7700 900456' },
+  };
+  for (const [who, typed] of Object.entries(typings)) {
+    const { code } = await ask(server, typed);
+    expect((await verify(server, { ...typed, code })).user.id).toBe(accounts[who].id);
+  }
+
+  const body = { email: 'olive@example.org' };
+  for (let sent = 0; sent < 5; sent++) await server.anonymous.send(api.requestSignIn, { body });
+  await expect(ask(server, body)).rejects.toMatchObject({ status: 429 });
+  const olivesPhone = new TestClient(server.url, '', accounts.olive.deviceId);
+  await expect(ask(server, body, olivesPhone)).resolves.toHaveProperty('code');
 });
 
 test('000000 gives one user per address in the demo, and is refused elsewhere', async () => {

@@ -2,11 +2,11 @@ import type { User } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
 import { readUser } from '../accounts/users';
-import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from './members';
-import { leaveNotice } from './notices';
 import type { Transaction } from '../context';
 import type { MembershipRow } from '../database/tables';
 import { lockClub, tellClub, tellUser } from '../live/changes';
+import { checkNotLastOwner, endMembership, membershipsOf, otherRoles } from './members';
+import { leaveNotice } from './notices';
 
 export async function rename(tx: Transaction, userId: string, displayName: string): Promise<User> {
   await tx.db
