@@ -17,12 +17,8 @@ const SHORTLIST = 16;
 /** One partner met again weighs more than all four pairs of opponents. */
 const PARTNER_WEIGHT = 5;
 
-/** The three ways to make two pairs of four people, each in the order of the seats. */
-const PAIRINGS = [
-  [0, 1, 2, 3],
-  [0, 2, 1, 3],
-  [0, 3, 1, 2],
-];
+/** People by their place in the shortlist, in the order of the seats. */
+type Four = readonly [number, number, number, number];
 
 function median(values: Iterable<number>): number {
   const sorted = [...values].sort((first, second) => first - second);
@@ -54,38 +50,49 @@ function countTurns(
   return { games, lastMatch };
 }
 
-/** Gives the weight of the meetings that a line-up would repeat. People go by their place in `ids`. */
-function repeatsAmong(ids: readonly string[], played: Played): (lineUp: number[]) => number {
-  const places = new Map(ids.map((id, place) => [id, place]));
-  const pair = (first: number, second: number): number => first * ids.length + second;
-  const partnered = new Uint16Array(ids.length ** 2);
-  const opposed = new Uint16Array(ids.length ** 2);
+/** Gives the weight of the meetings that a line-up would repeat. */
+function repeatsAmong(shortlist: readonly string[], played: Played): (...four: Four) => number {
+  const size = shortlist.length;
+  const places = new Map(shortlist.map((id, place) => [id, place]));
+  const [partnered, opposed] = [new Uint16Array(size * size), new Uint16Array(size * size)];
+  const met = (times: Uint16Array, one: number, other: number): number =>
+    times[one * size + other] ?? 0;
   for (const { players } of played) {
-    for (const one of players.filter(({ checkInId }) => places.has(checkInId))) {
-      for (const other of players) {
-        const [first, second] = [places.get(one.checkInId), places.get(other.checkInId)];
-        if (first === undefined || second === undefined) continue;
-        const times = sideOf(one.seat) === sideOf(other.seat) ? partnered : opposed;
-        times[pair(first, second)] = (times[pair(first, second)] ?? 0) + 1;
+    for (const { seat, checkInId } of players) {
+      const one = places.get(checkInId);
+      if (one === undefined) continue;
+      for (const player of players) {
+        const other = places.get(player.checkInId);
+        const times = sideOf(player.seat) === sideOf(seat) ? partnered : opposed;
+        if (other !== undefined) times[one * size + other] = met(times, one, other) + 1;
       }
     }
   }
-  const met = (times: Uint16Array, first = 0, second = 0): number =>
-    times[pair(first, second)] ?? 0;
-  return ([a1, a2, b1, b2]) =>
+  return (a1, a2, b1, b2) =>
     PARTNER_WEIGHT * (met(partnered, a1, a2) + met(partnered, b1, b2)) +
     (met(opposed, a1, b1) + met(opposed, a1, b2) + met(opposed, a2, b1) + met(opposed, a2, b2));
 }
 
-/** Every four of `count` places that begins with `chosen`, those with the earliest places first. */
-function foursFrom(chosen: number[], count: number, fours: number[][] = []): number[][] {
-  if (chosen.length === SEATS.length) fours.push(chosen);
-  else {
-    for (let next = (chosen.at(-1) ?? -1) + 1; next < count; next += 1) {
-      foursFrom([...chosen, next], count, fours);
+/** The line-up that repeats least and has the first `certain` places. A tie goes to earlier places. */
+function freshestFour(size: number, certain: number, repeats: (...four: Four) => number): Four {
+  let best = { four: [0, 1, 2, 3] as Four, weight: Infinity };
+  const weigh = (a1: number, a2: number, b1: number, b2: number): void => {
+    const weight = repeats(a1, a2, b1, b2);
+    if (weight < best.weight) best = { four: [a1, a2, b1, b2], weight };
+  };
+  const end = (nth: number): number => (nth <= certain ? nth : size);
+  for (let a = 0; a < end(1); a += 1) {
+    for (let b = a + 1; b < end(2) && best.weight > 0; b += 1) {
+      for (let c = b + 1; c < end(3); c += 1) {
+        for (let d = c + 1; d < size; d += 1) {
+          weigh(a, b, c, d);
+          weigh(a, c, b, d);
+          weigh(a, d, b, c);
+        }
+      }
     }
   }
-  return fours;
+  return best.four;
 }
 
 function shuffled(ids: readonly string[], random: () => number): string[] {
@@ -114,18 +121,10 @@ export function randomDoubles(
   if (fourth === undefined) return null;
 
   const shortlist = inTurn.slice(0, SHORTLIST).filter((id) => gamesOf(id) <= gamesOf(fourth));
-  const certain = shortlist.flatMap((id, place) => (gamesOf(id) < gamesOf(fourth) ? [place] : []));
-  const repeats = repeatsAmong(shortlist, played);
-  let best = { lineUp: [] as number[], weight: Infinity };
-  for (const four of foursFrom(certain, shortlist.length)) {
-    for (const pairing of PAIRINGS) {
-      const lineUp = pairing.map((index) => four[index] ?? 0);
-      const weight = repeats(lineUp);
-      if (weight < best.weight) best = { lineUp, weight };
-    }
-  }
+  const certain = shortlist.filter((id) => gamesOf(id) < gamesOf(fourth)).length;
+  const four = freshestFour(shortlist.length, certain, repeatsAmong(shortlist, played));
   return seatInOrder(
     SEATS,
-    best.lineUp.flatMap((place) => shortlist[place] ?? []),
+    four.flatMap((place) => shortlist[place] ?? []),
   );
 }
