@@ -21,8 +21,14 @@ export function addRegulars(
 }
 
 /** Adds or renames a regular, or keeps a guest as one. */
-export function savePlayer(clubId: string, playerId: string, name: string): Promise<Player> {
-  return shown(clubId, call(api.savePlayer, { params: { clubId, playerId }, body: { name } }));
+export function savePlayer(
+  clubId: string,
+  playerId: string,
+  name: string,
+  lastSeenAs?: string,
+): Promise<Player> {
+  const params = { clubId, playerId };
+  return shown(clubId, call(api.savePlayer, { params, body: { name, lastSeenAs } }));
 }
 
 export function setArchived(clubId: string, playerId: string, archived: boolean): Promise<Player> {

@@ -9,8 +9,6 @@ import { addRegulars } from '@/hooks/players/actions';
 import { usePlayers } from '@/hooks/players/usePlayers';
 import { showToast } from '@/stores/toast';
 
-const formSchema = z.object({ names: nameListSchema });
-
 interface AddPlayersDialogProps {
   clubId: string;
   onClose: () => void;
@@ -49,7 +47,7 @@ export function AddPlayersDialog({
           {names.map((name) => (
             <Chip
               key={name}
-              label={name}
+              label={known.get(nameKey(name))?.archived ? `${name} · No longer here` : name}
               checked={isChosen(name)}
               onPress={() => setChoices(new Map(choices).set(name, !isChosen(name)))}
             />
@@ -64,7 +62,7 @@ export function AddPlayersDialog({
       needsConnection
       title="Add players"
       submitLabel="Add"
-      schema={formSchema}
+      schema={z.object({ names: nameListSchema(isChosen) })}
       defaultValues={{ names: '' }}
       onSubmit={add}
       onClose={onClose}

@@ -1,12 +1,13 @@
-import { api, unnumbered, type Player } from '@club-scoreboard/core';
+import { unnumbered, type Player } from '@club-scoreboard/core';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog, FormDialog, FormField, Menu, type MenuItem } from '@/components/shared';
+import { ConfirmDialog, Menu, type MenuItem } from '@/components/shared';
 import { savePlayer, setArchived, undoMerge } from '@/hooks/players/actions';
 import { useTask } from '@/hooks/shared/useTask';
 import { showFailure, showToast } from '@/stores/toast';
 
 import { MergeDialog } from './MergeDialog';
+import { RenameDialog } from './RenameDialog';
 
 type Step = 'menu' | 'rename' | 'merge' | 'attach' | { undo: Player['merged'][number] };
 
@@ -31,7 +32,8 @@ export function usePlayerMenu(clubId: string): {
       label: 'Keep as a regular',
       icon: 'person-add',
       hint: 'Their results then count in the stats.',
-      onPress: () => change(savePlayer(clubId, playerId, unnumbered(name)), 'is now a regular'),
+      onPress: () =>
+        change(savePlayer(clubId, playerId, unnumbered(name), name), 'is now a regular'),
     },
     kind === 'regular' && { label: 'Rename', icon: 'edit', onPress: goTo('rename') },
     kind !== 'member' && {
@@ -73,27 +75,7 @@ export function usePlayerMenu(clubId: string): {
         items={items.map((item) => item && { ...item, needsConnection: true })}
         onClose={onClose}
       />
-      <FormDialog
-        open={step === 'rename'}
-        needsConnection
-        title={`Rename ${name}`}
-        submitLabel="Save"
-        schema={api.savePlayer.body}
-        defaultValues={{ name: unnumbered(name) }}
-        onSubmit={(_, changed) => changed.name && savePlayer(clubId, playerId, changed.name)}
-        onClose={onClose}
-      >
-        {({ control, submit }) => (
-          <FormField
-            control={control}
-            name="name"
-            label="Name"
-            autoFocus
-            autoCapitalize="words"
-            onSubmitEditing={submit}
-          />
-        )}
-      </FormDialog>
+      {step === 'rename' && <RenameDialog clubId={clubId} player={player} onClose={onClose} />}
       {(step === 'merge' || step === 'attach') && (
         <MergeDialog
           clubId={clubId}

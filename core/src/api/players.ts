@@ -62,7 +62,16 @@ export const playerApi = {
     summary: 'Add or rename a regular, or keep a guest as one',
     access: 'staff',
     params: playerParams,
-    body: z.object({ name: personNameSchema }),
+    body: z.object({
+      name: personNameSchema,
+      lastSeenAs: z
+        .string()
+        .max(200)
+        .optional()
+        .describe(
+          'The name on show when the form was opened. A rename since then is not overwritten.',
+        ),
+    }),
     response: playerSchema,
   }),
   setPlayerArchived: endpoint({

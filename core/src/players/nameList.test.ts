@@ -36,8 +36,11 @@ it('leaves names as they are', () => {
   expect(readNameList(names.join('\n'))).toEqual(names);
 });
 
-it('names the line that cannot be a name', () => {
+it('names the line that cannot be a name, unless it is left out', () => {
   const long = 'Bring your own bats this week please';
-  expect(nameListSchema.safeParse(`Ann\n${long}`).error?.issues[0]?.message).toContain(long);
-  expect(nameListSchema.safeParse('1.\n2.').error?.issues[0]?.message).toBe('Enter a name');
+  const problem = (text, leftOut) =>
+    nameListSchema((name) => name !== leftOut).safeParse(text).error?.issues[0]?.message;
+  expect(problem(`Ann\n${long}`)).toContain(long);
+  expect(problem(`Ann\n${long}`, long)).toBeUndefined();
+  expect(problem('1.\n2.')).toBe('Enter a name');
 });

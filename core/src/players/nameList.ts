@@ -4,8 +4,6 @@ import { personNameSchema } from '../api/fields';
 import { PLAYER_LIMITS } from '../api/players';
 import { nameKey } from './names';
 
-const LONGEST_LIST = 100 * PLAYER_LIMITS.namesPerList;
-
 // Chat apps put these around numbers and mentions.
 const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const HEADING = /:[*_\s]*$|^((first |last |full |player )?names?\s*)+$|^(player|member)s?$/i;
@@ -43,16 +41,18 @@ export function readNameList(text: string): string[] {
   return [...names.values()];
 }
 
-export const nameListSchema = z
-  .string()
-  .max(LONGEST_LIST, 'That list is too long. Paste it in parts.')
-  .transform(readNameList)
-  .superRefine((names, context) => {
-    const most = PLAYER_LIMITS.namesPerList;
-    if (names.length === 0) context.addIssue('Enter a name');
-    if (names.length > most) context.addIssue(`Add ${most} names at most at a time`);
-    for (const name of names) {
-      const problem = personNameSchema.safeParse(name).error?.issues[0];
-      if (problem) context.addIssue(`${problem.message}: “${name}”`);
-    }
-  });
+/** Gives every name of the list, and checks those that are to be added. */
+export function nameListSchema(isAdded: (name: string) => boolean): z.ZodType<string[], string> {
+  return z
+    .string()
+    .transform(readNameList)
+    .superRefine((names, context) => {
+      const most = PLAYER_LIMITS.namesPerList;
+      if (names.length === 0) context.addIssue('Enter a name');
+      if (names.length > most) context.addIssue(`Add ${most} names at most at a time`);
+      for (const name of names.filter(isAdded)) {
+        const problem = personNameSchema.safeParse(name).error?.issues[0];
+        if (problem) context.addIssue(`${problem.message}: “${name}”`);
+      }
+    });
+}

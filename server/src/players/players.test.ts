@@ -91,6 +91,15 @@ describe('a regular', () => {
     expect(await names()).toEqual(['Asha', 'asha (2)', 'Olive', 'Raj', 'Rita', 'Ro', 'Ro (2)']);
   });
 
+  it('is not renamed by a form that was opened before another rename', async () => {
+    const { owner, on, names } = await clubWithRegulars();
+    const rename = (name) => owner.call(api.savePlayer, on('Rita', { name, lastSeenAs: 'Rita' }));
+    await rename('Rita K');
+    await rename('Rita K');
+    await expect(rename('Reeta')).rejects.toMatchObject({ code: 'changed_elsewhere' });
+    expect(await names()).toContain('Rita K');
+  });
+
   it('can be made of an earlier guest, whose results come along', async () => {
     const { owner, open, on, leaderboard, list } = await clubWithRegulars();
     await (await open([], ['Sam'])).beat('Sam', 'Asha');

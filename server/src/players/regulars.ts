@@ -6,8 +6,12 @@ import { findPlayers, requireKept } from './find';
 import { giveName } from './names';
 
 /** Adds or renames a regular, or keeps a guest as one. The club must be locked. */
-export async function saveRegular(db: Database, clubId: string, saved: NewPlayer): Promise<void> {
-  const { playerId: id, name } = saved;
+export async function saveRegular(
+  db: Database,
+  clubId: string,
+  saved: NewPlayer & { lastSeenAs?: string },
+): Promise<void> {
+  const { playerId: id, name, lastSeenAs } = saved;
   const player = (await findPlayers(db, clubId, [id])).get(id);
   if (!player) return addPlayers(db, clubId, 'regular', [saved]);
   if (player.id !== id) {
@@ -15,6 +19,12 @@ export async function saveRegular(db: Database, clubId: string, saved: NewPlayer
   }
   if (player.userId) throw new Refusal('forbidden', 'A member changes their own name, in Profile');
   if (player.kind === 'regular' && player.shownName === name) return;
+  if (lastSeenAs && lastSeenAs !== player.shownName && name !== player.name) {
+    throw new Refusal(
+      'changed_elsewhere',
+      `Someone has renamed them ${player.shownName} meanwhile`,
+    );
+  }
   await db
     .updateTable('players')
     .set({ kind: 'regular' })

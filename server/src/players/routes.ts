@@ -34,7 +34,7 @@ export const players: Feature = {
     ),
     serve(api.savePlayer, ({ context, params: { clubId, playerId }, body }) =>
       changePlayers(context, clubId, async ({ db }) => {
-        await saveRegular(db, clubId, { playerId, name: body.name });
+        await saveRegular(db, clubId, { playerId, ...body });
         return readPlayer(db, clubId, playerId);
       }),
     ),
