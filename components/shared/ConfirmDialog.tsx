@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Dialog, Text } from '@/components/ui';
 import { useTask } from '@/hooks/shared/useTask';
 
-import { Banner } from './Banner';
+import { DialogFailure } from './DialogFailure';
 
 interface ConfirmDialogProps {
   open: boolean;
@@ -46,6 +46,7 @@ function OpenConfirmDialog({
       onClose={onClose}
       footer={
         <>
+          <DialogFailure text={error} />
           <Button variant="outline" label={cancelLabel} onPress={onClose} />
           <Button
             variant={danger ? 'danger' : 'primary'}
@@ -59,7 +60,6 @@ function OpenConfirmDialog({
     >
       {message ? <Text>{message}</Text> : null}
       {children}
-      <Banner tone="error" text={error} />
     </Dialog>
   );
 }

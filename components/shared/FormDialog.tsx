@@ -10,6 +10,7 @@ import {
 
 import { Banner } from './Banner';
 import { DiscardDialog } from './ConfirmDialog';
+import { DialogFailure } from './DialogFailure';
 
 interface FormDialogProps<Values extends FieldValues, Parsed extends FieldValues> extends Omit<
   SchemaFormOptions<Values, Parsed>,
@@ -75,6 +76,7 @@ function OpenFormDialog<Values extends FieldValues, Parsed extends FieldValues>(
         onClose={cancel}
         footer={
           <>
+            <DialogFailure text={form.failure} />
             <Button variant="outline" label="Cancel" onPress={cancel} />
             <Button
               label={submitLabel}
@@ -89,7 +91,6 @@ function OpenFormDialog<Values extends FieldValues, Parsed extends FieldValues>(
         {savedEarlier && !form.failure && (
           <Banner text="Saved, but not what you typed while it was saving." />
         )}
-        <Banner tone="error" text={form.failure} />
       </Dialog>
       <DiscardDialog open={asking} onConfirm={onClose} onClose={() => setAsking(false)} />
     </>
