@@ -1,4 +1,4 @@
-import { api } from '@club-scoreboard/core';
+import { api, localDateOf } from '@club-scoreboard/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { randomFillSync } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -90,6 +90,19 @@ test('reads and watched matches stay live, also across a server restart', async 
     await stop();
     await eventually(() => expect(app.device.connection.store.getState().online).toBe(false));
     await start();
+  }
+});
+
+test('the list of nights follows check-ins', async () => {
+  const { app, owner, asha, clubId, params } = await setUp();
+  const joined = new Promise(app.live.onResync);
+  app.live.watchClub(clubId);
+  await joined;
+  const nights = app.show(api.listNights, { params });
+  await eventually(() => expect(nights().items).toEqual([]));
+  for (const [before, member] of [owner, asha].entries()) {
+    await member.call(api.checkIn, { params, body: { localDate: localDateOf(Date.now()) } });
+    await eventually(() => expect(nights().items).toMatchObject([{ people: before + 1 }]));
   }
 });
 

@@ -53,7 +53,10 @@ function listen(): void {
 
   account.store.subscribe((now, before) => {
     if (now.user?.id !== before.user?.id) void switchAccount(now);
-    if (now.serverUrl !== before.serverUrl) void connection.check();
+    if (now.serverUrl !== before.serverUrl) {
+      connection.store.setState({ outdated: false });
+      void connection.check();
+    }
     if (before.ready) followToken(now);
   });
   connection.recovered.listen(() => {
@@ -83,7 +86,7 @@ export function startUp(): Promise<void> {
   return (started ??= start());
 }
 
-/** Connects and reads the stored matches, once the first screen is up. A board reads its own. */
+/** Connects and reads the stored matches, once the first screen is up. A scoreboard reads its own. */
 export async function finishStartUp(): Promise<void> {
   await startUp();
   await pause(systemClock);

@@ -8,11 +8,7 @@ import { Button, Text } from '@/components/ui';
 function BlankHalf({ ground }: { ground: string }): ReactElement {
   return (
     <View className={`h-28 flex-1 items-center justify-center ${ground}`}>
-      <Text
-        variant="score"
-        allowFontScaling={false}
-        className="text-[72px] leading-[108px] text-white"
-      >
+      <Text allowFontScaling={false} className="font-digits text-[72px] leading-[108px] text-white">
         0
       </Text>
     </View>

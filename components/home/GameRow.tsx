@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layout';
 import { Pill } from '@/components/shared';
 import { Text } from '@/components/ui';
-import { openBoard } from '@/hooks/night/navigation';
+import { openScoreboard } from '@/hooks/night/navigation';
 
 export function Points({ A, B }: Record<Side, number>): ReactElement {
   return <Text variant="score">{`${A}–${B}`}</Text>;
@@ -43,7 +43,7 @@ export function GameRow({
           <Pill {...PILLS[state]} />
         </>
       }
-      onPress={() => openBoard(id)}
+      onPress={() => openScoreboard(id)}
     />
   );
 }

@@ -2,11 +2,10 @@ import {
   countedWinner,
   fillsEverySeat,
   matchTitle,
-  otherSide,
+  othersWait,
   playersIn,
   rematchLineUp,
   seatedAmong,
-  teamOn,
   usualGameOf,
   WINNER_STAYS_SECONDS,
   winnerStaysLineUp,
@@ -70,11 +69,10 @@ export function OfflineChoices({
     onPlay(lineUp);
   };
 
-  const losers = winner ? teamOn(otherSide(winner), played) : [];
-  const newOpponents = full && !next.players.some(({ checkInId }) => losers.includes(checkInId));
   const isLatest = night.played.at(-1)?.id === match.id;
   const stopped = useStoppedCountdowns((stops) => stops[match.id] === match.events.length);
-  const due = useInForeground() && night.winnerStays && newOpponents && isLatest && !stopped;
+  const due =
+    useInForeground() && night.winnerStays && othersWait(night, played) && isLatest && !stopped;
   const secondsLeft = useCountdown(WINNER_STAYS_SECONDS, (due && title) || null, () => {
     if (next) play(next);
   });

@@ -1,19 +1,11 @@
-import {
-  checkInIdsOf,
-  freePeople,
-  personNameSchema,
-  sideOf,
-  withSameName,
-  type Person,
-} from '@club-scoreboard/core';
+import { freePeople, personNameSchema, withSameName, type Person } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Section } from '@/components/layout';
+import { FreePeople } from '@/components/seating/SeatFillers';
 import type { DraftProps } from '@/components/seating/Seats';
-import { SIDE_COLORS } from '@/components/setup';
-import { FormDialog, FormField, PeopleChips } from '@/components/shared';
-import { Text } from '@/components/ui';
+import { FormDialog, FormField } from '@/components/shared';
+import { Button } from '@/components/ui';
 import { newGuest } from '@/hooks/offline/playOffline';
 import { useAbsentPeople } from '@/hooks/offline/useOfflineNight';
 
@@ -33,14 +25,10 @@ export function OfflinePeople({
   const [naming, setNaming] = useState(false);
   const absent = useAbsentPeople(clubId, night);
   const everyone = [...freePeople(night), ...absent];
-  const toggle = (id: string): void => {
+  const togglePerson = (id: string): void => {
     const arrival = absent.find(({ checkInId }) => checkInId === id);
     if (arrival) onArrive(arrival);
     else draft.togglePerson(id);
-  };
-  const colorOf = (id: string): string | undefined => {
-    const seat = draft.players.find(({ checkInId }) => checkInId === id)?.seat;
-    return seat && SIDE_COLORS[sideOf(seat)];
   };
   const name = personNameSchema.refine(
     (typed) => withSameName(typed, everyone).length === 0,
@@ -48,19 +36,17 @@ export function OfflinePeople({
   );
 
   return (
-    <Section
-      title="Who plays?"
-      action={{ label: 'New name', icon: 'person-add', onPress: () => setNaming(true) }}
-    >
-      <PeopleChips
-        candidates={everyone.map((person) => ({ id: person.checkInId, name: person.name }))}
-        picked={checkInIdsOf(draft.players)}
-        colorOf={colorOf}
-        onToggle={toggle}
+    <>
+      <FreePeople
+        night={{ ...night, people: everyone, staff: false }}
+        draft={{ ...draft, togglePerson }}
       />
-      {everyone.length === 0 && (
-        <Text variant="caption">This device knows nobody in the club yet. Add each name.</Text>
-      )}
+      <Button
+        variant="outline"
+        icon="person-add"
+        label="New name"
+        onPress={() => setNaming(true)}
+      />
       <FormDialog
         open={naming}
         title="New name"
@@ -82,6 +68,6 @@ export function OfflinePeople({
           />
         )}
       </FormDialog>
-    </Section>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { seatsFor, usualGame, type Person } from '@club-scoreboard/core';
+import { playersIn, seatsFor, usualGame, type Person } from '@club-scoreboard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -48,7 +48,7 @@ function OfflineSeating({
     ...known,
     people: [...known.people.filter((person) => !hasArrived(person)), ...arrivals],
   };
-  const sports = [...new Set(night.stations.map(({ sport }) => sport))];
+  const { sports } = night.club;
   const draft = useSeatDraft(night, {
     setup: usualGame(night, sports[0] ?? 'tt'),
     players: [],
@@ -72,7 +72,7 @@ function OfflineSeating({
       back="/club"
       footer={
         <View className="flex-row gap-2">
-          <ServeButton night={night} draft={draft} />
+          {setup.mode !== 'quick' && <ServeButton night={night} draft={draft} />}
           <Button label="Start" className="flex-1" disabled={missing > 0} onPress={start.run} />
         </View>
       }
@@ -84,7 +84,11 @@ function OfflineSeating({
             value={setup.sport}
             onChange={(sport) => draft.setSetup(usualGame(night, sport))}
           />
-          <FormatRow value={setup} onChange={draft.setSetup} />
+          <FormatRow
+            value={setup}
+            onChange={draft.setSetup}
+            players={playersIn(night.people, players)}
+          />
           <Seats night={night} draft={draft} />
           <QuickFills night={night} draft={draft} />
         </View>

@@ -16,6 +16,7 @@ const isNoRecord = oneOf(
   api.getClub,
   api.listMembers,
   api.listAnnouncements,
+  api.listClubNotices,
   api.listScreens,
   api.getTonight,
 );

@@ -44,7 +44,7 @@ export interface Account {
   ensureSaved: () => Promise<void>;
   signIn: (signedIn: SignedIn) => Promise<void>;
   setUser: (user: User) => void;
-  signOut: (options: { deleted: boolean }) => Promise<void>;
+  signOut: (options: { leavesLogs: boolean }) => Promise<void>;
   /** Accounts that had the present one's address on this server, until a restore lost them. */
   formerIds: () => string[];
   setServerAddress: (typed: string) => Promise<void>;
@@ -122,7 +122,7 @@ export function createAccount(platform: Platform): Account {
     return { grant: null, toRevoke: grant ? [...toRevoke, grant] : toRevoke };
   }
 
-  /** A deleted account's logs must not pass to a new account of the same address. */
+  /** An address is kept only for as long as there are logs to pass to its next account. */
   function forgetAddress(): Partial<Stored> {
     const { [stored.user?.id ?? '']: _forgotten, ...addresses } = stored.addresses;
     return { addresses };
@@ -188,13 +188,20 @@ export function createAccount(platform: Platform): Account {
     signIn({ token, user }) {
       const { serverUrl } = store.getState();
       const retired = stored.grant?.token === token ? {} : retireGrant();
-      return change({ ...retired, user, grant: serverUrl ? { serverUrl, token } : null });
+      // A club's screen is used by anyone, so nobody's address stays on it.
+      const addresses = user.screen ? {} : stored.addresses;
+      return change({
+        ...retired,
+        addresses,
+        user,
+        grant: serverUrl ? { serverUrl, token } : null,
+      });
     },
     setUser(user) {
       if (user.id === stored.user?.id) void change({ user });
     },
-    async signOut({ deleted }) {
-      await change({ ...retireGrant(), ...(deleted && forgetAddress()), user: null });
+    async signOut({ leavesLogs }) {
+      await change({ ...retireGrant(), ...(!leavesLogs && forgetAddress()), user: null });
       void maintain();
     },
   };

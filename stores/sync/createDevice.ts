@@ -99,7 +99,7 @@ export function createDevice(platform: Platform): Device {
 
   async function signOut({ deleted = false } = {}): Promise<void> {
     const leaving = matchStore.ofAccount();
-    await account.signOut({ deleted });
+    await account.signOut({ leavesLogs: !deleted && leaving.some(({ own }) => own) });
     for (const known of leaving) known.seen = null;
     if (deleted) await Promise.all(leaving.map(logStorage.erase));
   }

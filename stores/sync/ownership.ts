@@ -7,7 +7,7 @@ import type { MatchLog } from './log';
 import type { DeviceParts } from './parts';
 import type { Platform } from './platform';
 
-const MOVES_PER_PAUSE = 20;
+const MOVES_PER_PAUSE = 5;
 
 /** Games played signed out stay on the device. A sign-in offers once to add them to the account. */
 export interface SignedOutGames {

@@ -66,7 +66,7 @@ export const LATE_MS = 3000;
 
 /** Carries a phone's requests to the real server, each to the fate that `fateOf` gives it. */
 export function unreliableNetwork(
-  world: { time: Timeline; deliver: (request: Request) => Promise<Reply> },
+  world: { time: Timeline; server: object; deliver: (request: Request) => Promise<Reply> },
   fateOf: (request: Request) => Fate,
   isAlive: () => boolean,
 ): AxiosAdapter {
@@ -74,10 +74,11 @@ export function unreliableNetwork(
     new Promise((resolve, reject) => {
       const { time } = world;
       const request = requestOf(config);
-      const answer = (ms: number, reply?: Reply) =>
+      const answer = (ms: number, reply?: Reply, from = world.server) =>
         time.after(ms, () => {
           if (!isAlive()) return;
-          if (reply) resolve(responseOf(config, reply));
+          // A restart breaks the connections that replies are still on.
+          if (reply && from === world.server) resolve(responseOf(config, reply));
           else reject(new Error('Network Error'));
         });
 
