@@ -1,14 +1,14 @@
 import type { Club } from '@club-scoreboard/core';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Spinner } from '@/components/shared';
+import { loadWhenShown } from '@/components/shared/loadWhenShown';
 import { Button, Dialog, Text } from '@/components/ui';
 import { copyInviteCode, shareInvitation } from '@/hooks/club/actions';
 import { useTask } from '@/hooks/shared/useTask';
 import { showFailure } from '@/stores/toast';
 
-const QrCode = lazy(() => import('./QrCode'));
+const QrCode = loadWhenShown(() => import('./QrCode'));
 
 export function Invitation({ club }: { club: Club }): ReactElement | null {
   const { name, inviteCode, inviteLink, autoApprove } = club;
@@ -64,9 +64,7 @@ export function Invitation({ club }: { club: Club }): ReactElement | null {
         footer={<Button label="Done" onPress={closeQr} />}
       >
         <View className="min-h-60 justify-center">
-          <Suspense fallback={<Spinner />}>
-            <QrCode text={inviteLink} label="QR code of the invitation" />
-          </Suspense>
+          <QrCode text={inviteLink} label="QR code of the invitation" />
         </View>
         <Text testID="invite-link" variant="caption" selectable className="text-center">
           {inviteLink}

@@ -1,9 +1,9 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Spinner } from '@/components/shared';
+import { loadWhenShown } from '@/components/shared/loadWhenShown';
 import { useGroups } from '@/hooks/groups/useGroups';
 
-const GroupSection = lazy(() => import('./GroupSection'));
+const GroupSection = loadWhenShown(() => import('./GroupSection'));
 
 interface GroupsProps {
   clubId: string;
@@ -14,10 +14,10 @@ interface GroupsProps {
 export function Groups({ clubId, sessionId }: GroupsProps): ReactElement {
   const groups = useGroups(clubId, sessionId).data;
   return (
-    <Suspense fallback={<Spinner />}>
+    <>
       {groups?.map((group) => (
         <GroupSection key={group.id} clubId={clubId} group={group} />
       ))}
-    </Suspense>
+    </>
   );
 }

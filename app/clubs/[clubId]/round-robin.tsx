@@ -1,15 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Spinner } from '@/components/shared';
+import { loadWhenShown } from '@/components/shared/loadWhenShown';
 
-const NewGroupScreen = lazy(() => import('@/components/groups/NewGroupScreen'));
+const NewGroupScreen = loadWhenShown(() => import('@/components/groups/NewGroupScreen'));
 
 export default function RoundRobinRoute(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
-  return (
-    <Suspense fallback={<Spinner />}>
-      <NewGroupScreen clubId={clubId} />
-    </Suspense>
-  );
+  return <NewGroupScreen clubId={clubId} />;
 }
