@@ -12,7 +12,13 @@ import {
   type RouteName,
 } from '../testing/permissions';
 import { SCREEN_REQUESTS, type ScreenKind } from '../testing/permissions/ofScreens';
-import { type Cast, castRoles, castScreens, type RoleName } from '../testing/roles';
+import {
+  type Cast,
+  castRoles,
+  castScreens,
+  type RoleName,
+  type ScreenCast,
+} from '../testing/roles';
 
 const REFUSALS = /^(403 forbidden|403 not_checked_in|404 not_found|409 scored_elsewhere)$/;
 const FORBIDDEN = { status: 403, body: { code: 'forbidden' } };
@@ -20,11 +26,16 @@ const FORBIDDEN = { status: 403, body: { code: 'forbidden' } };
 let server: TestServer;
 /** Only read, and refused: a request that may change something gets a club of its own. */
 let shared: Cast;
+let sharedScreens: ScreenCast;
+const importId = crypto.randomUUID();
 
 beforeAll(async () => {
   // The demo's fixed code lets a row sign in.
   server = await startTestServer({ mode: 'demo' });
   shared = await castRoles(server);
+  sharedScreens = await castScreens(server);
+  const sheet = PERMISSIONS.saveImport[0][1](shared);
+  await shared.owner.call(api.saveImport, { ...sheet, params: { ...shared.params, importId } });
 });
 afterAll(() => server.close());
 
@@ -69,14 +80,14 @@ const namingIds = rows.filter(({ route }) => /:clubId\/.*:/.test(route.path));
 
 test.each(namingIds)("$title cannot be reached through one's own club", async (row) => {
   const request = row.request(shared);
-  const theirs = { matchId: shared.live.id, sessionId: shared.sessionId };
+  const theirs = { matchId: shared.live.id, sessionId: shared.sessionId, importId };
   const params = { ...(request.params as object), ...theirs, clubId: shared.otherClubId };
   expect(await answer(shared, 'outsider', row.route, { ...request, params })).toBe('404 not_found');
 });
 
 describe.each<ScreenKind>(['station', 'wall'])('a %s screen', (kind) => {
   test('is refused every route that has no row for screens', async () => {
-    const cast = await castScreens(server);
+    const cast = sharedScreens;
     const closed = rows.filter(
       ({ name, route }) => route.access !== 'public' && !SCREEN_REQUESTS[name],
     );
@@ -90,7 +101,7 @@ describe.each<ScreenKind>(['station', 'wall'])('a %s screen', (kind) => {
   );
 
   test.each(requests)('$name $what: $allowed', async ({ name, request, allowed }) => {
-    const cast = await castScreens(server);
+    const cast = allowed ? await castScreens(server) : sharedScreens;
     const told = await cast.screens[kind].send(api[name], request(cast));
     expect(told).toMatchObject(allowed ? { status: 200 } : FORBIDDEN);
   });

@@ -1,7 +1,6 @@
 import { api } from '@club-scoreboard/core';
 import { randomUUID } from 'node:crypto';
 
-import { startPairing } from '../screens/pairing';
 import { addMember } from './club';
 import { SINGLES, startCasualMatch } from './evening';
 import { localDate, openNight, WIN_FOR_A } from './night';
@@ -13,6 +12,8 @@ import type { TestServer } from './server';
  * scores `live`, `finished` and the casual match. The other roles are not checked in.
  */
 export async function castRoles(server: TestServer) {
+  // Hundreds of casts come from one address, which would use up its tries.
+  await server.context.db.deleteFrom('allowances').execute();
   const night = await openNight(server);
   const { owner, club, params } = night;
   const [player, bystander] = night.members;
@@ -62,8 +63,7 @@ export async function castRoles(server: TestServer) {
     regularId,
     groupId,
     spareScreenId,
-    // From an address of its own, as hundreds of casts would use up one address's codes.
-    pairing: await startPairing(server.context, club.id),
+    pairing: await server.anonymous.call(api.startPairing),
     roles: { nobody: server.anonymous, outsider, pending, removed, member, player, staff, owner },
     otherClubId: otherClub.id,
     bystander,
