@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,6 +7,8 @@ import { device } from '@/stores/device';
 import type { DeviceMatch } from '@/stores/matches';
 import { lastActiveAt } from '@/stores/sync/log';
 import type { MatchesState } from '@/stores/sync/matchStore';
+
+import { subscribeLater } from './useMatch';
 
 const LOST_SHOWN_MS = 12 * HOUR_MS;
 const RELEASED_SHOWN_MS = DAY_MS;
@@ -45,12 +48,12 @@ export function useDeviceMatches(test: MatchTest): DeviceMatch[] {
   );
 }
 
-/** Unlike the matches themselves, their ids do not change with each point. */
+/** A moment late, so that going through thousands of matches slows neither a tap nor a sync. */
 export function useDeviceMatchIds(list: keyof typeof LISTS): string[] {
-  return useStore(
-    device.matches,
-    useShallow((state) => matchesWhere(state, LISTS[list]).map(({ id }) => id)),
+  const select = useShallow((state: MatchesState) =>
+    matchesWhere(state, LISTS[list]).map(({ id }) => id),
   );
+  return useSyncExternalStore(subscribeLater, () => select(device.matches.getState()));
 }
 
 const STORAGE_NOTICES = {

@@ -19,6 +19,23 @@ export function useMatch<Part>(id: string, select: (match: DeviceMatch) => Part)
 /** Longer than a point takes to be drawn and acknowledged, and too short to be noticed. */
 const LATER_MS = 100;
 
+/** Calls the listener a moment from now, and a moment after each run of changes to the matches. */
+export function subscribeLater(listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const follow = (): void => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      listener();
+    }, LATER_MS);
+  };
+  follow();
+  const unsubscribe = device.matches.subscribe(follow);
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
 /**
  * Like `useMatch`, but a moment behind: it takes nothing from a tap's frame, and skips a change
  * that is over at once. `select` must keep its identity.
@@ -32,20 +49,6 @@ export function useMatchLater<Part>(
     return match && select(match);
   }, [id, select]);
   const [part, setPart] = useState(read);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const follow = (): void => {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        setPart(read());
-      }, LATER_MS);
-    };
-    follow();
-    const unsubscribe = device.matches.subscribe(follow);
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [read]);
+  useEffect(() => subscribeLater(() => setPart(read())), [read]);
   return part;
 }

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { matchesWhere } from '@/hooks/device/useDeviceMatches';
+import { subscribeLater } from '@/hooks/device/useMatch';
 import { device } from '@/stores/device';
 import type { DeviceMatch } from '@/stores/matches';
 
@@ -21,7 +22,7 @@ export function useUnsyncedMatches(): DeviceMatch[] {
     useCallback(() => {
       const update = (): void => setMatches((held) => (shallow(held, read()) ? held : read()));
       update();
-      return device.matches.subscribe(update);
+      return subscribeLater(update);
     }, []),
   );
   return matches;

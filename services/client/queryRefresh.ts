@@ -1,7 +1,10 @@
 import { api, type ClubTopic, type Endpoint, type Tonight } from '@club-scoreboard/core';
 
+import { inTurn } from '../platform/inTurn';
 import { onLive, onResync } from './live';
 import { refetchWhere, setApiData } from './queries';
+
+const CASUAL_REFRESH_GAP_MS = 500;
 
 type PathTest = (path: string) => boolean;
 
@@ -36,11 +39,17 @@ const TOUCHED_BY: Record<ClubTopic | 'attendance', PathTest> = {
 };
 
 /** Also refreshes the account's own reads, which span its clubs. */
-function refresh(topic: keyof typeof TOUCHED_BY, clubId: string | null): void {
+function refresh(topic: keyof typeof TOUCHED_BY, clubId: string): void {
   // A newer server may name a topic that this app does not know.
   const isTouched = TOUCHED_BY[topic] ?? showsNames;
   void refetchWhere((path, ofClub) => (!ofClub || ofClub === clubId) && isTouched(path));
 }
+
+/** Adding thousands of games to an account brings a message for each. */
+const refreshCasualRecords = inTurn(async () => {
+  await refetchWhere((path, ofClub) => !ofClub && TOUCHED_BY.records(path));
+  await new Promise((resume) => setTimeout(resume, CASUAL_REFRESH_GAP_MS));
+});
 
 function attendanceOf({ session, people }: Tonight): string {
   return [session?.id, ...people.map(({ checkedOutAt }) => checkedOutAt ?? 'here')].join();
@@ -66,10 +75,10 @@ export function refreshQueriesLive(): void {
     attendance.delete(clubId);
     refresh('attendance', clubId);
   });
-  onLive('match:changed', ({ clubId }) => clubId ?? refresh('records', null));
+  onLive('match:changed', ({ clubId }) => clubId ?? refreshCasualRecords());
   onLive('match:scored', ({ clubId, matchId, score, status }) => {
     if (clubId) return;
-    if (status !== 'live' || ended.delete(matchId)) refresh('records', null);
+    if (status !== 'live' || ended.delete(matchId)) void refreshCasualRecords();
     if (status !== 'live') ended.add(matchId);
     setApiData(api.listLiveCasualMatches, {}, (matches) =>
       matches?.map((match) => (match.id === matchId ? { ...match, score, status } : match)),
