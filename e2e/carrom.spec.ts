@@ -14,6 +14,7 @@ import {
 import { chooseFromMenu, expectScore, radio, startCasual, tapHalves } from './support/board';
 import { NightDesk } from './support/night';
 import { countTaps } from './support/taps';
+import { centreOf, touchscreen } from './support/touch';
 
 const QUEEN = 'Queen covered by';
 const wins = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -120,6 +121,19 @@ test('every Undo brings a saved Simple game back into the form', async ({ page }
   await radio(page, 'Asha', 'Winner').click();
   await button(page, 'Save game').click();
   await expectScore(page, 1, 0);
+});
+
+test('quick taps on Undo take back a Simple game each', async ({ page }) => {
+  await startCasual(page, ['Carrom', 'Best of 7']);
+  for (const points of [1, 2, 3]) await saveBoard(page, 'Asha', points, 'Asha');
+  await expectScore(page, 3, 0);
+  await radio(page, 'Chen', 'Winner').click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  const { tap } = await touchscreen(page);
+  const undo = await centreOf(button(page, /^Undo/));
+  for (let count = 0; count < 3; count++) await tap(undo, 30);
+  await expectScore(page, 0, 0);
+  await expect(page.getByTestId('entry-points')).toHaveValue('1');
 });
 
 test('switching match keeps a half-entered form', async ({ page }) => {

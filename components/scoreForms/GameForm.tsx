@@ -10,7 +10,7 @@ import {
   type Setup,
   type TypedAction,
 } from '@club-scoreboard/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Labelled } from '@/components/shared';
@@ -29,6 +29,8 @@ interface GameFormProps {
   /** The match before this game. */
   before: MatchState;
   initial: GameValues;
+  /** A new value starts the form afresh. Unlike `key`, it leaves `besideSave` under the finger. */
+  resetKey?: number;
   /** For a result typed in afterwards, which can also say that time was up or a side gave up. */
   afterwards?: boolean;
   /** Offers no other way to enter the game than the one that it starts with. */
@@ -117,7 +119,20 @@ export function GameForm(props: GameFormProps): ReactElement {
     defaultValues: initial,
     onSubmit: (entered) => problemWith(entered) ?? onSave(actionsOf(setup, entered), entered),
   });
-  const { isSubmitted, errors } = form.formState;
+  // The form's own `isSubmitted` turns true after the reset that a save brings about.
+  const [isSubmitted, setSubmitted] = useState(false);
+  const lastResetKey = useRef(props.resetKey);
+  useLayoutEffect(() => {
+    if (lastResetKey.current === props.resetKey) return;
+    lastResetKey.current = props.resetKey;
+    form.reset(initial);
+    setSubmitted(false);
+  }, [form, initial, props.resetKey]);
+  const submit = (): void => {
+    setSubmitted(true);
+    form.submit();
+  };
+  const { errors } = form.formState;
   const values = form.watch();
   const change = (changes: Partial<GameValues>): void => {
     for (const [name, value] of Object.entries(changes)) {
@@ -127,7 +142,8 @@ export function GameForm(props: GameFormProps): ReactElement {
     onDraft?.({ ...form.getValues() });
   };
   const errorOf: FieldProps['errorOf'] = (name) => errors[name]?.message;
-  const problem = isSubmitted && Object.keys(errors).length === 0 ? problemWith(values) : null;
+  const problem =
+    isSubmitted && !form.busy && Object.keys(errors).length === 0 ? problemWith(values) : null;
   const note = noteOn(setup, before, values);
   const oneBoard = rulesOf(setup).addsUp && ['points', 'coins', 'sides'].includes(values.kind);
   const kinds = otherKinds(props, values.kind);
@@ -174,7 +190,7 @@ export function GameForm(props: GameFormProps): ReactElement {
             label={props.submitLabel(values)}
             className={wide ? 'min-w-[160px]' : 'flex-1 px-2'}
             busy={form.busy}
-            onPress={form.submit}
+            onPress={submit}
           />
         </View>
       </View>

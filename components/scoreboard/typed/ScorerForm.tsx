@@ -24,7 +24,7 @@ export function ScorerForm({ match, keySize, undoKey }: ScorerFormProps): ReactE
   if (!state) return null;
   return (
     <GameForm
-      key={draft.since}
+      resetKey={draft.since}
       setup={setup}
       players={players}
       before={state}
