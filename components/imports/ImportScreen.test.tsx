@@ -32,11 +32,12 @@ const PREVIEW = {
   sheets: [''],
 };
 
-beforeEach(() => {
+beforeEach(async () => {
   jest
     .mocked(call)
     .mockImplementation(async (route) => (route === api.saveImport ? { added: 1 } : PREVIEW));
   renderWithOverlay(<ImportScreen clubId="club" />);
+  await screen.findByText('Import results');
 });
 
 test('a picked file is saved with the answers and changes of its preview', async () => {

@@ -2,7 +2,8 @@ import { ALREADY_IMPORTED, IMPORT_LIMITS, LEFT_OUT_BY_HAND } from '@club-scorebo
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Banner, Chip, FormDialog, FormField } from '@/components/shared';
+import { Banner, FormDialog, FormField } from '@/components/shared';
+import { Switch } from '@/components/ui';
 
 import type { ChangeDialogProps } from './dialogProps';
 import { cellsOf, columnTitle } from './wording';
@@ -46,10 +47,10 @@ export function RowDialog({
       {({ control, watch, setValue }) => (
         <>
           <Banner tone="warning" text={reason} />
-          <Chip
+          <Switch
             label="Import this row"
-            checked={watch('included')}
-            onPress={() => setValue('included', !watch('included'))}
+            value={watch('included')}
+            onChange={(on) => setValue('included', on)}
           />
           {preview.columns.map(
             ({ role }, column) =>

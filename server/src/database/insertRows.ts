@@ -4,8 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from './open';
 import type { Tables } from './tables';
 
-/** Few enough that the same statement comes again and again, and so is prepared once. */
-const ROWS_PER_INSERT = 50;
+const ROWS_PER_ROUND_TRIP = 500;
 
 /** For many rows with the same columns, where Kysely takes longer to build a query than it runs. */
 export async function insertRows<Table extends keyof Tables>(
@@ -14,17 +13,23 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const isNumbered = db.getExecutor().adapter instanceof PostgresAdapter;
-  const tuples = rows.slice(0, ROWS_PER_INSERT).map((_, row) => {
+  const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  // For a statement of several rows, SQLite copies each page that it touches to a journal.
+  const size = isPostgres ? ROWS_PER_ROUND_TRIP : 1;
+  const tuples = rows.slice(0, size).map((_, row) => {
     const first = row * columns.length + 1;
-    return `(${columns.map((_, column) => (isNumbered ? `$${first + column}` : '?')).join()})`;
+    return `(${columns.map((_, column) => (isPostgres ? `$${first + column}` : '?')).join()})`;
   });
-  const start = `insert into "${table}" ("${columns.join('","')}") values `;
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    const some = rows.slice(from, from + ROWS_PER_INSERT) as Record<string, unknown>[];
+  const textFor = (count: number): string =>
+    `insert into "${table}" ("${columns.join('","')}") values ${tuples.slice(0, count).join()}`;
+  const fullText = textFor(size);
+  for (let from = 0; from < rows.length; from += size) {
+    const some = rows.slice(from, from + size) as Record<string, unknown>[];
     const values: unknown[] = [];
     for (const row of some) for (const column of columns) values.push(row[column]);
-    await db.executeQuery(CompiledQuery.raw(start + tuples.slice(0, some.length).join(), values));
+    await db.executeQuery(
+      CompiledQuery.raw(some.length === size ? fullText : textFor(some.length), values),
+    );
   }
 }
 

@@ -36,8 +36,6 @@ function connect(file: string): SqliteDatabase & { inTransaction: boolean } {
   // A reopened WAL database falls back to NORMAL, which can lose a commit in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
-  // Each write has a savepoint, whose journal would otherwise spill into a temporary file.
-  sqlite.pragma('temp_store = MEMORY');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (text) => sqlite.prepare(text),

@@ -11,6 +11,7 @@ import readWorkbook from 'read-excel-file/universal';
 const { bytes, limits } = workerData;
 
 const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_BYTES = 4096;
 const DAY_ZERO = Date.UTC(1899, 11, 30);
 
 /**
@@ -22,7 +23,7 @@ const DAY_ZERO = Date.UTC(1899, 11, 30);
 function delimiterOf(text) {
   const partsNames = (cells) => cells.filter((cell) => /\p{L}/u.test(cell)).length > 1;
   const merits = DELIMITERS.map((delimiter) =>
-    Papa.parse(text.slice(0, 20_000), { delimiter }).data.reduce(
+    Papa.parse(text.slice(0, SAMPLE_BYTES), { delimiter }).data.reduce(
       (sum, cells) => sum + (partsNames(cells) ? 4 : 0) + Math.min(cells.length, 4),
       0,
     ),
@@ -32,7 +33,11 @@ function delimiterOf(text) {
 
 /** @returns {{ sheet: string, data: string[][] }[]} */
 function readText() {
-  const text = new TextDecoder(chardet.detect(bytes) ?? undefined)
+  // chardet is slow on a whole file, and its plain ASCII start says nothing.
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - SAMPLE_BYTES / 2);
+  const text = new TextDecoder(
+    chardet.detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? undefined,
+  )
     .decode(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/([,;]) "/g, '$1"');

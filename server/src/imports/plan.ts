@@ -25,11 +25,12 @@ export interface ImportRequest {
   body: ImportChanges & { file: string };
 }
 
-type FileReading = Reading & Pick<ImportPreview, 'sheet' | 'sheets'>;
-
-export interface Plan extends FileReading, Pick<ImportPreview, 'questions' | 'answered'> {
-  /** Those that saving would add. */
+interface FileReading extends Reading, Pick<ImportPreview, 'sheet' | 'sheets'> {
   results: (Result & { fingerprint: Fingerprint })[];
+}
+
+/** Its results are those that saving would add. */
+export interface Plan extends FileReading, Pick<ImportPreview, 'questions' | 'answered'> {
   /** By the key of each name in the sheet. */
   identities: Map<string, Identity>;
   earlier: EarlierImports;
@@ -40,10 +41,7 @@ export function namedIn({ sides }: Result): Named[] {
 }
 
 /** Reads the chosen sheet, or else the one with the most results. */
-async function readFile({
-  query,
-  body,
-}: ImportRequest): Promise<FileReading & { unedited: Result[] }> {
+async function readFile({ query, body }: ImportRequest): Promise<FileReading> {
   const sheets = await readCells(body.file);
   const readings = [];
   for (const sheet of sheets.filter(({ name }) => name === (body.sheet ?? name))) {
@@ -61,16 +59,16 @@ async function readFile({
     throw fileRefusal('rows');
   if (sheets.length > 1)
     reading.notes.unshift(`Only the sheet "${sheet.name}" is read. Import any other after it.`);
-  return {
-    ...reading,
-    sheet: sheet.name,
-    sheets: sheets.map(({ name }) => name),
-    unedited: asItCame.results,
-  };
+  // A row that staff mend is known again by what the sheet still says.
+  const inSheet = new Map(asItCame.results.map((result) => [result.row, result]));
+  const results = reading.results.map((result) =>
+    Object.assign(result, { fingerprint: fingerprintOf(inSheet.get(result.row) ?? result) }),
+  );
+  return { ...reading, results, sheet: sheet.name, sheets: sheets.map(({ name }) => name) };
 }
 
 /** A file is saved just as it was last previewed. */
-const lastReading = new LRUCache<string, Awaited<ReturnType<typeof readFile>>>(KEEP_THE_LAST);
+const lastReading = new LRUCache<string, FileReading>(KEEP_THE_LAST);
 
 /** What importing this file would do to the club. */
 export async function planImport(
@@ -87,22 +85,10 @@ export async function planImport(
   const digest = digestOf(JSON.stringify(request));
   const read = lastReading.get(digest) ?? (await readFile({ query, body }));
   lastReading.set(digest, read);
-  const { unedited, ...reading } = read;
+  const { results: all, ...reading } = read;
   const earlier = await readEarlierImports(db, clubId);
-  const identities = await identify(
-    db,
-    clubId,
-    reading.results.flatMap(namedIn),
-    earlier.names,
-    body.names,
-  );
+  const identities = await identify(db, clubId, all.flatMap(namedIn), earlier.names, body.names);
 
-  // A row that staff mend is known again by what the sheet still says.
-  const inSheet = new Map(unedited.map((result) => [result.row, result]));
-  const all = reading.results.map((result) => ({
-    ...result,
-    fingerprint: fingerprintOf(inSheet.get(result.row) ?? result),
-  }));
   const repeats = findRepeats(
     all.map(({ fingerprint }) => fingerprint),
     earlier.fingerprints,

@@ -1,4 +1,11 @@
-import { BEST_OF, checkEntries, type Entry, type Queen, type Setup } from '@club-scoreboard/core';
+import {
+  BEST_OF,
+  checkEntries,
+  type Entry,
+  type Format,
+  type Queen,
+  type Setup,
+} from '@club-scoreboard/core';
 
 import type { Result } from './reading';
 import type { RowResult } from './RowReader';
@@ -13,17 +20,17 @@ function setupsFor({ sport, sides, games }: RowResult): [Setup, ...Setup[]] {
   const won = Math.max(...gamesWon(games));
   const bestOf = BEST_OF.find((count) => count >= 2 * won - 1) ?? 7;
   const highs = games.map((game) => Math.max(...game));
-  if (sport === 'carrom') {
-    const base = { sport, mode: 'simple', teamSize } as const;
-    const target = Math.max(...highs) > 25 ? 29 : 25;
-    const points: Setup = { ...base, format: 'points', target, bestOf: bestOf > 1 ? 3 : 1 };
-    return [highs.length === 1 && Math.max(...highs) >= 29 ? { ...base, format: 'pts29' } : points];
+  const highest = Math.max(...highs);
+  if (sport === 'tt') {
+    const to = (format: Format): Setup => ({ sport, format, mode: 'quick', teamSize, bestOf });
+    const isLong = games.length > 0 && Math.min(...highs) >= 20;
+    return isLong ? [to('tt21'), to('tt20')] : [to('tt11'), to('tt10')];
   }
-  const base = { sport, mode: 'quick', teamSize, bestOf } as const;
-  const isLong = games.length > 0 && Math.min(...highs) >= 20;
+  if (games.length === 1 && highest >= 29)
+    return [{ sport, format: 'pts29', mode: 'simple', teamSize }];
+  const target = highest > 25 ? 29 : 25;
   return [
-    { ...base, format: isLong ? 'tt21' : 'tt11' },
-    { ...base, format: isLong ? 'tt20' : 'tt10' },
+    { sport, format: 'points', mode: 'simple', teamSize, target, bestOf: bestOf > 1 ? 3 : 1 },
   ];
 }
 
@@ -31,18 +38,14 @@ function setupsFor({ sport, sides, games }: RowResult): [Setup, ...Setup[]] {
 export function inFormat(result: RowResult): Pick<Result, 'setup' | 'entries' | 'marks'> {
   const { sport, games, winner, queen } = result;
   const marks = queen === null ? [QUEEN_UNKNOWN] : [];
-  const written = games.map(([scoreA, scoreB], index) => {
-    const by: Queen = (index === games.length - 1 && queen) || 'none';
-    return { scoreA, scoreB, ...(sport === 'carrom' && { queen: by }) };
-  });
-  const entries = written.flatMap(({ queen: by, ...score }): Entry[] =>
-    by
-      ? [
-          { type: 'queen', by },
-          { type: 'final', ...score },
-        ]
-      : [{ type: 'final', ...score }],
-  );
+  const queenOf = (game: number): Queen | undefined =>
+    sport === 'tt' ? undefined : (game === games.length - 1 && queen) || 'none';
+  const written = games.map(([scoreA, scoreB], game) => ({ scoreA, scoreB, queen: queenOf(game) }));
+  const entries: Entry[] = [];
+  for (const { scoreA, scoreB, queen: by } of written) {
+    if (by) entries.push({ type: 'queen', by });
+    entries.push({ type: 'final', scoreA, scoreB });
+  }
   const setups = setupsFor(result);
   // A points game would write a total past its target as the target.
   const fits = (setup: Setup): boolean =>
