@@ -21,3 +21,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: size(390, 80),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

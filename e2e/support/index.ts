@@ -123,7 +123,10 @@ export async function createClub(
   });
   for (const member of members) {
     await member.call(api.joinClub, { body: { code: club.inviteCode! } });
-    await owner.call(api.approveMember, { params: { clubId: club.id, userId: member.id } });
+    await owner.call(api.approveMember, {
+      params: { clubId: club.id, userId: member.id },
+      body: {},
+    });
   }
   return club;
 }
