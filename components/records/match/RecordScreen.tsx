@@ -158,9 +158,9 @@ function RecordBody({ record }: { record: RecordView }): ReactElement {
           </Section>
         )}
         <ChangeList changes={changes} players={players} />
-        <MatchDetails match={match} />
       </>
       <>
+        <MatchDetails match={match} />
         {correction && rallies.length > 0 && (
           <Banner text="The points that follow are as they were scored, before the correction." />
         )}

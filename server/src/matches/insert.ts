@@ -41,10 +41,11 @@ export function newMatchRow(
   { setup, ...given }: Omit<NewMatch, 'players'>,
   { events, state }: Log = { events: [], state: startState(setup) },
 ): MatchRow {
-  const row = { ...UNSET, ...given, sport: setup.sport, setup: JSON.stringify(setup) };
+  // Spreading is several times slower here, which an import of 25,000 rows would feel.
+  const row = Object.assign({ sport: setup.sport, setup: JSON.stringify(setup) }, UNSET, given);
   const result = deriveResult(setup, state, row);
   const endedAt = result.status === 'live' ? null : row.endedAt;
-  return { ...row, ...result, endedAt, version: 1, lastSeq: events.length };
+  return Object.assign(row, result, { endedAt, version: 1, lastSeq: events.length });
 }
 
 /** Gives nothing, and changes nothing, where the id is taken. */

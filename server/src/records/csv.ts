@@ -15,7 +15,6 @@ import {
   type Setup,
   shownStatus,
   SPORT_LABELS,
-  wasTyped,
 } from '@club-scoreboard/core';
 import { stringify } from 'csv-stringify/sync';
 
@@ -119,7 +118,8 @@ export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) =>
     const { setup, rules, labels, cell } = described(match.setup);
     const games = gamesPlayed(JSON.parse(match.games) as Game[]);
     const ending = endingOf(games);
-    const times = wasTyped(match) ? ',' : `${utc(match.startedAt)},${utc(match.endedAt)}`;
+    const times =
+      match.origin === 'imported' ? ',' : `${utc(match.startedAt)},${utc(match.endedAt)}`;
     const names = SEATS.map((seat) => text(players.get(seat)?.name));
     const outcome = `${shownStatus(match)},${countsInStats(match.status) ? match.winner : ''}`;
     const start = `${match.night},${times},${text(match.stationLabel)},${labels},${names},${outcome}`;

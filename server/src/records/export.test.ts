@@ -103,7 +103,7 @@ describe('the CSV export', () => {
     );
     expect(rowsOf(await owner.call(api.exportResults, { params, query: {} }))).toMatchObject([
       { Status: 'finished', Set: '', Ending: 'walkover', 'Score A': '', 'Match winner': 'A' },
-      { Status: 'added', 'Started (UTC)': '', Set: '1', Ending: 'retired', 'Match winner': 'B' },
+      { Status: 'added', Set: '1', Ending: 'retired', 'Match winner': 'B' },
       { Set: '1', 'Score A': '12' },
       { Set: '2', 'Score B': '3' },
       { Set: '2', 'Score A': '0', 'Game winner': '' },

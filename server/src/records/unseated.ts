@@ -3,8 +3,8 @@ import type { Entry, MatchOrigin, Seat } from '@club-scoreboard/core';
 import { tellClub } from '../live/changes';
 import type { Transaction } from '../context';
 import { batches } from '../database/batches';
-import { prepared } from '../database/prepared';
-import type { MatchPlayerRow, MatchRow, SessionRow } from '../database/tables';
+import { insertRows } from '../database/insertRows';
+import type { MatchRow, SessionRow } from '../database/tables';
 import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
 import { appendToLog } from '../matches/log';
 import { ensureCheckIns } from '../players/checkIns';
@@ -27,12 +27,6 @@ export interface Arrival {
   origin: MatchOrigin;
   importId?: string;
 }
-
-const insertRow = prepared((db, row: MatchRow) => db.insertInto('matches').values(row));
-
-const insertSeat = prepared((db, row: Omit<MatchPlayerRow, 'userId' | 'typedName'>) =>
-  db.insertInto('matchPlayers').values(row),
-);
 
 /** Gives the next start in a night each time that it is called. */
 async function startsAfterTheOthers(
@@ -85,24 +79,32 @@ export async function addUnseatedMatches(
 ): Promise<MatchRow[]> {
   const nights = matches.map(({ night }) => night);
   const nextStart = await startsAfterTheOthers(tx, nights);
-  const rows: MatchRow[] = [];
-  for (const { night, players: _, entries, log, ...given } of matches) {
+  const rows = matches.map(({ night, players: _, entries, log, ...given }) => {
     const { startedAt = nextStart(night), endedAt = startedAt } = given;
     const home = { clubId, sessionId: night.id, origin, importId: importId ?? null };
     const correction = entries ? JSON.stringify(entries) : (given.correction ?? null);
-    const row = newMatchRow({ ...given, ...home, startedAt, endedAt, correction }, log);
-    await insertRow(tx.db, row);
+    return newMatchRow(Object.assign(given, home, { startedAt, endedAt, correction }), log);
+  });
+  await insertRows(tx.db, 'matches', rows);
+  for (const [index, row] of rows.entries()) {
+    const log = matches[index]?.log;
     if (log) await appendToLog(tx, { ...row, lastSeq: 0 }, log.events, log.state);
-    rows.push(row);
   }
 
   const seats = matches.flatMap(({ id, night, players }) =>
     players.map(({ seat, playerId }) => ({ matchId: id, night, seat, playerId })),
   );
   const checkInIds = await checkInsFor(tx, clubId, seats);
-  for (const [index, { matchId, seat, playerId }] of seats.entries()) {
-    await insertSeat(tx.db, { matchId, seat, playerId, checkInId: checkInIds[index] ?? null });
-  }
+  await insertRows(
+    tx.db,
+    'matchPlayers',
+    seats.map(({ matchId, seat, playerId }, index) => ({
+      matchId,
+      seat,
+      playerId,
+      checkInId: checkInIds[index] ?? null,
+    })),
+  );
   await storeResults(
     tx.db,
     rows.map(({ id }) => id),
