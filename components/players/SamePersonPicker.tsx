@@ -8,6 +8,7 @@ import { Input, Text } from '@/components/ui';
 import { choiceLabel } from './wording';
 
 const MOST_SHOWN = 8;
+const MOST_FOUND = 30;
 
 interface SamePersonPickerProps {
   /** Those with a name like this are offered first. None is chosen until it is tapped. */
@@ -24,16 +25,34 @@ export function SamePersonPicker({
   onChange,
 }: SamePersonPickerProps): ReactElement {
   const [search, setSearch] = useState('');
-  const found = candidates.filter((player) => nameMatches(player.name, search));
-  const alike = withLikeName(name, found);
-  const groups = [
-    { label: 'Like names', players: alike },
-    { label: alike.length > 0 && 'Others', players: found.filter((one) => !alike.includes(one)) },
-  ].filter(({ players }) => players.length > 0);
+  const alike = withLikeName(name, candidates).slice(0, MOST_SHOWN);
+  const others = candidates.filter((player) => !alike.includes(player));
+  const needsSearch = others.length > MOST_SHOWN;
+  const found = needsSearch && !search ? [] : others.filter((one) => nameMatches(one.name, search));
+
+  const chips = (players: Player[]): ReactElement => (
+    <View className="flex-row flex-wrap gap-2">
+      {players.map((player) => (
+        <Chip
+          key={player.playerId}
+          label={choiceLabel(player)}
+          checked={player.playerId === value}
+          onPress={() => onChange(player.playerId === value ? null : player.playerId)}
+        />
+      ))}
+    </View>
+  );
 
   return (
     <View className="gap-2">
-      {candidates.length > MOST_SHOWN && (
+      {alike.length > 0 && (
+        <>
+          <Text variant="caption">Like names</Text>
+          {chips(alike)}
+          {others.length > 0 && <Text variant="caption">Others</Text>}
+        </>
+      )}
+      {needsSearch && (
         <Input
           aria-label="Search by name"
           placeholder="Search by name"
@@ -46,25 +65,12 @@ export function SamePersonPicker({
           }}
         />
       )}
-      {groups.map(({ label, players }) => (
-        <View key={String(label)} className="gap-1.5">
-          {label && <Text variant="caption">{label}</Text>}
-          <View className="flex-row flex-wrap gap-2">
-            {players.slice(0, MOST_SHOWN).map((player) => (
-              <Chip
-                key={player.playerId}
-                label={choiceLabel(player)}
-                checked={player.playerId === value}
-                onPress={() => onChange(player.playerId === value ? null : player.playerId)}
-              />
-            ))}
-          </View>
-          {players.length > MOST_SHOWN && (
-            <Text variant="caption">Search to find the other {players.length - MOST_SHOWN}.</Text>
-          )}
-        </View>
-      ))}
-      {found.length === 0 && <Text variant="caption">Nobody to choose from.</Text>}
+      {found.length > 0 && chips(found.slice(0, MOST_FOUND))}
+      {found.length > MOST_FOUND && <Text variant="caption">Type more to find the others.</Text>}
+      {search !== '' && found.length === 0 && (
+        <Text variant="caption">Nobody else by that name.</Text>
+      )}
+      {candidates.length === 0 && <Text variant="caption">Nobody to choose from.</Text>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS, TakenNames } from '@club-scoreboard/core';
-import { randomUUID } from 'node:crypto';
 
 import { batches } from '../database/batches';
+import { adjacentIds, insertRows } from '../database/insertRows';
 import type { Database } from '../database/open';
 import type { CheckInRow } from '../database/tables';
 import { Refusal } from '../Refusal';
@@ -83,6 +83,7 @@ export async function ensureCheckIns(
   const guestIds = await unusedGuestIds(db, [...players.values()]);
   const inClub = new TakenNames(await lastingNames(db, clubId));
 
+  const nextId = adjacentIds();
   const rows: CheckInRow[] = [];
   const checkInIds = visits.map(({ playerId, sessionId, checkedInAt, checkedOutAt }) => {
     const [player, night] = [players.get(playerId), nights.get(sessionId)];
@@ -90,11 +91,11 @@ export async function ensureCheckIns(
       throw new Refusal('not_found', 'One of those players is not in this club');
     const existing = night.checkInIds.get(player.id);
     if (existing) return existing;
-    const id = guestIds.delete(player.id) ? player.id : randomUUID();
+    const id = guestIds.delete(player.id) ? player.id : nextId();
     const alias = night.add(player, id, inClub);
     rows.push({ id, sessionId, playerId: player.id, alias, checkedInAt, checkedOutAt });
     return id;
   });
-  for (const batch of batches(rows)) await db.insertInto('checkIns').values(batch).execute();
+  await insertRows(db, 'checkIns', rows);
   return checkInIds;
 }

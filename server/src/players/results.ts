@@ -2,6 +2,7 @@ import { COUNTED_STATUSES, type Game, queensCovered, sideOf } from '@club-scoreb
 import { createHash, randomInt } from 'node:crypto';
 
 import { batches } from '../database/batches';
+import { insertRows } from '../database/insertRows';
 import type { Database } from '../database/open';
 import type { MatchPlayerRow, MatchRow, ResultRow } from '../database/tables';
 
@@ -84,9 +85,7 @@ export async function storeResults(db: Database, matchIds: readonly string[]): P
     await db.deleteFrom('results').where('matchId', 'in', ids).execute();
     const seats = new Map(ids.map((id) => [id, [] as KeyedSeat[]]));
     for (const seat of await readKeyedSeats(db, ids)) seats.get(seat.matchId)?.push(seat);
-    for (const rows of batches([...seats.values()].flatMap(rowsOfMatch))) {
-      await db.insertInto('results').values(rows).execute();
-    }
+    await insertRows(db, 'results', [...seats.values()].flatMap(rowsOfMatch));
   }
 }
 
