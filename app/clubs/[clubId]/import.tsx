@@ -1,15 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Spinner } from '@/components/shared';
+import { loadWhenShown } from '@/components/shared/loadWhenShown';
 
-const ImportScreen = lazy(() => import('@/components/imports/ImportScreen'));
+const ImportScreen = loadWhenShown(() => import('@/components/imports/ImportScreen'));
 
 export default function ImportRoute(): ReactElement {
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
-  return (
-    <Suspense fallback={<Spinner />}>
-      <ImportScreen clubId={clubId} />
-    </Suspense>
-  );
+  return <ImportScreen clubId={clubId} />;
 }

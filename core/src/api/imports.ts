@@ -10,6 +10,7 @@ export const IMPORT_LIMITS = {
   cells: 1_500_000,
   cellLength: 500,
   unpackedBytes: 40 * 1024 * 1024,
+  resultsPerClub: 200_000,
   /** Of names, and of rows, in one preview. */
   changes: 5000,
 } as const;

@@ -28,7 +28,10 @@ function releasedPart(answer, released) {
   );
 }
 
-const csvRows = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+// The one value that is meant to differ: the first release exported an added result as corrected.
+const csvRows = (text) =>
+  Papa.parse(text.replaceAll(',added,', ',corrected,'), { header: true, skipEmptyLines: true })
+    .data;
 
 describe.each(RELEASED_FORMATS)('format %i', (format) => {
   const { backup, at, accounts, answers, clubId, liveId } = readFixture(format);

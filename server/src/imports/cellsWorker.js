@@ -1,14 +1,14 @@
-// Turns a file into cells, in a thread whose memory is capped: a small workbook can ask for
-// billions of cells. It is JavaScript, since Node starts a worker without a TypeScript loader.
+// Turns a file into cells, in a process whose memory is capped: a small workbook can ask for
+// billions of cells. It is JavaScript, since it starts without a TypeScript loader.
 import chardet from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 
 /** @typedef {import('./readCells').Sheet} Sheet */
-/** @type {import('./readCells').WorkerInput} */
-const { bytes, limits } = workerData;
+/** @type {import('./readCells').WorkerInput[]} */
+const [{ bytes, limits }] = await once(process, 'message');
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_BYTES = 4096;
@@ -31,7 +31,23 @@ function delimiterOf(text) {
   return DELIMITERS[merits.indexOf(Math.max(...merits))];
 }
 
-/** @returns {{ sheet: string, data: string[][] }[]} */
+let cellCount = 0;
+
+/**
+ * @param {Sheet['rows']} rows
+ * @param {number} row
+ * @param {unknown[]} values
+ */
+function addRow(rows, row, values) {
+  const cells = values.map(toText);
+  cells.length = cells.findLastIndex(Boolean) + 1;
+  if (cells.length > 0) rows.push({ row, cells });
+  cellCount += cells.length;
+  if (rows.length > limits.rows) throw { problem: 'rows' };
+  if (cells.length > limits.columns || cellCount > limits.cells) throw { problem: 'cells' };
+}
+
+/** @returns {Sheet} */
 function readText() {
   // chardet is slow on a whole file, and its plain ASCII start says nothing.
   const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - SAMPLE_BYTES / 2);
@@ -41,9 +57,17 @@ function readText() {
     .decode(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/([,;]) "/g, '$1"');
-  const { data, errors } = Papa.parse(text, { delimiter: delimiterOf(text) });
-  if (errors[0]) throw { problem: 'quotes', row: errors[0].row + 1 };
-  return [{ sheet: '', data }];
+  const rows = [];
+  let row = 0;
+  Papa.parse(text, {
+    delimiter: delimiterOf(text),
+    step: ({ data, errors }) => {
+      row += 1;
+      if (errors.length > 0) throw { problem: 'quotes', row };
+      addRow(rows, row, data);
+    },
+  });
+  return { name: '', rows };
 }
 
 /**
@@ -84,23 +108,17 @@ function toText(cell) {
 async function readSheets() {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === 'd0cf11e0') throw { problem: 'oldWorkbook' };
-  const sheets = signature === '504b0304' ? await readWorkbook(unpack()) : readText();
-  let cellCount = 0;
-  return sheets.map(({ sheet, data }) => {
+  if (signature !== '504b0304') return [readText()];
+  return (await readWorkbook(unpack())).map(({ sheet, data }) => {
     const rows = [];
-    for (const [index, values] of data.entries()) {
-      const cells = values.map(toText);
-      cells.length = cells.findLastIndex(Boolean) + 1;
-      if (cells.length > 0) rows.push({ row: index + 1, cells });
-      cellCount += cells.length;
-      if (rows.length > limits.rows) throw { problem: 'rows' };
-      if (cells.length > limits.columns || cellCount > limits.cells) throw { problem: 'cells' };
-    }
+    data.forEach((values, index) => addRow(rows, index + 1, values));
     return { name: sheet, rows };
   });
 }
 
-parentPort.postMessage(
+// Stays until the server has read the answer and ends it, or is gone itself.
+process.once('disconnect', () => process.exit());
+process.send(
   await readSheets().then(
     (sheets) => ({ sheets }),
     ({ problem = 'unreadable', row }) => ({ problem, row }),

@@ -1,8 +1,7 @@
 import { type ErrorCode, IMPORT_LIMITS } from '@club-scoreboard/core';
 import { LRUCache } from 'lru-cache';
+import { fork } from 'node:child_process';
 import { hash } from 'node:crypto';
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 
 import { Refusal } from '../Refusal';
 import type { Row } from './sheet/cells';
@@ -44,23 +43,25 @@ export function fileRefusal(problem: Problem, row?: number): Refusal {
   return new Refusal(code, row ? `${message}, in row ${row}` : message);
 }
 
-async function runWorker(bytes: Uint8Array): Promise<Outcome> {
-  const limits = { ...IMPORT_LIMITS, rows: rows + ROWS_ABOVE_RESULTS };
-  const worker = new Worker(new URL('./cellsWorker.js', import.meta.url), {
-    workerData: { bytes, limits } satisfies WorkerInput,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
-    execArgv: [],
+/** A process, since a thread that passes its cap in one allocation takes the server down with it. */
+function runWorker(bytes: Uint8Array): Promise<Outcome> {
+  const worker = fork(new URL('./cellsWorker.js', import.meta.url), {
+    execArgv: [`--max-old-space-size=${WORKER_HEAP_MB}`, '--max-semi-space-size=4'],
+    env: { ...process.env, NODE_OPTIONS: '', NODE_EXTRA_CA_CERTS: '' },
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    timeout: WORKER_TIME_MS,
   });
-  try {
-    const signal = AbortSignal.timeout(WORKER_TIME_MS);
-    return (await once(worker, 'message', { signal }))[0] as Outcome;
-  } catch (error) {
-    const { code } = error as { code?: string };
-    if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR') return { problem: 'effort' };
-    throw error;
-  } finally {
-    void worker.terminate();
-  }
+  return new Promise<Outcome>((resolve, reject) => {
+    worker.once('message', resolve).on('error', reject);
+    worker.once('close', (code) => {
+      // 1 is an uncaught error. Running out of memory or time ends it by a signal.
+      if (code === 1) reject(new Error('cellsWorker.js failed'));
+      else resolve({ problem: 'effort' });
+    });
+    const limits = { ...IMPORT_LIMITS, rows: rows + ROWS_ABOVE_RESULTS };
+    worker.send({ bytes, limits } satisfies WorkerInput);
+  }).finally(() => worker.kill());
 }
 
 export const KEEP_THE_LAST = { max: 1, ttl: 120_000, ttlAutopurge: true };

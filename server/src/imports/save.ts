@@ -1,4 +1,4 @@
-import { seatsFor } from '@club-scoreboard/core';
+import { IMPORT_LIMITS, seatsFor } from '@club-scoreboard/core';
 
 import { type Context, type Transaction, write } from '../context';
 import { adjacentIds } from '../database/insertRows';
@@ -143,6 +143,10 @@ export async function saveImport(
   if (question)
     throw new Refusal('invalid_request', `Answer "${question.id}" first. ${question.text}`);
   if (plan.results.length === 0) return 0;
+  const most = IMPORT_LIMITS.resultsPerClub;
+  if (plan.earlier.fingerprints.length + plan.results.length > most) {
+    throw new Refusal('limit_reached', `A club can import ${most} results at most`);
+  }
 
   await write(context, (tx) => begin(tx, given, plan));
   try {

@@ -1,4 +1,5 @@
 import {
+  BOARDS_PER_MATCH,
   type ColumnRole,
   LIMITS,
   otherSide,
@@ -199,9 +200,10 @@ export class RowReader {
     const sides = this.sides(row);
     const named = this.namedWinner(row, sides);
     const { games, unfinished } = this.score(row, named);
-    const found = { sport, sides, games, queen: this.queen(row, sides) };
+    if (games.length > BOARDS_PER_MATCH) throw new LeftOut(`It has over ${BOARDS_PER_MATCH} games`);
+    const queen = this.queen(row, sides);
     if (games.length === 0 || unfinished) {
-      if (named) return { ...found, winner: named };
+      if (named) return { sport, sides, games, queen, winner: named };
       throw new LeftOut(
         `It ${unfinished ? 'was not played out' : 'has no score'}, and names no winner`,
       );
@@ -212,6 +214,6 @@ export class RowReader {
     if (named && named !== winner) {
       throw new LeftOut(`The winner, ${sides[named].join(' & ')}, contradicts the score`);
     }
-    return { ...found, winner };
+    return { sport, sides, games, queen, winner };
   }
 }

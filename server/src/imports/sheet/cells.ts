@@ -11,6 +11,9 @@ export class LeftOut {
   constructor(readonly reason: string) {}
 }
 
+/** Anything longer is no number, score or date, and is not worth the work of finding that out. */
+export const LONGEST_VALUE = 100;
+
 // Letter case matters, since Na and Nan are names.
 const NO_VALUE =
   /^([\p{Pd}?.:_ ]+|#?[nN]\/[aA]|NA|NaN|nan|NaT|null|NULL|None|undefined|```\w*|\\N)$/u;
@@ -33,6 +36,7 @@ export function plain(text: string): string {
 
 /** Also "14.0", "14,0" and "1.4E+01". NaN for anything else. */
 export function numberOf(cell: string): number {
+  if (cell.length > LONGEST_VALUE) return NaN;
   const text = plain(cell).replace(/^'/, '');
   return /^[+-]?\d+([.,]\d*)?(e[+-]?\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }

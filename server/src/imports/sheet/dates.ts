@@ -1,6 +1,6 @@
 import { addDays, isExists } from 'date-fns';
 
-import { numberOf, plain } from './cells';
+import { LONGEST_VALUE, numberOf, plain } from './cells';
 
 /** A date as far as its cell tells it. */
 export interface WrittenDate {
@@ -93,6 +93,7 @@ const NO_YEAR = /^(?:\p{L}+\.?,? )?(\d\d?)[-/.] ?(\d\d?)\.?$/u;
 
 /** The day as it is written: a time and its zone are dropped. */
 export function readDate(cell: string): WrittenDate | null {
+  if (cell.length > LONGEST_VALUE) return null;
   const whole = plain(cell).normalize('NFC').replace(/^'/, '');
   const text = whole
     .replace(TIME_OF_DAY, '')

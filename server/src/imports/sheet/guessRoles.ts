@@ -14,6 +14,9 @@ import { type Column, isValue } from './table';
 /** With fewer rows that say so, a score written winner first cannot be told from a mistake. */
 const ROWS_FOR_A_HABIT = 3;
 
+/** Trying a column as the winner's reads the whole sample. */
+const MOST_TRIES = 6;
+
 const WINNER_FIRST: Partial<Record<ColumnRole, ColumnRole>> = {
   games: 'winnerGames',
   scoreA: 'winnerScore',
@@ -145,7 +148,7 @@ class Guess {
       const isLosers = !suggests(column.heading, 'winner');
       this.give(isLosers === (sideIn(column.heading.words) === 'B') ? 'winner' : 'loser', column);
     }
-    for (const column of headed.length > 0 ? [] : ofMatch) {
+    for (const column of headed.length > 0 ? [] : ofMatch.slice(0, MOST_TRIES)) {
       this.give('winner', column);
       const { agreement, isWinnerFirst } = this.compare();
       const isNumbers = column.filled.every(isValue) && !suggests(column.heading, 'score');

@@ -1,6 +1,6 @@
 import type { Side, Sport } from '@club-scoreboard/core';
 
-import { numberOf, plain } from './cells';
+import { LONGEST_VALUE, numberOf, plain } from './cells';
 import { readHeading, sideIn } from './headings';
 
 export type Outcome = Side | 'draw';
@@ -19,8 +19,9 @@ const SIDE_LABEL =
 export function outcomeReader(cells: string[]): (cell: string) => Outcome | undefined {
   const wordOf = (cell: string): string =>
     Number.isNaN(numberOf(cell)) ? plain(cell).replace(/\.$/, '') : String(numberOf(cell));
-  const used = new Set(cells.map(wordOf));
+  const used = new Set(cells.filter(({ length }) => length < 5).map(wordOf));
   return (cell) => {
+    if (cell.length > LONGEST_VALUE) return undefined;
     const word = wordOf(cell);
     if (word === '0') return used.has('2') || used.has('-1') ? 'draw' : 'B';
     if (word === '-1' || (word === 'a' && used.has('h'))) return 'B';

@@ -32,7 +32,7 @@ export interface Reading extends Pick<ImportPreview, 'skipped' | 'notes' | 'colu
   results: Result[];
 }
 
-const ROWS_PER_TURN = 500;
+const TURN_MS = 20;
 
 /** Reads each row, or says why it is left out. Other requests get their turn meanwhile. */
 export async function readEach<Source extends { row: number }>(
@@ -41,8 +41,12 @@ export async function readEach<Source extends { row: number }>(
 ): Promise<Pick<Reading, 'results' | 'skipped'>> {
   const results: Result[] = [];
   const skipped: Reading['skipped'] = [];
+  let turnEndsAt = 0;
   for (const [index, source] of sources.entries()) {
-    if (index % ROWS_PER_TURN === 0) await setImmediate();
+    if (performance.now() > turnEndsAt) {
+      await setImmediate();
+      turnEndsAt = performance.now() + TURN_MS;
+    }
     try {
       const result = read(source, index);
       if (result) results.push(result);

@@ -1,6 +1,6 @@
 import type { Side } from '@club-scoreboard/core';
 
-import { plain } from './cells';
+import { LONGEST_VALUE, plain } from './cells';
 
 export type Score = [a: number, b: number];
 
@@ -52,6 +52,7 @@ function fromLosersPoints(text: string): Score[] {
 
 /** One game or several, such as "23:16" or "2-1 (11-7, 9-11, 11-5)". */
 export function readScore(cell: string): WrittenScore | null {
+  if (cell.length > LONGEST_VALUE) return null;
   const whole = plain(cell);
   if (LOSERS_POINTS.test(whole)) return { games: fromLosersPoints(whole) };
   const unfinished = UNFINISHED.test(whole);

@@ -5,7 +5,9 @@ import { BEAT, keyOf } from './names';
 import { readScore } from './scores';
 
 export const ROWS_ABOVE_RESULTS = 30;
-const SAMPLE_ROWS = 150;
+const SAMPLE_ROWS = 100;
+/** Enough to tell headings from results. */
+const COMPARED_COLUMNS = 40;
 
 export interface Column {
   index: number;
@@ -66,7 +68,8 @@ interface Described extends Row {
   textColumns: number[];
 }
 
-function describe(row: Row): Described {
+function describe({ row: number, cells }: Row): Described {
+  const row = { row: number, cells: cells.slice(0, COMPARED_COLUMNS) };
   const areValues = row.cells.map((_, column) =>
     cellAt(row, column) ? isValue(cellAt(row, column)) : undefined,
   );
@@ -127,7 +130,9 @@ function findHeadingRows(opening: Described[]): Row[] {
 
 export function findTable(all: Row[]): Table {
   const opening = fullRows(all.slice(0, 2 * ROWS_ABOVE_RESULTS));
-  const top = findHeadingRows(opening.map(describe));
+  const top = findHeadingRows(opening.map(describe)).flatMap((found) =>
+    opening.filter(({ row }) => row === found.row),
+  );
   const start = top[0]?.row ?? opening[0]?.row ?? 0;
   const isHeadings = ({ cells }: Row): boolean =>
     top.some((headings) => headings.cells.every((cell, column) => cell === cells[column]));
