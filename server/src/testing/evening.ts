@@ -26,7 +26,7 @@ export async function startCasualMatch(user: TestClient): Promise<string> {
   return id;
 }
 
-export interface Evening extends TestClub<['Asha', 'Ben']> {
+export interface Evening extends TestClub<readonly ['Asha', 'Ben']> {
   /** Asha beat Ben 10–0. */
   finishedId: string;
   /** Asha leads Ben 3–0 on the second table. The owner scores both. */
