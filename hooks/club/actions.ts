@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import { deleteClub, joinClub } from '@/services/clubs';
-import { shareText } from '@/services/platform/shareText';
+import { share } from '@/hooks/shared/share';
 import { selectClub } from '@/stores/selectedClub';
 import { showFailure, showToast } from '@/stores/toast';
 
@@ -46,5 +46,5 @@ export async function copyInviteCode(code: string): Promise<void> {
 
 export async function shareInvitation({ name, inviteLink, inviteCode }: Club): Promise<void> {
   const text = `Join ${isolated(name)} on Club Scoreboard: ${inviteLink}\nOr choose "Join with code" and enter ${inviteCode}`;
-  if ((await shareText(text)) === 'copied') showToast('Invitation copied');
+  await share('Invitation', text);
 }

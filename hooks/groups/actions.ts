@@ -1,10 +1,9 @@
 import { groupText, type Group } from '@club-scoreboard/core';
 
-import { shareText } from '@/services/platform/shareText';
-import { showToast } from '@/stores/toast';
+import { share } from '@/hooks/shared/share';
 
 export { addEntrant, deleteGroup, setWithdrawn, startGroup } from '@/services/groups';
 
 export async function shareGroup(group: Group): Promise<void> {
-  if ((await shareText(groupText(group))) === 'copied') showToast('Round robin copied');
+  await share('Round robin', groupText(group));
 }

@@ -17,5 +17,3 @@ export function openScoreboard(matchId: string, how: 'navigate' | 'replace' = 'n
 export function returnToClub(): void {
   router.dismissTo('/club');
 }
-
-export const openBoard = openScoreboard;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
-import { shareText } from '@/services/platform/shareText';
-import { showToast } from '@/stores/toast';
+import { share } from '@/hooks/shared/share';
 
 export { addRegulars, mergePlayer, savePlayer, setArchived, undoMerge } from '@/services/players';
 
@@ -10,5 +9,5 @@ export function openPlayer(clubId: string, playerId: string): void {
 }
 
 export async function shareLeaderboard(text: string): Promise<void> {
-  if ((await shareText(text)) === 'copied') showToast('Leaderboard copied');
+  await share('Leaderboard', text);
 }

@@ -1,7 +1,6 @@
 import { nightSummary, type NightRecord } from '@club-scoreboard/core';
 
-import { shareText } from '@/services/platform/shareText';
-import { showToast } from '@/stores/toast';
+import { share } from '@/hooks/shared/share';
 
 export { newId } from '@/services/platform/ids';
 export {
@@ -16,5 +15,5 @@ export {
 } from '@/services/records';
 
 export async function shareNight(night: NightRecord): Promise<void> {
-  if ((await shareText(nightSummary(night))) === 'copied') showToast('Summary copied');
+  await share('Summary', nightSummary(night));
 }

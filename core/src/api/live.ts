@@ -35,8 +35,7 @@ export interface MatchScored {
   status: MatchStatus;
 }
 
-export type ClubTopic =
-  'details' | 'members' | 'announcements' | 'records' | 'players' | 'groups' | 'screens';
+export type ClubTopic = 'details' | 'members' | 'announcements' | 'records' | 'groups' | 'screens';
 
 export interface ServerMessages {
   /** To the match's club, or to the owner of a casual match. */
