@@ -13,7 +13,7 @@ import { datesAt } from '../records/pastNights';
 import { Refusal } from '../Refusal';
 import { digestOf, type EarlierImports, type Fingerprint, readEarlierImports } from './earlier';
 import { identify, type Identity } from './identify';
-import { fileRefusal, KEEP_THE_LAST, readCells } from './readCells';
+import { fileRefusal, KEEP_THE_LAST, lastRead, readCells } from './readCells';
 import { findOwnMatches, findRepeats, fingerprintOf } from './repeats';
 import { best } from './sheet/cells';
 import { questionsOf } from './sheet/dating';
@@ -69,6 +69,11 @@ async function readFile({ query, body }: ImportRequest): Promise<FileReading> {
 
 /** A file is saved just as it was last previewed. */
 const lastReading = new LRUCache<string, FileReading>(KEEP_THE_LAST);
+
+export function forgetLastFile(): void {
+  lastRead.clear();
+  lastReading.clear();
+}
 
 /** What importing this file would do to the club. */
 export async function planImport(

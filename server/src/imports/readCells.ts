@@ -67,7 +67,7 @@ function runWorker(bytes: Uint8Array): Promise<Outcome> {
 export const KEEP_THE_LAST = { max: 1, ttl: 120_000, ttlAutopurge: true };
 
 /** The same file comes again with each change to its preview. */
-const lastRead = new LRUCache<string, Sheet[]>(KEEP_THE_LAST);
+export const lastRead = new LRUCache<string, Sheet[]>(KEEP_THE_LAST);
 
 export async function readCells(base64: string): Promise<Sheet[]> {
   const digest = hash('sha256', base64);

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS, seatsFor } from '@club-scoreboard/core';
 
 import { type Context, type Transaction, write } from '../context';
+import { batches } from '../database/batches';
 import { adjacentIds } from '../database/insertRows';
 import type { ImportRow } from '../database/tables';
 import type { Membership } from '../http/access';
@@ -11,12 +12,9 @@ import { addUnseatedMatches } from '../records/unseated';
 import { Refusal } from '../Refusal';
 import { digestOf, type ImportedName } from './earlier';
 import type { Identity } from './identify';
-import { type ImportRequest, namedIn, type Plan, planImport } from './plan';
+import { forgetLastFile, type ImportRequest, namedIn, type Plan, planImport } from './plan';
 import type { Result } from './sheet/reading';
 import { takeBack } from './takeBack';
-
-/** A live point may have to wait for one batch, and each batch costs a commit. */
-const RESULTS_PER_BATCH = 1000;
 
 type NewImport = Pick<ImportRow, 'id' | 'clubId' | 'userId' | 'digest'>;
 
@@ -148,14 +146,14 @@ export async function saveImport(
     throw new Refusal('limit_reached', `A club can import ${most} results at most`);
   }
 
+  forgetLastFile();
   await write(context, (tx) => begin(tx, given, plan));
   try {
     // By date, so that a batch touches few nights.
     const inOrder = plan.results.toSorted(
       (a, b) => Number(dateOf(a) > dateOf(b)) - Number(dateOf(a) < dateOf(b)),
     );
-    while (inOrder.length > 0) {
-      const results = inOrder.splice(0, RESULTS_PER_BATCH);
+    for (const results of batches(inOrder)) {
       await write(context, (tx) => addResults(tx, given, plan, results));
     }
     await write(context, async (tx) => {

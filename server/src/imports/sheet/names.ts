@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { stripVTControlCharacters } from 'node:util';
 
 import { share } from './cells';
+import type { Named } from './reading';
 
 /** Longer than a player's name may be: such a name is shortened, and its results are kept. */
 const writtenNameSchema = lineSchema('name', 1, 80);
@@ -17,17 +18,21 @@ export const BEAT = / (?:beats?|bt\.?|def\.?|defeat(?:s|ed)) /i;
 export const DASH = / \p{Pd} /u;
 
 // A sheet has few names, and each fills hundreds of cells.
-const cleaned = new LRUCache<string, { name: string; key: string }>({
+const cleaned = new LRUCache<string, Named>({
   max: 20_000,
   memoMethod: (written) => {
     const name = writtenNameSchema.safeParse(stripVTControlCharacters(written)).data ?? '';
-    return { name, key: nameKey(name).replace(/\.$/, '').replaceAll('’', "'") };
+    return { written: name, key: nameKey(name).replace(/\.$/, '').replaceAll('’', "'") };
   },
 });
 
 /** Empty for text that cannot be a name. */
 export function cleanName(written: string): string {
-  return cleaned.memo(written).name;
+  return cleaned.memo(written).written;
+}
+
+export function named(written: string): Named {
+  return cleaned.memo(written);
 }
 
 /** The same for each way in which one name is typed. */

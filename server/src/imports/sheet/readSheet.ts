@@ -7,9 +7,9 @@ import { dateCells } from './dating';
 import { inFormat } from './formats';
 import { guessRoles } from './guessRoles';
 import { suggests } from './headings';
-import { keyOf } from './names';
+import { named } from './names';
 import { isOwnExport, readOwnExport } from './ownExport';
-import { type Named, readEach, type Reading, requireDate, type Result } from './reading';
+import { readEach, type Reading, requireDate, type Result } from './reading';
 import { RowReader } from './RowReader';
 import { type Column, dateHeading, findTable } from './table';
 
@@ -46,8 +46,6 @@ function notesOn(columns: Column[], roles: ColumnRole[], results: Result[]): str
   ];
   return notes.filter(([applies]) => applies).map(([, note]) => note);
 }
-
-const named = (written: string): Named => ({ written, key: keyOf(written) });
 
 /** The results in a sheet's rows. The columns are guessed from the sheet as it came. */
 export async function readSheet(
