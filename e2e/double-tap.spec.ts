@@ -75,7 +75,7 @@ for (const [size, options] of Object.entries({ phone: {}, tablet: TABLET })) {
       inDialog('Close'),
     );
     await onBoth((page) => tapHalves(page, 'A'.repeat(9)));
-    await tap((page) => page.getByTestId('half-A'), 'Rematch', 'Back');
+    await tap((page) => page.getByTestId('half-A'), 'Rematch', 'Back', /Resume/, 'Back');
 
     await tap('Casual game', choice('Best of 3'), choice('Quick'), 'Start');
     await onBoth(typed('entry-A', '10'));

@@ -94,7 +94,7 @@ async function visits() {
     ['clubs/[clubId]/announcements', `${club}/announcements`, 'Pinned'],
     ['games', '/games', /on this device/i],
     ['join', `/join?code=${inviteCode}`, new RegExp(name)],
-    ['clubs/[clubId]/import', `${club}/import`, /Choose a file/],
+    ['clubs/[clubId]/import', `${club}/import`, /[Pp]aste/],
     ['clubs/[clubId]/offline', `${club}/offline`, 'Start'],
     ['clubs/[clubId]/players/index', `${club}/players`, /Members and regulars/],
     ['clubs/[clubId]/players/[playerId]', `${club}/players/${me.id}`, 'Head to head'],
@@ -153,7 +153,7 @@ describe('signed in as the owner of a busy club', () => {
   test.each([
     ['/', ['Create a club']],
     ['/', ['Join with code']],
-    ['/club', ['Add members']],
+    ['/club', ['Add players']],
     ['/club', ['Add guest']],
     ['/club', ['Add: carrom queue']],
     ['/club', ['Club menu', 'Close the night']],

@@ -158,7 +158,7 @@ export async function saveImport(
     }
     await write(context, async (tx) => {
       await advance(tx, given, 'saved');
-      tellClub(tx, clubId, 'players');
+      tellClub(tx, clubId, 'members');
       tellClub(tx, clubId, 'records');
     });
   } catch (error) {

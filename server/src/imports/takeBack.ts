@@ -41,7 +41,7 @@ export async function takeBack(context: Context, clubId: string, id: string): Pr
       added.map(({ playerId }) => playerId),
     );
     await tx.db.deleteFrom('imports').where('id', '=', id).execute();
-    tellClub(tx, clubId, 'players');
+    tellClub(tx, clubId, 'members');
     tellClub(tx, clubId, 'records');
   });
 }
