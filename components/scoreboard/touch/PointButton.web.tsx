@@ -7,7 +7,6 @@ import {
   type MouseEvent,
   type PointerEvent,
   type ReactElement,
-  type TouchEvent,
 } from 'react';
 import { View } from 'react-native';
 
@@ -24,6 +23,11 @@ const fingers = createFingers();
 let unclickedLiftAt = -Infinity;
 window.addEventListener('pointerup', ({ timeStamp }) => (unclickedLiftAt = timeStamp), true);
 window.addEventListener('keydown', () => (unclickedLiftAt = -Infinity), true);
+
+/** The click that a browser makes of a tap would land on whatever the point brought up. */
+function preventClick(touchEnd: Event): void {
+  if (touchEnd.cancelable) touchEnd.preventDefault();
+}
 
 function placeOf({ clientX, clientY, timeStamp }: PointerEvent): Landing {
   return { x: clientX, y: clientY, at: timeStamp };
@@ -57,12 +61,12 @@ export function PointButton({
       fingers.cancel(event.pointerId);
       if (event.button === 0) fingers.land(event.pointerId, placeOf(event), target);
     },
-    onPointerUp: (event: PointerEvent): void => fingers.lift(event.pointerId, placeOf(event)),
-    onPointerCancel: ({ pointerId }: PointerEvent): void => fingers.cancel(pointerId),
-    // The mouse events and the focus that a browser makes up for a tap would delay the frame.
-    onTouchEnd(event: TouchEvent): void {
-      if (event.cancelable) event.preventDefault();
+    onPointerUp(event: PointerEvent): void {
+      // On the element itself: match point removes it, and React would then miss the event.
+      event.target.addEventListener('touchend', preventClick);
+      fingers.lift(event.pointerId, placeOf(event));
     },
+    onPointerCancel: ({ pointerId }: PointerEvent): void => fingers.cancel(pointerId),
     // A resting finger would open a menu, which cancels the other fingers.
     onContextMenu: (event: MouseEvent): void => event.preventDefault(),
     onClick({ timeStamp }: MouseEvent): void {

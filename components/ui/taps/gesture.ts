@@ -20,11 +20,10 @@ let acted: { landing: Landing; lastTouchAt: number; repeatKey?: string } | null 
 /** The last landing, until a press uses it. */
 let pending: { landing: Landing; repeats: boolean; onAct?: OnAct } | null = null;
 
-function repeats(next: Landing): boolean {
+function repeats({ x, y, at }: Landing): boolean {
   if (!acted) return false;
-  const { x, y, at } = next;
   const { landing, lastTouchAt } = acted;
-  const near = Math.hypot(x - landing.x, y - landing.y) < reachOf(next);
+  const near = Math.hypot(x - landing.x, y - landing.y) < reachOf(landing);
   return near && Math.abs(at - lastTouchAt) < GAP_MS && at - landing.at < LONGEST_MS;
 }
 

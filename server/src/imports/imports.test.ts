@@ -266,8 +266,13 @@ describe('our own export', () => {
     const file = await owner.call(api.exportResults, { params });
     await fresh.save(file);
     const again = await fresh.owner.call(api.exportResults, { params: fresh.params });
+    // An imported row has no times.
     const essence = (csv) =>
-      csv.split('\r\n').map((line) => line.replace(/added|imported|Olive|[\da-f-]{36}|"{.*/g, ''));
+      csv
+        .split('\r\n')
+        .map((line) =>
+          line.replace(/added|imported|Olive|[\d-]{10} [\d:]{8}|[\da-f-]{36}|"{.*/g, ''),
+        );
     expect(essence(again)).toEqual(essence(file));
   });
 });
