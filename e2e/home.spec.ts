@@ -88,3 +88,14 @@ test('a scorer is told of a freed table and a closed night, and Home reopens the
   await tapHalves(page, 'A'.repeat(9));
   await expect(page.getByText('Saved to the club')).toBeVisible();
 });
+
+test('a scorer is told that staff cancelled the seating', async ({ page, account }) => {
+  const [olive, ben] = [await account('Olive'), await account('Ben')];
+  const desk = new NightDesk(olive, await createClub(olive, [ben]));
+  await desk.checkIn([olive, ben]);
+  await signIn(page, ben, '/club');
+  await seatSingles(page, 'Table 1', ['Olive', 'Ben']);
+  const { matches } = await desk.tonight();
+  await olive.call(api.cancelSeating, { params: { ...desk.params, matchId: matches[0]!.id } });
+  await expect(page.getByTestId('board-banner')).toContainText('Cancelled by staff');
+});

@@ -168,6 +168,54 @@ test("records: a correction passes the rules, is signed, and moves another devic
   await expect(watcher.getByRole('row', { name: 'Asha, Won 1, Lost 0, Margin +8' })).toBeVisible();
 });
 
+test('records: a void match is corrected to a retirement, and counts only once restored', async ({
+  page,
+  hall,
+}) => {
+  const params = { clubId: hall.club.id, matchId: hall.abandoned };
+  await hall.asha.call(api.setVoided, { params, body: { voided: true } });
+  const saved = () => hall.asha.call(api.getMatch, { params: { id: hall.abandoned } });
+  await signIn(page, hall.asha, `/record/${hall.abandoned}`);
+  await button(page, 'Correct the result').click();
+  await button(page, 'Retire or walkover').click();
+  await radio(dialog(page), 'Chen').click();
+  await button(page, 'Save result').click();
+  await expect(dialog(page)).toBeHidden();
+  const games = [{ scoreA: 3, scoreB: 1, ending: { kind: 'retired', winner: 'B' } }];
+  expect(await saved()).toMatchObject({ status: 'void', games });
+
+  await button(page, 'Correct the result').click();
+  await page.getByRole('switch', { name: 'Restore it too' }).click();
+  await button(page, 'Save result').click();
+  await expect(dialog(page)).toBeHidden();
+  expect(await saved()).toMatchObject({ status: 'corrected', games });
+});
+
+test("records: correcting an Advance board's queen keeps everyone's points", async ({
+  page,
+  hall,
+}) => {
+  const points = Object.entries({ A1: 6, A2: 2, B1: 5 }).map(([seat, count]) => ({
+    type: 'point',
+    side: seat[0],
+    seat,
+    count,
+  }));
+  const id = await hall.night.play(
+    { ...SIMPLE, mode: 'advance' },
+    ['Asha', 'Ben', 'Chen', 'Dev'],
+    [...points, { type: 'queen', by: 'A1' }, { type: 'end', winner: 'A' }],
+  );
+  await signIn(page, hall.asha, `/record/${id}`);
+  await button(page, 'Correct the result').click();
+  await radio(dialog(page), 'Not covered').click();
+  await button(page, 'Save result').click();
+  await expect(page.getByTestId('changes')).toContainText('Asha corrected the result');
+  await expect(page.getByRole('main')).toContainText(/Asha\s*6\D*Ben\s*2\D*Chen\s*5/);
+  const { games } = await hall.asha.call(api.getMatch, { params: { id } });
+  expect(games).toMatchObject([{ scoreA: 8, scoreB: 5, queen: 'none' }]);
+});
+
 test('records: one game of a longer match is corrected, and a failed save loses nothing', async ({
   page,
   context,

@@ -68,7 +68,8 @@ function stateAt(setup: Setup, position: Position): MatchState {
   const games = [position.game];
   for (let { saved } = position; saved; saved = saved.previous) games.push(saved.game);
   const sets = setsSoFar(rulesOf(setup), progressAt(setup, position));
-  return { ...position, games: games.reverse(), sets };
+  // A spread that comes first is several times slower.
+  return { games: games.reverse(), sets, ...position };
 }
 
 export function startState(setup: Setup): MatchState {

@@ -36,6 +36,12 @@ function connect(file: string): SqliteDatabase & { inTransaction: boolean } {
   // A reopened WAL database falls back to NORMAL, which can lose a commit in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // 32 MB holds the leaderboard's indexes at 100,000 matches.
+  sqlite.pragma('cache_size = -32000');
+  // At the usual 1,000 pages, each batch of an import would be written twice.
+  sqlite.pragma('wal_autocheckpoint = 4000');
+  // Every write has a savepoint, whose journal would otherwise spill into a file.
+  sqlite.pragma('temp_store = MEMORY');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (text) => sqlite.prepare(text),

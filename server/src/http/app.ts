@@ -4,6 +4,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import helmet from 'helmet';
+import { constants } from 'node:zlib';
 
 import type { Context } from '../context';
 import { Refusal } from '../Refusal';
@@ -110,7 +111,13 @@ export async function addHttp(
 ): Promise<void> {
   await addHeaders(app, context.settings);
   await addRateLimit(app, context);
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    // The fastest settings: more effort takes longer than the bytes that it saves.
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 64 * 1024 },
+  });
   await addOpenApi(app);
   for (const route of routes) addRoute(app, context, route);
   await addWebApp(app, context.settings.webDir);

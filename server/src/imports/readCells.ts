@@ -4,6 +4,7 @@ import { fork } from 'node:child_process';
 import { hash } from 'node:crypto';
 
 import { Refusal } from '../Refusal';
+import { isWorkbook, openFile } from './fileCells.js';
 import type { Row } from './sheet/cells';
 import { ROWS_ABOVE_RESULTS } from './sheet/table';
 
@@ -18,6 +19,8 @@ export interface WorkerInput {
   limits: Record<keyof typeof IMPORT_LIMITS, number>;
 }
 
+/** Too little text to need a cap on memory, and quicker to read than a process is to start. */
+const SMALL_TEXT_BYTES = 1024 * 1024;
 const WORKER_HEAP_MB = 128;
 const WORKER_TIME_MS = 20_000;
 
@@ -36,7 +39,7 @@ const PROBLEMS = {
 } satisfies Record<string, [ErrorCode, string]>;
 
 type Problem = keyof typeof PROBLEMS;
-type Outcome = { sheets: Sheet[] } | { problem: Problem; row?: number };
+export type Outcome = { sheets: Sheet[] } | { problem: Problem; row?: number };
 
 export function fileRefusal(problem: Problem, row?: number): Refusal {
   const [code, message] = PROBLEMS[problem];
@@ -44,7 +47,7 @@ export function fileRefusal(problem: Problem, row?: number): Refusal {
 }
 
 /** A process, since a thread that passes its cap in one allocation takes the server down with it. */
-function runWorker(bytes: Uint8Array): Promise<Outcome> {
+function runWorker(file: WorkerInput): Promise<Outcome> {
   const worker = fork(new URL('./cellsWorker.js', import.meta.url), {
     execArgv: [`--max-old-space-size=${WORKER_HEAP_MB}`, '--max-semi-space-size=4'],
     env: { ...process.env, NODE_OPTIONS: '', NODE_EXTRA_CA_CERTS: '' },
@@ -59,8 +62,7 @@ function runWorker(bytes: Uint8Array): Promise<Outcome> {
       if (code === 1) reject(new Error('cellsWorker.js failed'));
       else resolve({ problem: 'effort' });
     });
-    const limits = { ...IMPORT_LIMITS, rows: rows + ROWS_ABOVE_RESULTS };
-    worker.send({ bytes, limits } satisfies WorkerInput);
+    worker.send(file);
   }).finally(() => worker.kill());
 }
 
@@ -74,7 +76,12 @@ export async function readCells(base64: string): Promise<Sheet[]> {
   const known = lastRead.get(digest);
   if (known) return known;
   lastRead.clear();
-  const outcome = await runWorker(Buffer.from(base64, 'base64'));
+  const bytes = Buffer.from(base64, 'base64');
+  const open = isWorkbook(bytes) || bytes.length > SMALL_TEXT_BYTES ? runWorker : openFile;
+  const outcome = await open({
+    bytes,
+    limits: { ...IMPORT_LIMITS, rows: rows + ROWS_ABOVE_RESULTS },
+  });
   if ('problem' in outcome) throw fileRefusal(outcome.problem, outcome.row);
   const sheets = outcome.sheets.filter((sheet) => sheet.rows.length > 0);
   if (sheets.length === 0) throw fileRefusal('empty');

@@ -18,6 +18,8 @@ import { takeBack } from './takeBack';
 
 type NewImport = Pick<ImportRow, 'id' | 'clubId' | 'userId' | 'digest'>;
 
+const RESULTS_PER_COMMIT = 1250;
+
 const dateOf = ({ date }: Result): string => date.iso ?? '';
 
 /** Two imports at once would each miss the other's rows. */
@@ -153,7 +155,7 @@ export async function saveImport(
     const inOrder = plan.results.toSorted(
       (a, b) => Number(dateOf(a) > dateOf(b)) - Number(dateOf(a) < dateOf(b)),
     );
-    for (const results of batches(inOrder)) {
+    for (const results of batches(inOrder, RESULTS_PER_COMMIT)) {
       await write(context, (tx) => addResults(tx, given, plan, results));
     }
     await write(context, async (tx) => {

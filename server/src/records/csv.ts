@@ -39,7 +39,7 @@ export interface ExportedMatch extends Pick<MatchRow, (typeof EXPORTED_COLUMNS)[
   scorer: string | null;
 }
 
-export type ExportedPlayers = Map<Seat, { id: string; name: string }>;
+export type ExportedPlayers = Partial<Record<Seat, { id: string; name: string }>>;
 
 // Each side's score has a column of its own, since a spreadsheet reads "11-9" as a date.
 const COLUMNS = [
@@ -106,7 +106,9 @@ export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) =>
   const described = remembering(describeSetup);
   const iso = (seconds: number): string => new Date(seconds * 1000).toISOString();
   const date = remembering((days: number) => iso(days * DAY_SECONDS).slice(0, 10));
-  const time = remembering((seconds: number) => iso(seconds).slice(11, 19));
+  const minute = remembering((minutes: number) => iso(minutes * 60).slice(11, 17));
+  const time = (seconds: number): string =>
+    minute(Math.floor(seconds / 60)) + String(seconds % 60).padStart(2, '0');
   const utc = (ms: number | null): string => {
     const seconds = Math.floor((ms ?? 0) / 1000);
     return ms === null
@@ -120,18 +122,18 @@ export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) =>
     const ending = endingOf(games);
     const times =
       match.origin === 'imported' ? ',' : `${utc(match.startedAt)},${utc(match.endedAt)}`;
-    const names = SEATS.map((seat) => text(players.get(seat)?.name));
+    const names = SEATS.map((seat) => text(players[seat]?.name)).join();
     const outcome = `${shownStatus(match)},${countsInStats(match.status) ? match.winner : ''}`;
     const start = `${match.night},${times},${text(match.stationLabel)},${labels},${names},${outcome}`;
     const ids = seatsFor(setup.teamSize)
-      .map((seat) => players.get(seat)?.id)
+      .map((seat) => players[seat]?.id)
       .join(' ');
     const end = `${ending === 'retired' || ending === 'walkover' ? ending : ''},${cell},${ids}`;
 
     let rows = '';
     for (const [index, { scoreA, scoreB, winner, queen }] of games.entries()) {
       const scores = hasScore(games) ? `${scoreA},${scoreB}` : ',';
-      const covered = queen === 'none' ? 'Not covered' : text(queen && players.get(queen)?.name);
+      const covered = queen === 'none' ? 'Not covered' : text(queen && players[queen]?.name);
       const set = rules.addsUp ? placeOfGame(setup, games, index).set : '';
       const game = `${index + 1},${scores},${winner ?? ''},${covered}`;
       rows += `${start},${game},${text(match.scorer)},${match.id},${set},${end}\r\n`;

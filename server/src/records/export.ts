@@ -20,6 +20,8 @@ import { readSession } from './nights';
 
 /** A SQLite query blocks the process, so a page is as long as a point may have to wait. */
 const MATCHES_PER_PAGE = 500;
+/** So that the next page is read while the last is being compressed. */
+const READ_AHEAD_BYTES = 1024 * 1024;
 
 /** `seats` is "seat playerId checkInId" for each seat, and null where the filter leaves it out. */
 type PageRow = ExportedMatch & { seats: string | null };
@@ -70,14 +72,16 @@ async function readPlayers(
     ]),
   );
   const aliases = new Map(visits.map(({ id, alias }) => [id, alias]));
-  return (seats) =>
-    new Map(
-      seats.split(',').map((seated) => {
-        const [seat, playerId, checkInId] = seated.split(' ') as [Seat, string, string];
-        const { id = playerId, name = '' } = byId.get(playerId) ?? {};
-        return [seat, { id, name: aliases.get(checkInId) ?? name }];
-      }),
-    );
+  return (seats) => {
+    const seated: ExportedPlayers = {};
+    for (const entry of seats.split(',')) {
+      const [seat, playerId, checkInId] = entry.split(' ') as [Seat, string, string];
+      const player = byId.get(playerId) ?? { id: playerId, name: '' };
+      const alias = aliases.size > 0 && aliases.get(checkInId);
+      seated[seat] = alias ? { id: player.id, name: alias } : player;
+    }
+    return seated;
+  };
 }
 
 async function* csvPages(db: Database, clubId: string, query: ExportQuery): AsyncGenerator<string> {
@@ -102,6 +106,9 @@ export async function exportResults(
   const period = night ? { from: night.date, to: night.date } : query;
   return {
     filename: exportFileName(await readClubName(db, clubId), period),
-    content: Readable.from(csvPages(db, clubId, query), { objectMode: false }),
+    content: Readable.from(csvPages(db, clubId, query), {
+      objectMode: false,
+      highWaterMark: READ_AHEAD_BYTES,
+    }),
   };
 }

@@ -18,8 +18,16 @@ import { readResults, tallyBy, totalOf } from './ownResults';
 type Partner = NamedPlayer & { clubId: string };
 
 /** By key, without guests and deleted accounts. A member is the same one in all their clubs. */
-async function readPartners(db: Database, keys: number[]): Promise<Map<number | null, Partner>> {
-  const partners = db.selectFrom('results').select('partner').where('player', 'in', keys);
+async function readPartners(
+  db: Database,
+  keys: number[],
+  sport: Sport,
+): Promise<Map<number | null, Partner>> {
+  const partners = db
+    .selectFrom('results')
+    .select('partner')
+    .where('player', 'in', keys)
+    .where('sport', '=', sport);
   const rows = await db
     .selectFrom('players')
     .leftJoin('users', 'users.id', 'players.userId')
@@ -51,9 +59,9 @@ export async function readMyStats(context: Context, userId: string): Promise<Sta
   const name = inClubs[0]?.shownName ?? shownName((await readUser(context, userId)).displayName);
   const me = { playerId: userId, userId, name };
   const keys = [casualKey(userId), ...inClubs.map(({ resultKey }) => resultKey)];
-  const partners = await readPartners(db, keys);
 
   const inSport = async (sport: Sport): Promise<SportStats> => {
+    const partners = await readPartners(db, keys, sport);
     const results = await readResults(db, keys, sport);
     const pairs = [...tallyBy(results, ({ partner }) => [partners.get(partner)])]
       .filter(([, { wins, losses }]) => wins + losses >= CHEMISTRY_MIN_MATCHES)

@@ -38,7 +38,7 @@ async function readTopPairs(
   const { rows } = await sql<Tally & { player: number; partner: number }>`
     with listed as ${listed(db, clubId).select('resultKey')}
     select player, partner, sum(won) as wins, count(*) - sum(won) as losses from results
-    where sport = ${sport} and player in (select * from listed) and player < partner
+    where sport = ${sql.lit(sport)} and player in (select * from listed) and player < partner
       ${inPeriod(period)}
     group by player, partner
     having case when count(*) >= ${CHEMISTRY_MIN_MATCHES} then partner in (select * from listed) end

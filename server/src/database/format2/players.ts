@@ -60,6 +60,7 @@ export const PLAYER_STEPS: MigrationStep[] = [
   ),
   `create index "checkInsByPlayer" on "checkIns" ("playerId", "sessionId")`,
 
+  `create index "checkInsWithAlias" on "checkIns" ("sessionId") where alias is not null`,
   `alter table "matchPlayers" add column "playerId" text`,
   `update "matchPlayers" set "playerId" = coalesce("userId", "checkInId"), "userId" = null
     where "checkInId" is not null`,

@@ -67,8 +67,11 @@ export const RESULT_STEPS: MigrationStep[] = [
 
   `create index "resultsByMatch" on results ("matchId")`,
   // The leaderboard, King of Queen and Chemistry each read one of these, and never the table.
-  `create index "resultsByPlayer" on results (player, sport, won, date)`,
   `create index "resultsWithQueens" on results (player, date, queens) where queens > 0`,
-  `create index "resultsByPair" on results (sport, player, partner, date, won)
-    where player < partner`,
+  // An index for each sport spares a comparison of text at every row.
+  ...['tt', 'carrom'].flatMap((sport) => [
+    `create index "${sport}ResultsByPlayer" on results (player, won, date) where sport = '${sport}'`,
+    `create index "${sport}ResultsByPair" on results (player, partner, date, won)
+      where sport = '${sport}' and player < partner`,
+  ]),
 ];
