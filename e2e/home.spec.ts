@@ -1,7 +1,7 @@
 import { api } from '@club-scoreboard/core';
 
 import { button, createClub, expect, expectAccessible, signIn, test } from './support';
-import { expectScore, loseScoreMessages, radio, startCasual, tapHalves } from './support/board';
+import { loseScoreMessages, radio, startCasual, tapHalves } from './support/board';
 import { NightDesk, seatSingles } from './support/night';
 
 test('Home says when another device took over a game that had unsent points', async ({

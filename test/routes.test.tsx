@@ -102,7 +102,7 @@ async function visits() {
     ['clubs/[clubId]/members', `${club}/members`, 'Approve'],
     ['clubs/[clubId]/seat', `${club}/seat?stationId=${free.id}`, 'Free to play'],
     ['clubs/[clubId]/settings', `${club}/settings`, 'Auto-approve'],
-    ['clubs/[clubId]/wall', `${club}/wall`, 'Up Next'],
+    ['clubs/[clubId]/wall', `${club}/wall`, /checked in/],
     ['night/[sessionId]/index', `/night/${sessionId}`, 'Team standings'],
     ['record/[matchId]/index', `/record/${played[0].id}`, 'Details'],
     ['match/[matchId]/index', `/match/${played[0].id}`, 'This night is closed.'],
@@ -153,7 +153,7 @@ describe('signed in as the owner of a busy club', () => {
   test.each([
     ['/', ['Create a club']],
     ['/', ['Join with code']],
-    ['/club', ['Add players']],
+    ['/club', ['Club menu', 'Players', 'Add players']],
     ['/club', ['Add guest']],
     ['/club', ['Add: carrom queue']],
     ['/club', ['Club menu', 'Close the night']],

@@ -30,7 +30,6 @@ const showsNames: PathTest = (path) => path !== api.getTonight.path;
 const TOUCHED_BY: Record<ClubTopic | 'attendance', PathTest> = {
   details: oneOf(api.getClub, api.listMyClubs, api.listScreens),
   members: showsNames,
-  players: showsNames,
   announcements: oneOf(api.listAnnouncements),
   groups: (path) => path.includes('/groups'),
   screens: oneOf(api.listScreens),

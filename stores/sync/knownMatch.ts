@@ -17,6 +17,8 @@ export interface KnownMatch {
   sendFailures: number;
   /** The user has just changed it, so it is sent ahead of any backlog. */
   urgent: boolean;
+  /** The server's copy differs and has not been fetched yet, so the log must not be erased. */
+  inDoubt: boolean;
   /** Rises when the log is replaced, lost or edited: what was begun before is then out of date. */
   generation: number;
 }
@@ -32,6 +34,7 @@ export function newKnownMatch(ownerId: string | null, id: string): KnownMatch {
     saveFailed: false,
     sendFailures: 0,
     urgent: false,
+    inDoubt: false,
     generation: 0,
   };
 }

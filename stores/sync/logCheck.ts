@@ -9,7 +9,9 @@ import type { DeviceParts } from './parts';
 import type { Platform } from './platform';
 
 function agrees({ own }: KnownMatch, onServer: MatchCheck | undefined): boolean {
-  if (!own || !onServer) return false;
+  // Erased to make room while the server was being asked.
+  if (!own) return true;
+  if (!onServer) return false;
   const { log, state } = own;
   // Each point raises the version too, so it is compared only where staff have been at work.
   const edited = onServer.status === 'corrected' || onServer.status === 'void';
@@ -34,12 +36,13 @@ export function createLogCheck(
     const body = { ids: matches.map(({ id }) => id) };
     const answer = await client.call(api.checkMatches, { body });
     const onServer = new Map(answer.map((match) => [match.id, match]));
-    const differing = matches.filter((known) => !agrees(known, onServer.get(known.id)));
-    await logStorage.eraseOld(matches.filter((known) => !differing.includes(known)));
-    for (const known of differing) {
+    for (const known of matches) known.inDoubt = !agrees(known, onServer.get(known.id));
+    await logStorage.eraseOld(matches);
+    for (const known of matches.filter(({ inDoubt }) => inDoubt)) {
       await serverUpdates.refresh(known);
       const failure = matchStore.store.getState().failures.get(known.id);
       if (failure?.temporary && scoringLog(known)?.created) throw failure;
+      known.inDoubt = false;
     }
   }
 

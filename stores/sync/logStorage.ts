@@ -76,8 +76,8 @@ export function createLogStorage(
     if (generation === known.generation) known.savedSeq = own.log.events.length;
   }
 
-  function isDone({ own, id }: KnownMatch): boolean {
-    if (!own || isUnsent(own.log) || isOpen(id)) return false;
+  function isDone({ own, id, inDoubt }: KnownMatch): boolean {
+    if (!own || isUnsent(own.log) || inDoubt || isOpen(id)) return false;
     return own.log.lostAt !== null || matchStatus(own.state, own.log.marks) !== 'live';
   }
 

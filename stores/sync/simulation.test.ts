@@ -66,6 +66,13 @@ test(
   NO_TIME_LIMIT,
 );
 
+test.each([
+  ['a panel keeps no score from before a restore', 2570],
+  ['a log that a restore cut short is not erased to make room', 4879],
+])('%s', async (_, seed) => {
+  await expect(simulate(seed, 1)).resolves.toHaveProperty('restores');
+});
+
 test('a seed always plays the same evening', async () => {
   expect(await simulate(7, 2)).toEqual(await simulate(7, 2));
 });

@@ -85,6 +85,7 @@ export function createTonight({ client, clock, saved, watchClub }: TonightPlatfo
 
   function receive(incoming: Tonight): void {
     const feed = feedOf(incoming.clubId);
+    fetches.get(incoming.clubId)?.push((fetched) => mergeTonight(fetched, incoming));
     if (feed) show(mergeTonight(feed.tonight, incoming), incoming.serverTime);
   }
 
@@ -122,7 +123,6 @@ export function createTonight({ client, clock, saved, watchClub }: TonightPlatfo
   }
 
   async function refresh(clubId: string): Promise<void> {
-    const before = feedOf(clubId)?.tonight?.version;
     const overtaking: Update[] = [];
     fetches.set(clubId, overtaking);
     updateFeed(clubId, { fetching: true });
@@ -138,10 +138,9 @@ export function createTonight({ client, clock, saved, watchClub }: TonightPlatfo
       if (answer.temporary && !answer.offline && answer.code !== 'unauthorized') retry.later();
       return markOld(clubId, answer);
     }
-    // With no panel heard meanwhile the answer stands, even at a lower version: a restored backup.
-    const held = feedOf(clubId)?.tonight;
+    // Nothing from before the fetch is kept: after a restore, that has the higher versions.
     const fresh = overtaking.reduce((tonight, update) => update(tonight), answer);
-    show(held?.version === before ? fresh : mergeTonight(held, fresh), answer.serverTime);
+    show(fresh, answer.serverTime);
     updateFeed(clubId, { error: null, heardAt: undefined });
   }
 
