@@ -79,17 +79,45 @@ function rowsOfMatch(seats: KeyedSeat[]): ResultRow[] {
   });
 }
 
+/** Every change to result rows ends here, or the leaderboard would keep old figures. */
+async function markChanged(db: Database, rows: Pick<ResultRow, 'player'>[]): Promise<void> {
+  for (const keys of batches([...new Set(rows.map(({ player }) => player))])) {
+    await db
+      .updateTable('players')
+      .set((eb) => ({ resultsVersion: eb('resultsVersion', '+', 1) }))
+      .where('resultKey', 'in', keys)
+      .execute();
+  }
+}
+
+export async function dropResults(db: Database, matchIds: string[]): Promise<void> {
+  await markChanged(
+    db,
+    await db.deleteFrom('results').where('matchId', 'in', matchIds).returning('player').execute(),
+  );
+}
+
 /** Rewrites these matches' result rows from the matches and seats as they are stored. */
 export async function storeResults(db: Database, matchIds: readonly string[]): Promise<void> {
   for (const ids of batches(matchIds)) {
-    await db.deleteFrom('results').where('matchId', 'in', ids).execute();
+    await dropResults(db, ids);
     const seats = new Map(ids.map((id) => [id, [] as KeyedSeat[]]));
     for (const seat of await readKeyedSeats(db, ids)) seats.get(seat.matchId)?.push(seat);
-    await insertRows(db, 'results', [...seats.values()].flatMap(rowsOfMatch));
+    const rows = [...seats.values()].flatMap(rowsOfMatch);
+    await insertRows(db, 'results', rows);
+    await markChanged(db, rows);
   }
 }
 
 export async function redateResults(db: Database, sessionId: string, date: string): Promise<void> {
   const matches = db.selectFrom('matches').select('id').where('sessionId', '=', sessionId);
-  await db.updateTable('results').set({ date }).where('matchId', 'in', matches).execute();
+  await markChanged(
+    db,
+    await db
+      .updateTable('results')
+      .set({ date })
+      .where('matchId', 'in', matches)
+      .returning('player')
+      .execute(),
+  );
 }

@@ -8,7 +8,7 @@ import type { MatchRow, SessionRow } from '../database/tables';
 import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
 import { appendToLog } from '../matches/log';
 import { ensureCheckIns } from '../players/checkIns';
-import { storeResults } from '../players/results';
+import { dropResults, storeResults } from '../players/results';
 import { dropUnusedVisits } from './pastNights';
 
 /** A match that names its players and its night, and was never seated here. */
@@ -121,6 +121,7 @@ export async function removeMatches(
   matchIds: readonly string[],
 ): Promise<void> {
   for (const ids of batches(matchIds)) {
+    await dropResults(tx.db, ids);
     const removed = await tx.db
       .deleteFrom('matches')
       .where('id', 'in', ids)

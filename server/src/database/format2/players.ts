@@ -18,6 +18,7 @@ export const PLAYER_STEPS: MigrationStep[] = [
     "mergedInto" text,
     "keptId" text not null,
     "resultKey" bigint not null unique,
+    "resultsVersion" integer not null default 0,
     "archivedAt" bigint,
     primary key ("clubId", id)
   ) without rowid`,

@@ -16,6 +16,8 @@ export interface PlayerRow {
   keptId: string;
   /** Stands for them in `results`. Unique across clubs. */
   resultKey: number;
+  /** Rises whenever one of their result rows changes. It starts at 0. */
+  resultsVersion?: number;
   archivedAt: Time | null;
 }
 
