@@ -90,6 +90,8 @@ test.describe('on two devices of one account', () => {
     await context.setOffline(true);
     await tapHalves(page, 'AABA');
     await expect(banner(page)).toHaveText(OFFLINE);
+    // Fetching the match would tell the device too that its points have arrived.
+    await page.route(`**/api/matches/${idOf(page)}`, (route) => route.abort());
     let lostAnswers = 0;
     await page.route(EVENTS, async (route) => {
       await route.fetch();
