@@ -67,7 +67,7 @@ export const RESULT_STEPS: MigrationStep[] = [
 
   `create index "resultsByMatch" on results ("matchId")`,
   // The leaderboard, King of Queen and Chemistry each read one of these, and never the table.
-  `create index "resultsWithQueens" on results (player, date, queens) where queens > 0`,
+  `create index "resultsWithQueens" on results (player, queens, date) where queens > 0`,
   // An index for each sport spares a comparison of text at every row.
   ...['tt', 'carrom'].flatMap((sport) => [
     `create index "${sport}ResultsByPlayer" on results (player, won, date) where sport = '${sport}'`,
