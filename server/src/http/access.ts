@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/open';
 import { prepared } from '../database/prepared';
 import { Refusal } from '../Refusal';
+import type { SignIn } from './authenticate';
 import { checkPathIds } from './pathIds';
 import { refuseIfRemoved } from './removedMatches';
 import { admitScreen, findScreen } from './screenAccess';
@@ -72,17 +73,16 @@ async function admitToMatch(db: Database, id: string, userId: string): Promise<M
   return null;
 }
 
-/** The one check of who may call a route. */
+/** Checks who may call a route. Rules that depend on the thing itself are in the features. */
 export async function admit(
   context: Context,
   endpoint: Endpoint,
-  userId: string,
+  { userId, screen }: SignIn,
   params: Record<string, string>,
 ): Promise<Membership | null> {
   const { db } = context;
   const { access } = endpoint;
-  const screen = await findScreen(db, userId);
-  if (screen) await admitScreen(db, endpoint, screen, params);
+  if (screen) await admitScreen(db, endpoint, { userId, ...screen }, params);
   if (access === 'public' || access === 'account') return null;
   if (access === 'match') return admitToMatch(db, params.id ?? params.matchId ?? '', userId);
   const { clubId = '', ...ids } = params;

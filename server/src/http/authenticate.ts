@@ -1,10 +1,15 @@
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
+import type { ScreenRow } from '../database/tables';
 import { Refusal } from '../Refusal';
+
+export type ScreenPlace = Pick<ScreenRow, 'clubId' | 'stationId'>;
 
 export interface SignIn {
   userId: string;
   signInId: string;
+  /** Set on a club screen. One that was removed has no club. */
+  screen?: ScreenPlace;
 }
 
 export interface Caller extends SignIn {
@@ -13,7 +18,12 @@ export interface Caller extends SignIn {
 }
 
 const findSignIn = prepared((db, { id, now }: { id: string; now: number }) =>
-  db.selectFrom('signIns').select('id').where('id', '=', id).where('expiresAt', '>', now),
+  db
+    .selectFrom('signIns')
+    .leftJoin('screens', 'screens.userId', 'signIns.userId')
+    .select(['screens.id as screenId', 'clubId', 'stationId'])
+    .where('signIns.id', '=', id)
+    .where('expiresAt', '>', now),
 );
 
 export function signedOut(): Refusal {
@@ -33,15 +43,19 @@ async function signInEnded({ db }: Context, userId: string): Promise<Refusal> {
 }
 
 /** Asks the database every time, so a revocation holds at once in every process. */
-export async function requireSignIn(context: Context, { userId, signInId }: SignIn): Promise<void> {
+export async function requireSignIn(
+  context: Context,
+  { userId, signInId }: SignIn,
+): Promise<SignIn> {
   const [found] = await findSignIn(context.db, { id: signInId, now: context.now() });
   if (!found) throw await signInEnded(context, userId);
+  const { screenId, clubId, stationId } = found;
+  return { userId, signInId, screen: screenId ? { clubId, stationId } : undefined };
 }
 
 export async function authenticate(context: Context, token: string): Promise<SignIn> {
   const claims = context.signer.readToken(token);
   if (!claims) throw signedOut();
   if (claims.expiresAt <= context.now()) throw await signInEnded(context, claims.userId);
-  await requireSignIn(context, claims);
-  return { userId: claims.userId, signInId: claims.signInId };
+  return requireSignIn(context, claims);
 }

@@ -21,7 +21,7 @@ async function identify(
   request: FastifyRequest,
 ): Promise<Caller | null> {
   if (endpoint.access === 'public') return null;
-  return { ...(await authenticate(context, tokenOf(request))), deviceId: deviceIdOf(request) };
+  return { deviceId: deviceIdOf(request), ...(await authenticate(context, tokenOf(request))) };
 }
 
 function optionsOf(context: Context, route: Route): RouteOptions {

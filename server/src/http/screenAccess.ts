@@ -4,7 +4,7 @@ import type { Database } from '../database/open';
 import { prepared } from '../database/prepared';
 import type { ScreenRow } from '../database/tables';
 import { Refusal } from '../Refusal';
-import { signedOut } from './authenticate';
+import { type ScreenPlace, signedOut } from './authenticate';
 
 const WALL_ROUTES = new Set<Endpoint>([api.renewToken, api.getTonight, api.listGroups]);
 
@@ -58,7 +58,7 @@ export function requireOwnStation(
 export async function admitScreen(
   db: Database,
   endpoint: Endpoint,
-  screen: ScreenRow,
+  screen: ScreenPlace & { userId: string },
   params: Record<string, string>,
 ): Promise<void> {
   if (!screen.clubId) throw signedOut();

@@ -81,7 +81,7 @@ export async function admitRequest(
 ): Promise<{ params: Record<string, string>; membership: Membership | null }> {
   const parsed = endpoint.params ? parseInput(endpoint.params, rawParams) : {};
   const params = parsed as Record<string, string>;
-  return { params, membership: caller && (await admit(context, endpoint, caller.userId, params)) };
+  return { params, membership: caller && (await admit(context, endpoint, caller, params)) };
 }
 
 /** A parameter that was ignored would give an answer to another question. */

@@ -5,7 +5,6 @@ import { Server } from 'socket.io';
 import { authenticate } from '../http/authenticate';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
-import { findScreen } from '../http/screenAccess';
 import type { Route } from '../http/serve';
 import { answerMessages, messageHandlers } from './messages';
 import { type LiveServer, SCREENS_ROOM, signInRoom, userRoom } from './rooms';
@@ -34,7 +33,7 @@ export function addLiveFeed(io: LiveServer, context: Context, routes: Route[]): 
     try {
       const { token = '', deviceId } = liveAuthSchema.safeParse(socket.handshake.auth).data ?? {};
       socket.data = { ...(await authenticate(context, token)), deviceId };
-      if (await findScreen(context.db, socket.data.userId)) await socket.join(SCREENS_ROOM);
+      if (socket.data.screen) await socket.join(SCREENS_ROOM);
       next();
     } catch (error) {
       const { body, code, message } = toRefusal(error, context.log);

@@ -34,13 +34,12 @@ export function messageHandlers(routes: Route[]): Handlers {
   if (!eventsRoute) throw new Error('No route takes events');
   return {
     'club:watch': watchClub,
-    async 'match:score'(context, { data: caller, handshake }, message) {
-      await requireSignIn(context, caller);
-      const sender = { ip: handshake.address, deviceId: caller.deviceId };
-      return callRoute(context, eventsRoute, caller, {
-        ...parseInput(requestSchema, message),
-        ...sender,
-      });
+    async 'match:score'(context, { data, handshake }, message) {
+      const { deviceId } = data;
+      const caller = { deviceId, ...(await requireSignIn(context, data)) };
+      const { params, query, body } = parseInput(requestSchema, message);
+      const request = { params, query, body, deviceId, ip: handshake.address };
+      return callRoute(context, eventsRoute, caller, request);
     },
   };
 }
