@@ -31,6 +31,9 @@ export function buildServer() {
         entryNames: '[name]',
         outdir: folder,
         bundle: true,
+        // Node keeps the source in memory. Names stay, for stack traces.
+        minifyWhitespace: true,
+        lineLimit: 200,
         platform: 'node',
         target: 'node20',
         format: 'esm',

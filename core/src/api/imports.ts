@@ -95,7 +95,6 @@ const importChangesSchema = z.object({
 });
 export type ImportChanges = z.infer<typeof importChangesSchema>;
 export type NameChange = NonNullable<ImportChanges['names']>[number];
-export type RowChange = NonNullable<ImportChanges['rows']>[number];
 
 const importBodySchema = importChangesSchema.extend({
   file: z

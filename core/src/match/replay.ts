@@ -1,5 +1,5 @@
 import { answerQueen, callTime, endBoard, pocketPoints, saveBoard, saveWholeSet } from './carrom';
-import { checkRules } from './checkAction';
+import { checkAction, checkRules } from './checkAction';
 import { keepAsWritten, retire } from './endings';
 import type { Action } from './events';
 import { setsSoFar } from './progress';
@@ -58,10 +58,13 @@ function play(
   }
 }
 
-function nextPosition(setup: Setup, before: Position, action: Action): Position {
-  if (checkRules(setup, before, action) !== null) return before;
+function afterAllowed(setup: Setup, before: Position, action: Action): Position {
   if (action.type === 'undo') return before.last?.before ?? before;
   return { ...play(setup, before, action), last: { action, before } };
+}
+
+function nextPosition(setup: Setup, before: Position, action: Action): Position {
+  return checkRules(setup, before, action) === null ? afterAllowed(setup, before, action) : before;
 }
 
 function stateAt(setup: Setup, position: Position): MatchState {
@@ -90,6 +93,17 @@ export function replay(setup: Setup, events: readonly Action[]): MatchState {
     startPosition(setup),
   );
   return stateAt(setup, end);
+}
+
+/** Where these actions lead from the start, or why the first that cannot be recorded is refused. */
+export function playChecked(setup: Setup, actions: readonly Action[]): Position | string {
+  let position = startPosition(setup);
+  for (const action of actions) {
+    const problem = checkAction(setup, position, action);
+    if (problem) return problem;
+    position = afterAllowed(setup, position, action);
+  }
+  return position;
 }
 
 export interface Step {

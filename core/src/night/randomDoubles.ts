@@ -95,9 +95,9 @@ function freshestFour(size: number, certain: number, repeats: (...four: Four) =>
   return best.four;
 }
 
-function shuffled(ids: readonly string[], random: () => number): string[] {
-  const hat = [...ids];
-  return ids.flatMap(() => hat.splice(Math.floor(random() * hat.length), 1));
+export function shuffled<Item>(items: readonly Item[], random: () => number): Item[] {
+  const hat = [...items];
+  return items.flatMap(() => hat.splice(Math.floor(random() * hat.length), 1));
 }
 
 /**

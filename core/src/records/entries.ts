@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { checkAction } from '../match/checkAction';
 import { typedActionSchema, type TypedAction } from '../match/events';
 import { scoreOf, type Game } from '../match/game';
-import { applyAction, replay, startState } from '../match/replay';
+import { playChecked, replay } from '../match/replay';
 import { entrySetup } from '../match/rules';
 import { otherSide } from '../match/seats';
 import { setupSchema, type Setup } from '../match/setup';
@@ -27,15 +26,10 @@ export function correctedState({ setup, entries }: Correction): MatchState {
 export const RESULT_UNFINISHED = 'Enter games until one side has won the match';
 
 /** Why these entries cannot be the result of a match with this setup, or null if they can. */
-export function checkEntries(matchSetup: Setup, entries: readonly Entry[]): string | null {
-  const setup = entrySetup(matchSetup);
-  let state = startState(setup);
-  for (const entry of entries) {
-    const problem = checkAction(setup, state, entry);
-    if (problem) return problem;
-    state = applyAction(setup, state, entry);
-  }
-  return state.finished ? null : RESULT_UNFINISHED;
+export function checkEntries(setup: Setup, entries: readonly Entry[]): string | null {
+  const end = playChecked(entrySetup(setup), entries);
+  if (typeof end === 'string') return end;
+  return end.finished ? null : RESULT_UNFINISHED;
 }
 
 /** A board that is typed again with the same score keeps each player's own points. */

@@ -1,36 +1,28 @@
-import { CompiledQuery, type Insertable, PostgresAdapter } from 'kysely';
+import { type Insertable, PostgresAdapter, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from './open';
 import type { Tables } from './tables';
 
-const ROWS_PER_ROUND_TRIP = 500;
-
-/** For many rows with the same columns, where Kysely takes longer to build a query than it runs. */
+/**
+ * For many rows with the same columns. They go as one JSON value, since Kysely takes longer to
+ * build a query of thousands of values than the engine takes to run it.
+ */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
-  // For a statement of several rows, SQLite copies each page that it touches to a journal.
-  const size = isPostgres ? ROWS_PER_ROUND_TRIP : 1;
-  const tuples = rows.slice(0, size).map((_, row) => {
-    const first = row * columns.length + 1;
-    return `(${columns.map((_, column) => (isPostgres ? `$${first + column}` : '?')).join()})`;
-  });
-  const textFor = (count: number): string =>
-    `insert into "${table}" ("${columns.join('","')}") values ${tuples.slice(0, count).join()}`;
-  const fullText = textFor(size);
-  for (let from = 0; from < rows.length; from += size) {
-    const some = rows.slice(from, from + size) as Record<string, unknown>[];
-    const values: unknown[] = [];
-    for (const row of some) for (const column of columns) values.push(row[column]);
-    await db.executeQuery(
-      CompiledQuery.raw(some.length === size ? fullText : textFor(some.length), values),
-    );
-  }
+  if (!rows[0]) return;
+  const names = Object.keys(rows[0]);
+  const columns = sql.join(names.map((name) => sql.id(name)));
+  const valuesOf = (row: Record<string, unknown>): unknown[] => names.map((name) => row[name]);
+  const source =
+    db.getExecutor().adapter instanceof PostgresAdapter
+      ? sql`${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`
+      : sql`${sql.join(names.map((_, place) => sql`value ->> ${sql.lit(place)}`))}
+          from json_each(${JSON.stringify(rows.map(valuesOf))})`;
+  await sql`insert into ${sql.id(table)} (${columns}) select ${source}`.execute(db);
 }
 
 /** Gives UUIDs that sort one after another, so that many new rows touch few pages of an index. */

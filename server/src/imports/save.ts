@@ -92,7 +92,7 @@ async function advance(
   if (!alive) throw new Refusal('changed_elsewhere', 'This import was taken back');
 }
 
-async function addResults(
+async function addBatch(
   tx: Transaction,
   given: NewImport,
   { identities }: Plan,
@@ -156,7 +156,7 @@ export async function saveImport(
       (a, b) => Number(dateOf(a) > dateOf(b)) - Number(dateOf(a) < dateOf(b)),
     );
     for (const results of batches(inOrder, RESULTS_PER_COMMIT)) {
-      await write(context, (tx) => addResults(tx, given, plan, results));
+      await write(context, (tx) => addBatch(tx, given, plan, results));
     }
     await write(context, async (tx) => {
       await advance(tx, given, 'saved');

@@ -22,11 +22,22 @@ export function casualKey(ownerId: string, typedName = ''): number {
   return -1 - digest.readUIntBE(0, 6);
 }
 
-type Played = Pick<MatchRow, 'sport' | 'status' | 'winner' | 'games'> & Pick<ResultRow, 'date'>;
-export type KeyedSeat = Played & Pick<MatchPlayerRow, 'matchId' | 'seat'> & { key: number };
+type Played = Pick<MatchRow, 'id' | 'sport' | 'status' | 'winner' | 'games'>;
+
+interface KeyedSeat extends Pick<MatchPlayerRow, 'seat'> {
+  key: number;
+}
+
+interface KeyedMatch extends Pick<ResultRow, 'date'> {
+  match: Played;
+  seats: KeyedSeat[];
+}
 
 /** Each seat of the matches, with the key of whoever it stands for after merges. */
-export async function readKeyedSeats(db: Database, matchIds: string[]): Promise<KeyedSeat[]> {
+export async function readKeyedSeats(
+  db: Database,
+  matchIds: string[],
+): Promise<(KeyedSeat & Played & Pick<ResultRow, 'date'>)[]> {
   const rows = await db
     .selectFrom('matches')
     .leftJoin('sessions', 'sessions.id', 'matches.sessionId')
@@ -37,7 +48,7 @@ export async function readKeyedSeats(db: Database, matchIds: string[]): Promise<
     .leftJoin('players as kept', (join) =>
       join.onRef('kept.clubId', '=', 'players.clubId').onRef('kept.id', '=', 'players.keptId'),
     )
-    .select(['matchId', 'seat', 'seat.userId', 'typedName', 'kept.resultKey', 'ownerId'])
+    .select(['matches.id', 'seat', 'seat.userId', 'typedName', 'kept.resultKey', 'ownerId'])
     .select(['sport', 'status', 'winner', 'games', 'date'])
     .where('matches.id', 'in', matchIds)
     .execute();
@@ -47,11 +58,10 @@ export async function readKeyedSeats(db: Database, matchIds: string[]): Promise<
   });
 }
 
-function rowsOfMatch(seats: KeyedSeat[]): ResultRow[] {
-  const [match] = seats;
-  if (!match || !COUNTED_STATUSES.includes(match.status)) return [];
-  const { matchId, date, sport, winner } = match;
-  const games = JSON.parse(match.games) as Game[];
+function rowsOfMatch({ match, date, seats }: KeyedMatch): ResultRow[] {
+  if (!COUNTED_STATUSES.includes(match.status)) return [];
+  const { id: matchId, sport, winner } = match;
+  const boards = sport === 'carrom' ? (JSON.parse(match.games) as Game[]) : [];
   // A match that arrives after two of its players were merged counts for neither of them.
   const counts = (seat: KeyedSeat): boolean =>
     !seats.some((other) => other !== seat && other.key === seat.key);
@@ -64,7 +74,7 @@ function rowsOfMatch(seats: KeyedSeat[]): ResultRow[] {
       .filter((seat) => !isOwnSide(seat))
       .map(keyOf);
     const won = sideOf(own.seat) === winner ? 1 : 0;
-    const queens = queensCovered(games, own.seat);
+    const queens = queensCovered(boards, own.seat);
     return {
       matchId,
       player: own.key,
@@ -97,15 +107,23 @@ export async function dropResults(db: Database, matchIds: string[]): Promise<voi
   );
 }
 
+/** For matches that have no result rows. */
+export async function addResults(db: Database, matches: KeyedMatch[]): Promise<void> {
+  const rows = matches.flatMap(rowsOfMatch);
+  await insertRows(db, 'results', rows);
+  await markChanged(db, rows);
+}
+
 /** Rewrites these matches' result rows from the matches and seats as they are stored. */
 export async function storeResults(db: Database, matchIds: readonly string[]): Promise<void> {
   for (const ids of batches(matchIds)) {
     await dropResults(db, ids);
-    const seats = new Map(ids.map((id) => [id, [] as KeyedSeat[]]));
-    for (const seat of await readKeyedSeats(db, ids)) seats.get(seat.matchId)?.push(seat);
-    const rows = [...seats.values()].flatMap(rowsOfMatch);
-    await insertRows(db, 'results', rows);
-    await markChanged(db, rows);
+    const matches = new Map<string, KeyedMatch>();
+    for (const row of await readKeyedSeats(db, ids)) {
+      const seats = [...(matches.get(row.id)?.seats ?? []), row];
+      matches.set(row.id, { match: row, date: row.date, seats });
+    }
+    await addResults(db, [...matches.values()]);
   }
 }
 

@@ -9,9 +9,7 @@ import {
   placeOfGame,
   type Rules,
   rulesOf,
-  type Seat,
   SEATS,
-  seatsFor,
   type Setup,
   shownStatus,
   SPORT_LABELS,
@@ -34,12 +32,19 @@ export const EXPORTED_COLUMNS = [
   'stationLabel',
 ] as const;
 
-export interface ExportedMatch extends Pick<MatchRow, (typeof EXPORTED_COLUMNS)[number]> {
-  night: string;
-  scorer: string | null;
+export type ExportedMatch = Pick<MatchRow, (typeof EXPORTED_COLUMNS)[number]>;
+
+export interface ExportedPlayer {
+  id: string;
+  name: string;
 }
 
-export type ExportedPlayers = Partial<Record<Seat, { id: string; name: string }>>;
+export interface ExportedNames {
+  night: string;
+  scorer: string | undefined;
+  /** In the order of `SEATS`. */
+  players: (ExportedPlayer | undefined)[];
+}
 
 // Each side's score has a column of its own, since a spreadsheet reads "11-9" as a date.
 const COLUMNS = [
@@ -101,7 +106,7 @@ function describeSetup(json: string): { setup: Setup; rules: Rules; labels: stri
 const DAY_SECONDS = 86_400;
 
 /** Writes a row for each game. It remembers names, setups and times, as each fills many cells. */
-export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) => string {
+export function csvWriter(): (match: ExportedMatch, names: ExportedNames) => string {
   const text = remembering((typed: string | null | undefined) => (typed ? toTextCell(typed) : ''));
   const described = remembering(describeSetup);
   const iso = (seconds: number): string => new Date(seconds * 1000).toISOString();
@@ -116,27 +121,29 @@ export function csvWriter(): (match: ExportedMatch, players: ExportedPlayers) =>
       : `${date(Math.floor(seconds / DAY_SECONDS))} ${time(seconds % DAY_SECONDS)}`;
   };
 
-  return (match, players) => {
+  return (match, { night, scorer, players }) => {
     const { setup, rules, labels, cell } = described(match.setup);
     const games = gamesPlayed(JSON.parse(match.games) as Game[]);
     const ending = endingOf(games);
     const times =
       match.origin === 'imported' ? ',' : `${utc(match.startedAt)},${utc(match.endedAt)}`;
-    const names = SEATS.map((seat) => text(players[seat]?.name)).join();
+    const names = players.map((player) => text(player?.name)).join();
     const outcome = `${shownStatus(match)},${countsInStats(match.status) ? match.winner : ''}`;
-    const start = `${match.night},${times},${text(match.stationLabel)},${labels},${names},${outcome}`;
-    const ids = seatsFor(setup.teamSize)
-      .map((seat) => players[seat]?.id)
+    const start = `${night},${times},${text(match.stationLabel)},${labels},${names},${outcome}`;
+    const ids = players
+      .map((player) => player?.id)
+      .filter(Boolean)
       .join(' ');
     const end = `${ending === 'retired' || ending === 'walkover' ? ending : ''},${cell},${ids}`;
 
     let rows = '';
     for (const [index, { scoreA, scoreB, winner, queen }] of games.entries()) {
       const scores = hasScore(games) ? `${scoreA},${scoreB}` : ',';
-      const covered = queen === 'none' ? 'Not covered' : text(queen && players[queen]?.name);
+      const covered =
+        queen === 'none' ? 'Not covered' : text(queen && players[SEATS.indexOf(queen)]?.name);
       const set = rules.addsUp ? placeOfGame(setup, games, index).set : '';
       const game = `${index + 1},${scores},${winner ?? ''},${covered}`;
-      rows += `${start},${game},${text(match.scorer)},${match.id},${set},${end}\r\n`;
+      rows += `${start},${game},${text(scorer)},${match.id},${set},${end}\r\n`;
     }
     return rows;
   };

@@ -86,6 +86,8 @@ describe('the CSV export', () => {
     const later = await nextNight();
     const last = await later.play(QUICK, ['Asha', 'Ben'], [final(11, 0)]);
 
+    const lastRow = rowsOf(await owner.call(api.exportResults, { params })).at(-1);
+    expect(lastRow).toMatchObject({ 'Player A1': 'Asha', 'Player B1': 'Ben' });
     const exported = async (query) =>
       rowsOf(await owner.call(api.exportResults, { params, query })).map((row) => row['Match id']);
     expect((await exported({})).sort()).toEqual([...ids, last].sort());

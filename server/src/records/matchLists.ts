@@ -1,4 +1,5 @@
 import type { api, HistoryQuery, ResponseOf } from '@club-scoreboard/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/open';
@@ -9,7 +10,6 @@ import { matchesOfPlayer } from '../players/seats';
 import { inPeriod, passesFilter } from './filter';
 import { olderThan, PAGE_LIMIT, pageOf } from './paging';
 
-const DAY_MS = 24 * 60 * 60_000;
 const NEWEST_FIRST = sql`matches."startedAt" desc, matches.id desc`;
 
 type Page = ResponseOf<typeof api.listMyMatches>;
@@ -42,7 +42,7 @@ async function readCasualMatches(
     .where((eb) => eb.and({ ownerId: userId, sport }))
     .where(olderThan(cursor, 'startedAt', 'id'));
   if (from) page = page.where('startedAt', '>=', Date.parse(from));
-  if (to) page = page.where('startedAt', '<', Date.parse(to) + DAY_MS);
+  if (to) page = page.where('startedAt', '<', Date.parse(to) + millisecondsInDay);
   return page.orderBy(NEWEST_FIRST).limit(PAGE_LIMIT).execute();
 }
 

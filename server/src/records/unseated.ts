@@ -8,7 +8,8 @@ import type { MatchRow, SessionRow } from '../database/tables';
 import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
 import { appendToLog } from '../matches/log';
 import { ensureCheckIns } from '../players/checkIns';
-import { dropResults, storeResults } from '../players/results';
+import { findPlayers } from '../players/find';
+import { addResults, dropResults } from '../players/results';
 import { dropUnusedVisits } from './pastNights';
 
 /** A match that names its players and its night, and was never seated here. */
@@ -105,9 +106,16 @@ export async function addUnseatedMatches(
       checkInId: checkInIds[index] ?? null,
     })),
   );
-  await storeResults(
+  const kept = await findPlayers(tx.db, clubId, [
+    ...new Set(seats.map(({ playerId }) => playerId)),
+  ]);
+  await addResults(
     tx.db,
-    rows.map(({ id }) => id),
+    matches.map(({ night, players }, index) => ({
+      match: rows[index]!,
+      date: night.date,
+      seats: players.map(({ seat, playerId }) => ({ seat, key: kept.get(playerId)!.resultKey })),
+    })),
   );
   tellClub(tx, clubId, 'records');
   if (nights.some(({ closedAt }) => closedAt === null)) await tx.reactions.clubChanged(tx, clubId);

@@ -1,7 +1,14 @@
-import { api, isHere, type Match, type MatchAction, STATION_HOLD_MS } from '@club-scoreboard/core';
+import {
+  api,
+  isHere,
+  type Match,
+  type MatchAction,
+  STATION_HOLD_MS,
+  shuffled,
+} from '@club-scoreboard/core';
 import { expect, test } from 'vitest';
 
-import { type Random, seededRandom, shuffled } from '../../demo/random';
+import { type Random, seededRandom } from '../../demo/random';
 import type { Refused } from '../../testing';
 import { localDate, type Name, NAMES, type Night, openNight } from '../../testing/night';
 

@@ -1,4 +1,5 @@
 import { isStaff, type OfflineMatch } from '@club-scoreboard/core';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Transaction } from '../../context';
 import type { MatchRow } from '../../database/tables';
@@ -13,8 +14,6 @@ import { findNightPlayed, findOrMakeNight } from './nightPlayed';
 import { byServerClock, type TimedMatch } from './sentMatch';
 import { keepWaiting, stopWaiting } from './waiting';
 
-const DAY_MS = 24 * 60 * 60_000;
-
 /** Why a match that staff did not send cannot count by itself, or null if it can. */
 async function reasonToWait(
   { db, now }: Transaction,
@@ -23,7 +22,8 @@ async function reasonToWait(
 ): Promise<string | null> {
   const night = await findNightPlayed(db, clubId, sent);
   if (!night) return 'No night was open';
-  if (now() > (night.closedAt ?? Infinity) + DAY_MS) return 'It came over a day after closing';
+  if (now() > (night.closedAt ?? Infinity) + millisecondsInDay)
+    return 'It came over a day after closing';
   const people = await selectPeople(db).where('checkIns.sessionId', '=', night.id).execute();
   const came = (id?: string): boolean => people.some(({ playerId }) => playerId === id);
   if (!screen && !came(userId)) return 'The sender was not checked in';
