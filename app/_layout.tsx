@@ -1,10 +1,10 @@
 import '../global.css';
 
 import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { Stack, useGlobalSearchParams, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -19,15 +19,20 @@ import { BehindDialogs, Button, TapWatcher } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useNotifier } from '@/hooks/club/useNotifier';
 import { updateApp, useOfflineApp } from '@/hooks/device/useOfflineApp';
-import { useAccount } from '@/stores/account';
 import { finishStartUp, startUp } from '@/stores/startUp';
 
 void SplashScreen.preventAutoHideAsync();
 // Phones do this by default. On the web it takes the other tabs out of the keyboard's reach.
 enableScreens();
-void startUp();
 
 const NEEDS_ACCOUNT = /^(\(tabs\)|clubs|night)/;
+
+/** Draws nothing while the device's storage is read. */
+function Starting({ onStarted }: { onStarted: (started: true) => void }): null {
+  const { matchId } = useGlobalSearchParams<{ matchId?: string }>();
+  useEffect(() => void startUp(matchId).then(() => onStarted(true)), [matchId, onStarted]);
+  return null;
+}
 
 /** Apart from the layout, so that what these hooks read does not draw the navigator again. */
 function Background(): null {
@@ -39,7 +44,8 @@ function Background(): null {
 
 export default function RootLayout(): ReactElement | null {
   const hasFonts = useAppFonts();
-  const ready = useAccount((account) => account.ready) && hasFonts;
+  const [started, setStarted] = useState(false);
+  const ready = started && hasFonts;
 
   useEffect(() => {
     if (!ready) return;
@@ -47,7 +53,7 @@ export default function RootLayout(): ReactElement | null {
     void finishStartUp();
   }, [ready]);
 
-  if (!ready) return null;
+  if (!ready) return <Starting onStarted={setStarted} />;
   return (
     <GestureRoot style={{ flex: 1 }}>
       <StatusBar style="dark" />

@@ -12,7 +12,7 @@ import format1Night from './sync/fixtures/format-1-night.json';
 import { filesOf, SINGLES } from './sync/testing/Phone';
 
 /** The whole app below the screens, freshly started, with its real socket and timers. */
-async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
+async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp', matchId?) {
   vi.resetModules();
   vi.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
   vi.doMock('@/services/platform/environment', () => ({
@@ -30,7 +30,7 @@ async function launch(serverUrl, files = new Map(), upTo = 'finishStartUp') {
     },
   }));
   const steps = await import('./startUp');
-  await steps[upTo]();
+  await steps[upTo](matchId);
   const { device } = await import('./device');
   const { call } = await import('@/services/client/api');
   const live = await import('@/services/client/live');
@@ -148,6 +148,17 @@ test('a launch leaves stored matches until the first screen is up, and then send
     expect(again.device.matches.getState().matches.get(id).sync).toBe('synced'),
   );
   expect((await asha.call(api.getMatch, { params: { id } })).events).toHaveLength(1);
+});
+
+test('a launch to a scoreboard has its match before the first screen', async () => {
+  const { app, url, stop } = await setUp();
+  await stop();
+  const id = app.device.startCasualMatch(SINGLES);
+  app.device.recordAction(id, { type: 'point', side: 'A' });
+  await app.device.sendPending();
+
+  const again = await launch(url, new Map(app.files), 'startUp', id);
+  expect(again.device.matches.getState().matches.get(id).games[0].scoreA).toBe(1);
 });
 
 test('the cached reads and preferences of format 1 open offline', async () => {

@@ -72,21 +72,24 @@ function listen(): void {
   });
 }
 
-async function start(): Promise<void> {
+async function start(matchId?: string): Promise<void> {
   await account.load();
-  await switchAccount(account.store.getState());
+  await Promise.allSettled([
+    switchAccount(account.store.getState()),
+    matchId && device.loadMatch(matchId),
+  ]);
   listen();
   account.store.setState({ ready: true });
 }
 
 let started: Promise<void> | undefined;
 
-/** Reads what the first screen needs from the device's storage. */
-export function startUp(): Promise<void> {
-  return (started ??= start());
+/** Reads what the first screen needs from the device's storage, such as its match. */
+export function startUp(matchId?: string): Promise<void> {
+  return (started ??= start(matchId));
 }
 
-/** Connects and reads the stored matches, once the first screen is up. A scoreboard reads its own. */
+/** Connects and reads the stored matches, once the first screen is up. */
 export async function finishStartUp(): Promise<void> {
   await startUp();
   await pause(systemClock);

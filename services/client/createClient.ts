@@ -76,7 +76,6 @@ function configOf(who: Identity, endpoint: Endpoint, request: AnyRequest): Axios
 }
 
 export function createClient(adapter?: AxiosAdapter, clock: Clock = systemClock): Client {
-  const http = axios.create({ validateStatus: null, ...(adapter && { adapter }) });
   const answered = createSignal<boolean>();
   const outdated = createSignal();
   const tokenRefused: Client['tokenRefused'] = createSignal();
@@ -84,7 +83,7 @@ export function createClient(adapter?: AxiosAdapter, clock: Clock = systemClock)
   let responses = 0;
 
   async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
-    const response = await http.request(config).catch(() => {
+    const response = await axios.request({ validateStatus: null, adapter, ...config }).catch(() => {
       throw new ApiError('offline', OFFLINE_MESSAGE);
     });
     responses += 1;

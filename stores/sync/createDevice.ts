@@ -25,6 +25,7 @@ export interface Device extends Scoring, GameEdits, SignedOutGames {
   /** Reads, sends and fetches whatever may be out of date. */
   resync: () => Promise<void>;
   loadMatches: () => Promise<void>;
+  loadMatch: (id: string) => Promise<unknown>;
   /** Follows a match until the returned function is called. `board` is for its scoreboard. */
   open: (id: string, options: { board: boolean }) => () => void;
   refresh: (id: string) => Promise<void>;
@@ -71,7 +72,7 @@ export function createDevice(platform: Platform): Device {
     await Promise.all([account.maintain(), checkLogs(), ...onScreen.map(serverUpdates.refresh)]);
   });
 
-  async function loadOne(id: string): Promise<KnownMatch> {
+  async function loadMatch(id: string): Promise<KnownMatch> {
     await logStorage.load(
       ...new Set([null, matchStore.userId()].map((owner) => matchStore.get(owner, id))),
     );
@@ -79,7 +80,7 @@ export function createDevice(platform: Platform): Device {
   }
 
   async function scoreInThisTab(id: string): Promise<void> {
-    const known = await loadOne(id);
+    const known = await loadMatch(id);
     if (scoringLog(known)) tabLocks.take(known.key);
     matchStore.publish(known);
   }
@@ -88,7 +89,7 @@ export function createDevice(platform: Platform): Device {
     const screen = { id, board };
     screens.add(screen);
     matchStore.setFailure(id, null);
-    void (board ? scoreInThisTab(id) : loadOne(id)).then(() =>
+    void (board ? scoreInThisTab(id) : loadMatch(id)).then(() =>
       serverUpdates.refresh(matchStore.find(id)),
     );
     return () => {
@@ -140,6 +141,7 @@ export function createDevice(platform: Platform): Device {
     matches: matchStore.store,
     resync,
     loadMatches,
+    loadMatch,
     open,
     scoreInThisTab,
     signOut,
