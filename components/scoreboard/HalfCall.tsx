@@ -11,7 +11,7 @@ import {
   type Setup,
   type Side,
 } from '@club-scoreboard/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -54,9 +54,10 @@ function GamesWon({ match, layout, side }: SideProps): ReactElement | null {
   );
 }
 
-/** Only the words, so that a point redraws no box around them. */
-function Call({ match, side }: SideProps): ReactNode {
-  return useMatch(match.id, ({ setup, state }) => callFor(setup, state, side));
+/** Only the words, so that a point redraws no box around them. A slow device draws the score first. */
+function Call({ match: { id, setup }, side }: SideProps): ReactNode {
+  const state = useDeferredValue(useMatch(id, (match) => match.state));
+  return useMemo(() => state && callFor(setup, state, side), [setup, state, side]);
 }
 
 /** In Player mode the pips have a row of their own, which leaves the net's side free for "Deuce". */

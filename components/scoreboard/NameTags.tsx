@@ -8,7 +8,7 @@ import {
   type Seat,
   type Sport,
 } from '@club-scoreboard/core';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SERVE_ICONS } from '@/components/setup';
@@ -72,19 +72,19 @@ const ServeMark = memo(function ServeMark({
 });
 
 interface TagProps {
-  matchId: string;
   sport: Sport;
-  seat: Seat;
   name: string;
   fit: TagFit;
 }
 
-function NameTag({ matchId, sport, seat, name, fit }: TagProps): ReactElement {
-  const duty = useMatch(matchId, ({ setup, state }) => {
-    if (setup.mode === 'quick') return null;
-    if (state.server === seat) return 'serves';
-    return sport === 'tt' && setup.teamSize === 2 && state.receiver === seat ? 'receives' : null;
-  });
+type Duty = 'serves' | 'receives' | null;
+
+const Tag = memo(function Tag({
+  sport,
+  name,
+  fit,
+  duty,
+}: TagProps & { duty?: Duty }): ReactElement {
   const { cell, size, padding } = fit;
   const serves = duty === 'serves';
   const room = {
@@ -114,6 +114,22 @@ function NameTag({ matchId, sport, seat, name, fit }: TagProps): ReactElement {
       </ScoreboardText>
     </View>
   );
+});
+
+function NameTag({
+  matchId,
+  seat,
+  ...tag
+}: TagProps & { matchId: string; seat: Seat }): ReactElement {
+  const duty = useMatch(matchId, ({ setup, state }): Duty => {
+    if (setup.mode === 'quick') return null;
+    if (state.server === seat) return 'serves';
+    return setup.sport === 'tt' && setup.teamSize === 2 && state.receiver === seat
+      ? 'receives'
+      : null;
+  });
+  // A slow device draws the score first.
+  return <Tag {...tag} duty={useDeferredValue(duty)} />;
 }
 
 /** A side's players. The server is a filled pill and the receiver an outlined one, both in words. */
