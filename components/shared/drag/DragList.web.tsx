@@ -1,31 +1,24 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { loadWhenShown } from '../loadWhenShown';
 import { Grip } from './Grip';
 import type { DragListProps, SortableList } from './SortableList';
 
-let fetched: { SortableList: typeof SortableList } | undefined;
+type Props = DragListProps<{ id: string }>;
 
-/**
- * The gesture and animation libraries are a quarter of the web app, so they are fetched when a list
- * first needs them. Until then, or if that fails, the rows show and cannot be dragged.
- */
-export function DragList<Item extends { id: string }>(props: DragListProps<Item>): ReactElement {
-  const [dragging, setDragging] = useState(fetched);
-
-  useEffect(() => {
-    import('./SortableList').then(
-      (module) => setDragging((fetched = module)),
-      () => undefined,
-    );
-  }, []);
-
-  if (dragging) return <dragging.SortableList {...props} />;
+function FixedList({ items, renderItem }: Props): ReactElement {
   return (
     <View className="gap-2">
-      {props.items.map((item, index) => (
-        <View key={item.id}>{props.renderItem(item, index, <Grip ready={false} />)}</View>
+      {items.map((item, index) => (
+        <View key={item.id}>{renderItem(item, index, <Grip ready={false} />)}</View>
       ))}
     </View>
   );
 }
+
+/** The gesture and animation libraries are a quarter of the web app, so they come when needed. */
+export const DragList = loadWhenShown<Props>(
+  async () => ({ default: (await import('./SortableList')).SortableList }),
+  FixedList,
+) as typeof SortableList;
