@@ -1,5 +1,5 @@
 import { liveProgress, matchTitle, shownScore } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row } from '@/components/layout';
@@ -8,7 +8,6 @@ import { IconButton, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { openScoreboard } from '@/hooks/night/navigation';
 import { useLiveMatch, type LiveMatch } from '@/hooks/night/useLiveMatch';
-import type { Night } from '@/hooks/night/useNight';
 
 import { useReleaseActions } from './useReleaseActions';
 
@@ -20,13 +19,19 @@ function pillOf(match: LiveMatch): { label: string; tone: PillTone } {
 }
 
 interface LiveMatchRowProps {
-  night: Night;
+  clubId: string;
+  staff: boolean;
   matchId: string;
   label: string;
 }
 
-export function LiveMatchRow({ night, matchId, label }: LiveMatchRowProps): ReactElement | null {
-  const match = useLiveMatch(night.club.id, matchId);
+export const LiveMatchRow = memo(function LiveMatchRow({
+  clubId,
+  staff,
+  matchId,
+  label,
+}: LiveMatchRowProps): ReactElement | null {
+  const match = useLiveMatch(clubId, matchId);
   if (!match) return null;
   const { A, B } = shownScore(match.setup, match.score);
   const stage = liveProgress(match.setup, match.score);
@@ -39,31 +44,30 @@ export function LiveMatchRow({ night, matchId, label }: LiveMatchRowProps): Reac
       subtitle={[matchTitle(match.players), stage].filter(Boolean).join('\n')}
       onPress={() => openScoreboard(matchId)}
       trailing={
-        <View className={`items-end gap-0.5 ${night.staff ? '-mr-4' : ''}`}>
+        <View className={`items-end gap-0.5 ${staff ? '-mr-4' : ''}`}>
           <Text variant="score" className="text-2xl leading-7" maxFontSizeMultiplier={1.4}>
             {A}–{B}
           </Text>
           <Pill {...pillOf(match)} />
         </View>
       }
-      actions={night.staff && <StationMenu night={night} match={match} label={label} />}
+      actions={staff && <StationMenu match={match} label={label} />}
     />
   );
-}
+});
 
 interface StationMenuProps {
-  night: Night;
   match: LiveMatch;
   label: string;
 }
 
-function StationMenu({ night, match, label }: StationMenuProps): ReactElement {
+function StationMenu({ match, label }: StationMenuProps): ReactElement {
   const [open, setOpen] = useState(false);
   const { points, games } = match.score;
   const { items, dialogs } = useReleaseActions({
     match,
     started: points.A + points.B + games.A + games.B > 0,
-    staff: night.staff,
+    staff: true,
     scoredHere: match.scoredHere,
   });
   return (

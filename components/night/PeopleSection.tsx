@@ -1,5 +1,5 @@
 import { isHere, queuedIds, SPORT_LABELS, unnumbered, type Person } from '@club-scoreboard/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '@/components/layout';
@@ -18,6 +18,8 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
   const [menuId, setMenuId] = useState<string | null>(null);
   const here = night.people.filter(isHere).sort(byName);
   const shown = useFirstThenAll(here, 24);
+  const clubId = night.club.id;
+  const openPage = useCallback((playerId: string) => openPlayer(clubId, playerId), [clubId]);
   const menuPerson = here.find((person) => person.checkInId === menuId);
 
   return (
@@ -31,13 +33,14 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
         {shown.map((person) => (
           <PersonTile
             key={person.checkInId}
-            person={person}
+            name={person.name}
+            avatarUrl={person.avatarUrl}
+            guest={person.guest}
+            playing={person.matchId !== null}
             place={whereabouts(person, night.stations)}
-            onPress={() =>
-              night.staff || person === night.me
-                ? setMenuId(person.checkInId)
-                : openPlayer(night.club.id, person.playerId)
-            }
+            {...(night.staff || person === night.me
+              ? { id: person.checkInId, onPress: setMenuId }
+              : { id: person.playerId, onPress: openPage })}
           />
         ))}
       </View>
@@ -48,30 +51,40 @@ export function PeopleSection({ night }: { night: Night }): ReactElement {
   );
 }
 
-interface PersonTileProps {
-  person: Person;
+interface PersonTileProps extends Pick<Person, 'name' | 'avatarUrl' | 'guest'> {
+  playing: boolean;
   place: string;
-  onPress: () => void;
+  id: string;
+  onPress: (id: string) => void;
 }
 
-function PersonTile({ person, place, onPress }: PersonTileProps): ReactElement {
+/** Of plain values, so that a change to a night of 200 draws only the tiles that it touches. */
+const PersonTile = memo(function PersonTile({
+  name,
+  avatarUrl,
+  guest,
+  playing,
+  place,
+  id,
+  onPress,
+}: PersonTileProps): ReactElement {
   return (
     <Pressable
       testID="person"
       role="button"
-      onPress={onPress}
+      onPress={() => onPress(id)}
       className="w-1/4 items-center rounded-xl px-0.5 py-2 active:bg-chip"
     >
-      <Avatar name={person.name} url={person.avatarUrl} size={44} muted={person.matchId !== null} />
+      <Avatar name={name} url={avatarUrl} size={44} muted={playing} />
       <Text variant="label" className="mt-1 max-w-full text-center">
-        {person.name}
+        {name}
       </Text>
       <Text variant="caption" numberOfLines={2} className="max-w-full text-center text-xs">
-        {person.guest ? `Guest · ${place}` : place}
+        {guest ? `Guest · ${place}` : place}
       </Text>
     </Pressable>
   );
-}
+});
 
 interface PersonMenuProps {
   night: Night;

@@ -43,7 +43,7 @@ export function StationsSection({ night }: { night: Night }): ReactElement {
         <StationRow key={station.id} night={night} station={station} />
       ))}
       {stationless.map((id) => (
-        <LiveMatchRow key={id} night={night} matchId={id} label="No station" />
+        <LiveMatchRow key={id} clubId={club.id} staff={staff} matchId={id} label="No station" />
       ))}
     </Section>
   );
@@ -56,7 +56,8 @@ function StationRow({ night, station }: { night: Night; station: TonightStation 
     return (
       <LiveMatchRow
         key={station.matchId}
-        night={night}
+        clubId={night.club.id}
+        staff={night.staff}
         matchId={station.matchId}
         label={station.label}
       />

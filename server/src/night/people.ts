@@ -21,7 +21,7 @@ export async function listPeople(db: Database, sessionId: string): Promise<Perso
     .orderBy('kept.name')
     .orderBy((eb) => eb.fn.coalesce('checkIns.alias', 'kept.shownName'))
     .execute();
-  return rows.map(({ kind, ...person }) => ({ ...person, guest: kind === 'guest' }));
+  return rows.map(({ kind, ...person }) => Object.assign(person, { guest: kind === 'guest' }));
 }
 
 /** The people that a request names. Each must be here now, in this night. */
