@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-interface Place {
+export interface Place {
   x: number;
   y: number;
 }
