@@ -1,7 +1,7 @@
 import { api } from '@club-scoreboard/core';
 import type { Page } from '@playwright/test';
 
-import { button, createClub, dialog, expect, signIn, test } from './support';
+import { button, createClub, dialog, expect, expectNoRequests, signIn, test } from './support';
 import { expectScore, loseScoreMessages, tapHalves } from './support/board';
 
 const OFFLINE = 'Offline – scores saved on this device';
@@ -110,20 +110,17 @@ test.describe('on two devices of one account', () => {
   });
 
   test('points go over the socket, and by request once the socket loses one', async ({ page }) => {
-    let requests = 0;
-    await page.route(EVENTS, (route) => {
-      requests += 1;
-      return route.continue();
+    const rounds = await expectNoRequests(page, async (round) => {
+      await tapHalves(page, 'AB');
+      await expectScore(second, round, round);
     });
-    await tapHalves(page, 'AB');
-    await expectScore(second, 1, 1);
-    expect(requests).toBe(0);
 
     await loseScoreMessages(page);
-    await tapHalves(page, 'AA');
-    await expectScore(second, 3, 1);
-    expect(requests).toBeGreaterThan(0);
-    expect(await logOnServer(asha, page)).toEqual(['A', 'B', 'A', 'A']);
+    const posted = page.waitForRequest(EVENTS);
+    await tapHalves(page, 'A');
+    await posted;
+    await expectScore(second, rounds + 1, rounds);
+    expect(await logOnServer(asha, page)).toEqual([...'AB'.repeat(rounds), 'A']);
   });
 
   test('a Wi-Fi login page that answers 200 counts as offline', async ({ page }) => {
@@ -139,15 +136,11 @@ test.describe('on two devices of one account', () => {
 
   test('the second device watches live without fetching, and cannot score', async ({ page }) => {
     await expect(banner(second)).toHaveText('Scored elsewhere');
-    await tapHalves(page, 'A');
-    await expectScore(second, 1, 0);
-    await second.waitForLoadState('networkidle');
-    const fetched = [];
-    second.on('request', (request) => fetched.push(request.url()));
-    await second.getByTestId('half-B').tap({ force: true });
-    await tapHalves(page, 'AAA');
-    await expectScore(second, 4, 0);
-    expect(fetched).toEqual([]);
+    await expectNoRequests(second, async (round) => {
+      await second.getByTestId('half-B').tap({ force: true });
+      await tapHalves(page, 'AB');
+      await expectScore(second, round, round);
+    });
   });
 
   test('both devices go on by themselves after the server is killed', async ({ page, server }) => {

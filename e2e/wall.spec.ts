@@ -5,6 +5,7 @@ import {
   createClub,
   expect,
   expectAccessible,
+  expectNoRequests,
   signIn,
   TABLET,
   test,
@@ -104,18 +105,17 @@ test('the wall follows play, says when it is stale, and recovers from a server r
 
   const score = await desk.seat('Table 2', ['Asha', 'Ben']);
   await expect(table.getByTestId('wall-score-A')).toHaveText('0');
-  const fetched = [];
-  page.on('request', (request) => request.url().endsWith('/tonight') && fetched.push(request));
-  await score('AAB');
-  await expect(table.getByTestId('wall-score-A')).toHaveText('2');
-  expect(fetched).toEqual([]);
+  const rounds = await expectNoRequests(page, async (round) => {
+    await score('BA');
+    await expect(table.getByTestId('wall-score-A')).toHaveText(String(round));
+  });
 
   await server.stop('SIGKILL');
   await expect(page.getByRole('alert')).toContainText('Old scores from');
-  await expect(table.getByTestId('wall-score-A')).toHaveText('2');
+  await expect(table.getByTestId('wall-score-A')).toHaveText(String(rounds));
   await expectAccessible(page);
   await server.start();
   await score('A');
-  await expect(table.getByTestId('wall-score-A')).toHaveText('3');
+  await expect(table.getByTestId('wall-score-A')).toHaveText(String(rounds + 1));
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -147,6 +147,19 @@ export function openTab(page: Page, name: 'Home' | 'Club' | 'History' | 'Stats' 
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** A launch's own requests can come at any time, so `play` is repeated until it has none beside it. */
+export async function expectNoRequests(page: Page, play: (round: number) => Promise<void>) {
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+  let rounds = 0;
+  await expect(async () => {
+    requests.length = 0;
+    await play(++rounds);
+    expect(requests).toEqual([]);
+  }).toPass({ timeout: 15_000 });
+  return rounds;
+}
+
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
