@@ -28,7 +28,7 @@ function readPage(
 ): Promise<PageRow[]> {
   const night = sql<string>`(select date from sessions where id = matches."sessionId")`;
   const seats = sql<string>`case when ${inPeriod(filter, night)} and ${passesFilter(filter)}
-    then (select string_agg(seat || ' ' || "playerId" || ' ' || "checkInId", ' ')
+    then (select string_agg(concat(seat, "playerId", "checkInId"), '')
       from "matchPlayers" where "matchId" = matches.id) else '' end`;
   return db
     .selectFrom('matches')

@@ -8,9 +8,11 @@ import type { ExportedNames, ExportedPlayer } from './csv';
 export interface ExportedIds {
   sessionId: string;
   scorerId: string | null;
-  /** For each seat: the seat, its player's id and its check-in's, all parted by spaces. */
+  /** For each seat: the seat, its player's id and its check-in's, with nothing between. */
   seats: string;
 }
+
+const [PLAYER_AT, CHECK_IN_AT, SEAT_LENGTH] = [2, 38, 74];
 
 /** Values by id. One that is asked for and not known is read at the next `readMissing`. */
 class Lookup<Value> {
@@ -75,12 +77,12 @@ export async function exportNamer(
 
   function namesOf({ sessionId, scorerId, seats }: ExportedIds): ExportedNames {
     const seated: ExportedNames['players'] = SEATS.map(() => undefined);
-    const parts = seats.split(' ');
-    for (let at = 0; at < parts.length; at += 3) {
-      const player = players.get(parts[at + 1]!);
-      const alias = aliases.size > 0 && aliases.get(parts[at + 2]!);
-      seated[SEATS.indexOf(parts[at] as Seat)] =
-        player && alias ? { id: player.id, name: alias } : player;
+    for (let at = 0; at < seats.length; at += SEAT_LENGTH) {
+      const place = SEATS.indexOf(seats.slice(at, at + PLAYER_AT) as Seat);
+      const player = players.get(seats.slice(at + PLAYER_AT, at + CHECK_IN_AT));
+      const alias =
+        aliases.size > 0 && aliases.get(seats.slice(at + CHECK_IN_AT, at + SEAT_LENGTH));
+      seated[place] = player && alias ? { id: player.id, name: alias } : player;
     }
     return { night: nights.get(sessionId) ?? '', scorer: scorers.get(scorerId), players: seated };
   }
