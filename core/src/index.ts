@@ -1,6 +1,7 @@
 export * from './api';
 export * from './clubs/stations';
 export * from './groups';
+export * from './ids';
 export * from './limits';
 export * from './match';
 export * from './night';
