@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { testFolder } from '../testing';
+import { TEST_DATABASE_URL } from '../testing/postgres';
 import { FORMAT } from './migrate';
 import { connect, openStorage } from './open';
 
@@ -24,6 +25,12 @@ test('a reopened database is private, keeps its secret, and syncs every commit',
   expect([await pragma('journal_mode'), await pragma('synchronous')]).toEqual(['wal', 2]);
   expect(statSync(place.databaseFile).mode & 0o077).toBe(0);
   await reopened.db.destroy();
+});
+
+test.runIf(TEST_DATABASE_URL)('PostgreSQL compiles no query', async () => {
+  const { db } = connect({ databaseUrl: TEST_DATABASE_URL, databaseFile: '' });
+  expect((await sql`show jit`.execute(db)).rows).toEqual([{ jit: 'off' }]);
+  await db.destroy();
 });
 
 test.each([

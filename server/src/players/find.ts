@@ -26,10 +26,12 @@ export function isActive(table: string): RawBuilder<boolean> {
 /** Whether they have ever checked in, or someone is merged into them. */
 export function hasRecord(table: string): RawBuilder<boolean> {
   const player = sql.table(table);
+  // Without the offset, PostgreSQL reads every check-in of every club to answer this.
   return sql`(exists (select 1 from players as merged where merged."keptId" = ${player}.id
       and merged."clubId" = ${player}."clubId" and merged.id <> merged."keptId")
     or exists (select 1 from "checkIns" as visit where visit."playerId" = ${player}.id
-      and (select "clubId" from sessions where id = visit."sessionId") = ${player}."clubId"))`;
+      and (select "clubId" from sessions where id = visit."sessionId") = ${player}."clubId"
+      limit 1 offset 0))`;
 }
 
 /** Leaves out an account that has no such membership, and has left no record in the club. */
