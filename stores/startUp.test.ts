@@ -128,6 +128,29 @@ test('what was opened reads offline after a restart, within a bound, until sign-
   await eventually(() => expect([...again.files.values()].join()).not.toContain('Riverside'));
 });
 
+test("a new scorer's point shows, though it came while the take-over was being fetched", async () => {
+  const { app, asha } = await setUp();
+  const id = app.device.startCasualMatch(SINGLES);
+  const shown = () => app.device.matches.getState().matches.get(id);
+  app.device.open(id, { board: true });
+  await eventually(() => expect(shown().sync).toBe('synced'));
+  app.live.closeSocket();
+  await app.device.resync();
+  await asha.call(api.takeOverMatch, { params: { id }, body: { scorerTurn: 0 } });
+
+  const { client } = await import('@/services/client/api');
+  const { call } = client;
+  vi.spyOn(client, 'call').mockImplementationOnce(async (...request) => {
+    const answer = await call(...request);
+    const body = { events: pointsForA(1), scorerTurn: 1 };
+    await asha.call(api.postEvents, { params: { id }, body });
+    app.device.hearScored({ matchId: id, ...(await asha.call(api.getMatch, { params: { id } })) });
+    return answer;
+  });
+  app.device.hearChanged({ matchId: id });
+  await eventually(() => expect(shown().games[0].scoreA).toBe(1));
+});
+
 test('a launch leaves stored matches until the first screen is up, and then sends them', async () => {
   const { app, asha, url, stop, start } = await setUp();
   await stop();

@@ -45,6 +45,9 @@ export function createServerUpdates(
   matchStore: MatchStore,
   logStorage: LogStorage,
 ): ServerUpdates {
+  /** Those with a point that was taken for this device's own, since their last fetch began. */
+  const heardAsScorer = new WeakSet<KnownMatch>();
+
   function takeAsScorer(known: KnownMatch, seen: NonNullable<KnownMatch['seen']>): void {
     const { match, state } = seen;
     const { players, club, origin, nightDate, startedAt, scorer, scorerTurn, events } = match;
@@ -138,16 +141,19 @@ export function createServerUpdates(
       );
     }
     if (ownerId !== matchStore.userId() || scoringLog(known)?.created === false) return;
+    heardAsScorer.delete(known);
     const answer = await client.call(api.getMatch, { params: { id } }).catch((e: ApiError) => e);
     if (generation !== known.generation) return void refresh(known);
     if (answer instanceof ApiError) return takeFailure(known, answer);
     const heardLater = known.seen !== seen && (known.seen?.match.version ?? 0) > answer.version;
     if (!heardLater) receive(known, answer);
+    // That point was the new scorer's, and may be later than this answer.
+    if (heardAsScorer.has(known) && !scoringLog(known)) void refresh(known);
   }
   const refresh = inTurnPer(fetchMatch);
 
   function hearScored(known: KnownMatch, { version, events, score, status }: MatchScored): void {
-    if (scoringLog(known)) return;
+    if (scoringLog(known)) return void heardAsScorer.add(known);
     if (!known.seen) return void refresh(known);
     const { match } = known.seen;
     if (version <= match.version) return;
