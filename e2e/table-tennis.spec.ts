@@ -81,6 +81,18 @@ test('acceptance 4: Quick mode refuses 11–10 with "Win by two"', async ({ page
   await expect(page.getByTestId('entry-B')).toHaveValue('4');
 });
 
+test('a typed score replaces the old one whole, however late timers run', async ({ page }) => {
+  await page.clock.install();
+  await startCasual(page, ['Quick']);
+  await button(page, 'To 10 for Asha').click();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByTestId('entry-A').click();
+  await page.keyboard.type('2');
+  await page.clock.runFor(100);
+  await page.keyboard.type('3');
+  await expect(page.getByTestId('entry-A')).toHaveValue('23');
+});
+
 test('a live board is two taps from launch, and the last setup is remembered', async ({
   page,
   context,

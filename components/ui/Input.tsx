@@ -4,6 +4,8 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
+import { SELECT_ON_FOCUS } from './selectOnFocus';
+
 const inputStyle = tva({
   // No line height: iOS would draw the text off centre.
   base: 'min-h-12 min-w-0 rounded-lg border bg-surface px-3 py-2 text-[16px] text-ink web:outline-primary web:placeholder:text-muted web:placeholder-shown:text-muted',
@@ -18,13 +20,19 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ invalid = false, className, ...props }: InputProps): ReactElement {
+export function Input({
+  invalid = false,
+  selectTextOnFocus,
+  className,
+  ...props
+}: InputProps): ReactElement {
   return (
     <TextInput
       aria-invalid={invalid}
       placeholderTextColor={colors.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={inputStyle({ invalid, multiline: props.multiline, class: className })}
+      {...(selectTextOnFocus && SELECT_ON_FOCUS)}
       {...props}
     />
   );
