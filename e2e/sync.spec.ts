@@ -252,7 +252,11 @@ test('on plain HTTP a game scores, syncs and survives a reload, in one tab at a 
   server,
   account,
 }) => {
-  const args = ['--host-resolver-rules=MAP club.test 127.0.0.1', '--no-proxy-server'];
+  const args = [
+    ...launchOptions.args!,
+    '--host-resolver-rules=MAP club.test 127.0.0.1',
+    '--no-proxy-server',
+  ];
   const browser = await playwright.chromium.launch({ ...launchOptions, args });
   try {
     const context = await browser.newContext({ hasTouch: true });
