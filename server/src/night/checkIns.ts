@@ -21,7 +21,7 @@ async function admit(
 ): Promise<Tonight> {
   const visit = { sessionId, checkedInAt: tx.now(), checkedOutAt: null };
   const visits = playerIds.map((playerId) => ({ ...visit, playerId }));
-  const checkInIds = await ensureCheckIns(tx.db, clubId, visits);
+  const checkInIds = (await ensureCheckIns(tx.db, clubId, visits)).map(({ id }) => id);
   await tx.db
     .updateTable('checkIns')
     .set({ checkedOutAt: null })

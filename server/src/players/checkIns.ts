@@ -13,6 +13,11 @@ export type Visit = Pick<CheckInRow, 'sessionId' | 'checkedInAt' | 'checkedOutAt
   playerId: string;
 };
 
+export interface PlayerCheckIn {
+  id: string;
+  player: KeptPlayer;
+}
+
 /** Who has a check-in in one night, and under which name. */
 class Attendance {
   readonly checkInIds: Map<string, string>;
@@ -67,14 +72,14 @@ async function unusedGuestIds(db: Database, players: KeptPlayer[]): Promise<Set<
 }
 
 /**
- * Gives the check-in's id for each visit, in order. One that is missing is made, and one that
+ * Gives the check-in for each visit, in order. One that is missing is made, and one that
  * exists is left as it is. The club must be locked.
  */
 export async function ensureCheckIns(
   db: Database,
   clubId: string,
   visits: readonly Visit[],
-): Promise<string[]> {
+): Promise<PlayerCheckIn[]> {
   const distinct = (key: 'playerId' | 'sessionId'): string[] => [
     ...new Set(visits.map((visit) => visit[key])),
   ];
@@ -85,17 +90,17 @@ export async function ensureCheckIns(
 
   const nextId = adjacentIds();
   const rows: CheckInRow[] = [];
-  const checkInIds = visits.map(({ playerId, sessionId, checkedInAt, checkedOutAt }) => {
+  const checkIns = visits.map(({ playerId, sessionId, checkedInAt, checkedOutAt }) => {
     const [player, night] = [players.get(playerId), nights.get(sessionId)];
     if (!player || !night)
       throw new Refusal('not_found', 'One of those players is not in this club');
     const existing = night.checkInIds.get(player.id);
-    if (existing) return existing;
+    if (existing) return { id: existing, player };
     const id = guestIds.delete(player.id) ? player.id : nextId();
     const alias = night.add(player, id, inClub);
     rows.push({ id, sessionId, playerId: player.id, alias, checkedInAt, checkedOutAt });
-    return id;
+    return { id, player };
   });
   await insertRows(db, 'checkIns', rows);
-  return checkInIds;
+  return checkIns;
 }

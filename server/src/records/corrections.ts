@@ -73,14 +73,14 @@ async function amend(
   const sit = sat.map((player) => newcomers.find(({ seat }) => seat === player.seat) ?? player);
   const reseated = newcomers.length > 0 ? { before: sat, after: sit } : undefined;
   if (reseated) refuseTwoSeats(sit);
-  const checkInIds = await checkInsFor(
+  const checkIns = await checkInsFor(
     tx,
     clubId,
     newcomers.map(({ playerId }) => ({ night, playerId })),
   );
   const seats = newcomers.map((player, index) => ({
     ...player,
-    checkInId: checkInIds[index],
+    checkInId: checkIns[index]!.id,
     userId: null,
   }));
   const after = await correctMatch(tx, before, { ...edit, seats });

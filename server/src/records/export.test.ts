@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { write } from '../context';
 import { createTestClub } from '../testing';
+import { exportNamer, PACKED_SEATS } from './exportNames';
 import { readSession } from './nights';
 import { riverside } from './testing/riverside';
 import { board, final, PLAYER, QUICK, rallies, SIMPLE } from './testing/scoreNight';
@@ -92,6 +93,23 @@ describe('the CSV export', () => {
       rowsOf(await owner.call(api.exportResults, { params, query })).map((row) => row['Match id']);
     expect((await exported({})).sort()).toEqual([...ids, last].sort());
     expect(await exported({ sessionId: later.params.sessionId })).toEqual([last]);
+  });
+
+  it('names a night and a guest that were added after an earlier page', async () => {
+    const { night, nextNight, params, server } = await riverside();
+    const { db } = server.context;
+    const namesOf = await exportNamer(db, params.clubId);
+    const page = db
+      .selectFrom('matches')
+      .select(['sessionId', 'scorerId', PACKED_SEATS.as('seats')]);
+    const named = async (id) => namesOf(await page.where('id', '=', id).execute());
+    await named(await night.play(QUICK, ['Asha', 'Ben'], [final(11, 0)]));
+    await night.close();
+
+    const later = await nextNight(undefined, '2025-01-04');
+    expect(await named(await later.play(QUICK, ['Sam', 'Asha'], [final(11, 0)]))).toMatchObject([
+      { night: '2025-01-04', players: [{ name: 'Sam' }, undefined, { name: 'Asha' }, undefined] },
+    ]);
   });
 
   it('tells sets, endings and added results', async () => {

@@ -7,7 +7,7 @@ import { readClubName } from '../clubs/read';
 import type { Database } from '../database/open';
 import type { Download } from '../http/serve';
 import { CSV_HEAD, csvWriter, EXPORTED_COLUMNS, type ExportedMatch } from './csv';
-import { type ExportedIds, exportNamer } from './exportNames';
+import { type ExportedIds, exportNamer, PACKED_SEATS } from './exportNames';
 import { inPeriod, passesFilter } from './filter';
 import { readSession } from './nights';
 
@@ -28,8 +28,7 @@ function readPage(
 ): Promise<PageRow[]> {
   const night = sql<string>`(select date from sessions where id = matches."sessionId")`;
   const seats = sql<string>`case when ${inPeriod(filter, night)} and ${passesFilter(filter)}
-    then (select string_agg(concat(seat, "playerId", "checkInId"), '')
-      from "matchPlayers" where "matchId" = matches.id) else '' end`;
+    then ${PACKED_SEATS} else '' end`;
   return db
     .selectFrom('matches')
     .select(EXPORTED_COLUMNS)

@@ -1,4 +1,5 @@
 import { type Seat, SEATS, shownName } from '@club-scoreboard/core';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/open';
 import { withKept } from '../players/find';
@@ -8,10 +9,13 @@ import type { ExportedNames, ExportedPlayer } from './csv';
 export interface ExportedIds {
   sessionId: string;
   scorerId: string | null;
-  /** For each seat: the seat, its player's id and its check-in's, with nothing between. */
+  /** As `PACKED_SEATS` gives them. */
   seats: string;
 }
 
+/** For each seat of a match: the seat, its player's id and its check-in's, with nothing between. */
+export const PACKED_SEATS = sql`(select string_agg(concat(seat, "playerId", "checkInId"), '')
+  from "matchPlayers" where "matchId" = matches.id)`;
 const [PLAYER_AT, CHECK_IN_AT, SEAT_LENGTH] = [2, 38, 74];
 
 /** Values by id. One that is asked for and not known is read at the next `readMissing`. */

@@ -7,8 +7,7 @@ import { insertRows } from '../database/insertRows';
 import type { MatchRow, SessionRow } from '../database/tables';
 import { type Log, type NewMatch, newMatchRow } from '../matches/insert';
 import { appendToLog } from '../matches/log';
-import { ensureCheckIns } from '../players/checkIns';
-import { findPlayers } from '../players/find';
+import { ensureCheckIns, type PlayerCheckIn } from '../players/checkIns';
 import { addResults, dropResults } from '../players/results';
 import { dropUnusedVisits } from './pastNights';
 
@@ -56,7 +55,7 @@ export function checkInsFor(
   { db }: Transaction,
   clubId: string,
   visits: { night: SessionRow; playerId: string }[],
-): Promise<string[]> {
+): Promise<PlayerCheckIn[]> {
   return ensureCheckIns(
     db,
     clubId,
@@ -95,7 +94,7 @@ export async function addUnseatedMatches(
   const seats = matches.flatMap(({ id, night, players }) =>
     players.map(({ seat, playerId }) => ({ matchId: id, night, seat, playerId })),
   );
-  const checkInIds = await checkInsFor(tx, clubId, seats);
+  const checkIns = await checkInsFor(tx, clubId, seats);
   await insertRows(
     tx.db,
     'matchPlayers',
@@ -103,12 +102,10 @@ export async function addUnseatedMatches(
       matchId,
       seat,
       playerId,
-      checkInId: checkInIds[index] ?? null,
+      checkInId: checkIns[index]!.id,
     })),
   );
-  const kept = await findPlayers(tx.db, clubId, [
-    ...new Set(seats.map(({ playerId }) => playerId)),
-  ]);
+  const kept = new Map(seats.map(({ playerId }, index) => [playerId, checkIns[index]!.player]));
   await addResults(
     tx.db,
     matches.map(({ night, players }, index) => ({

@@ -29,7 +29,7 @@ interface ResultDays extends Versioned {
 
 type DaysByKey = Map<number, ResultDays>;
 
-/** About 20 MB. */
+/** About 25 MB. */
 const RESULTS_KEPT = 2_000_000;
 /** What a player costs beside their results, in results. */
 const PLAYER_SIZE = 50;
