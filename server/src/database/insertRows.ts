@@ -21,7 +21,7 @@ export async function insertRows<Table extends keyof Tables>(
     db.getExecutor().adapter instanceof PostgresAdapter
       ? sql`${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`
       : sql`${sql.join(names.map((_, place) => sql`value ->> ${sql.lit(place)}`))}
-          from json_each(${JSON.stringify(rows.map(valuesOf))})`;
+          from jsonb_each(${JSON.stringify(rows.map(valuesOf))})`;
   await sql`insert into ${sql.id(table)} (${columns}) select ${source}`.execute(db);
 }
 
