@@ -23,8 +23,12 @@ export async function touchscreen(page: Page) {
 
   /** Puts a finger down, `after` ms after the last touch event. */
   async function land(place: Place, after = 0) {
-    if (after > 500) await gestureEnd();
     now += after;
+    if (after > 500) {
+      await gestureEnd();
+      // A touch that is dated before its page was loaded crashes Chromium.
+      now = Math.max(now, Date.now());
+    }
     const finger = { ...place, id: Math.max(-1, ...down.map(({ id }) => id)) + 1 };
     down.push(finger);
     await send('touchStart', down);
