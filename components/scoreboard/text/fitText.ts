@@ -6,6 +6,8 @@ export interface Box {
 export const LINE_HEIGHT = 1.25;
 const SMALLEST = 11;
 const SPACE = 0.3;
+/** Text may shrink to this part of its size to keep its words whole. */
+const LEAST_UNBROKEN = 0.6;
 
 /** A generous guess at a bold character's width, in ems, so that no measuring pass is needed. */
 function widthOf(character: string): number {
@@ -46,7 +48,8 @@ export function fitText(texts: readonly string[], box: Box, largest: number): nu
     );
   let size = Math.floor(largest);
   while (size > SMALLEST && !fits(size)) size -= 1;
-  return size;
+  const unbroken = Math.min(size, Math.floor(box.width / Math.max(...measured.flat())));
+  return unbroken >= Math.max(SMALLEST, size * LEAST_UNBROKEN) ? unbroken : size;
 }
 
 /** The largest font size at which the text stays on one line. */
