@@ -275,6 +275,25 @@ test('settings show a real conflict, and keep what is typed during a slow save',
   await expect.poll(async () => (await saved()).stations[0].label).toBe('Window');
 });
 
+test('Back during a slow save goes on by itself once the save is done', async ({
+  page,
+  account,
+}) => {
+  const asha = await account('Asha');
+  const club = await createClub(asha);
+  await signIn(page, asha, '/club');
+  await choose(page, 'Club menu', 'Club settings');
+  await field(page, 'Club name').fill('Lakeside');
+  await page.route(`**/api/clubs/${club.id}`, async (route) => {
+    if (route.request().method() === 'PATCH') await expect(button(page, 'Discard')).toBeVisible();
+    await route.continue();
+  });
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/club');
+  await expect(page.getByRole('heading', { name: 'Lakeside' })).toBeVisible();
+});
+
 test("an invitation's link survives sign-in, and approval attaches a regular", async ({
   page,
   server,

@@ -10,6 +10,7 @@ type Control = string | RegExp | ((page: Page) => Locator);
 
 /** What a tap can change: the screen, its dialogs, its controls and their states, and the score. */
 async function outcome(page: Page) {
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   const roles = /- '?(heading|button|radio|checkbox|switch|tab|dialog|alertdialog|alert)\b/;
   const lines = (await page.locator('body').ariaSnapshot()).split('\n');
   const scores = await page
