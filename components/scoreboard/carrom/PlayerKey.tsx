@@ -54,7 +54,7 @@ function OwnTotal({
 export function PlayerKey({ match, seat, box, largest, scores }: PlayerKeyProps): ReactElement {
   const name = nameAt(match.players, seat);
   const side = sideOf(seat);
-  const mark = Math.round(Math.min(largest, box.width / 8));
+  const mark = Math.round(Math.min(largest, box.width / 9));
   const room = { width: box.width - mark * 4.2, height: box.height - 2 };
   const breaks = useMatch(match.id, ({ state }) => state.server === seat);
   const breaking = `${isolated(name)} breaks`;

@@ -8,6 +8,8 @@ const SMALLEST = 11;
 const SPACE = 0.3;
 /** Text may shrink to this part of its size to keep its words whole. */
 const LEAST_UNBROKEN = 0.6;
+/** A usual word's width, as a part of the generous guess. */
+const USUAL_WIDTH = 0.88;
 
 /** A generous guess at a bold character's width, in ems, so that no measuring pass is needed. */
 function widthOf(character: string): number {
@@ -48,7 +50,8 @@ export function fitText(texts: readonly string[], box: Box, largest: number): nu
     );
   let size = Math.floor(largest);
   while (size > SMALLEST && !fits(size)) size -= 1;
-  const unbroken = Math.min(size, Math.floor(box.width / Math.max(...measured.flat())));
+  const longestWord = Math.max(...measured.flat()) * USUAL_WIDTH;
+  const unbroken = Math.min(size, Math.floor(box.width / longestWord));
   return unbroken >= Math.max(SMALLEST, size * LEAST_UNBROKEN) ? unbroken : size;
 }
 
