@@ -319,6 +319,9 @@ test('an ended sign-in is not shown as offline', async ({ page, account }) => {
   await expect(page.getByTestId('station-Table 1')).toBeVisible();
   const token = await page.evaluate(() => JSON.parse(localStorage.account).value.grant.token);
   await page.request.post(api.signOut.path, { headers: { Authorization: `Bearer ${token}` } });
+  await expect(page.getByText(/^Your sign-in has ended/)).toBeVisible();
+  // Waking reads the panel again, and only a read that fails marks it as old.
+  await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect(page.getByText(/^Sign-in ended/)).toBeVisible();
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
 });
