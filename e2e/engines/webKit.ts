@@ -5,6 +5,9 @@ import { createServer, type AddressInfo } from 'node:net';
 
 import { NOWHERE, type Engine } from './Engine';
 
+const DISPLAY = '-screen 0 1920x1200x24 -noreset';
+const ANSWER_MS = 25_000;
+
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -14,11 +17,11 @@ async function freePort() {
 }
 
 /** WebKitGTK's own browser, on a virtual display, through its WebDriver. */
-export async function openWebKit(): Promise<Engine> {
+async function launch(): Promise<Engine> {
   const port = await freePort();
   const driver = spawn(
     'xvfb-run',
-    ['-a', '-s', '-screen 0 1920x1200x24', 'WebKitWebDriver', `--port=${port}`, '--host=127.0.0.1'],
+    ['-a', '-s', DISPLAY, 'WebKitWebDriver', `--port=${port}`, '--host=127.0.0.1'],
     {
       detached: true,
       stdio: 'ignore',
@@ -31,6 +34,7 @@ export async function openWebKit(): Promise<Engine> {
     const answer = await fetch(`http://127.0.0.1:${port}${path}`, {
       method,
       body: JSON.stringify(body),
+      signal: AbortSignal.timeout(ANSWER_MS),
     });
     const { value } = await answer.json();
     if (!answer.ok) throw new Error(`${path}: ${value.error}: ${value.message}`);
@@ -71,4 +75,9 @@ export async function openWebKit(): Promise<Engine> {
     resize: (width, height) => command(`${session}/window/rect`, { width, height }),
     close: () => command(session, undefined, 'DELETE').finally(stopDriver),
   };
+}
+
+/** The browser now and then crashes as it starts, before any page, and its driver never answers. */
+export function openWebKit(): Promise<Engine> {
+  return launch().catch(launch).catch(launch);
 }
